@@ -1,0 +1,65 @@
+export type SideName = 'left' | 'right';
+export type Status = 'match' | 'leftOnly' | 'rightOnly' | 'differ' | 'error';
+export type Counts = Record<Status, number>;
+
+/** `inconclusive`: no difference was found, yet something stands in the way of `identical`. */
+export type Verdict = 'identical' | 'different' | 'inconclusive' | 'unfinished';
+
+export interface ManifestEntry {
+  hash: string;
+  path: string;
+  binaryFlag: boolean;
+}
+
+export type SkipReason = 'unreadable' | 'vanished' | 'permission';
+
+/** Why a path has no hash. */
+export type Cause =
+  | SkipReason
+  | 'changed'
+  | 'special'
+  | 'badName'
+  | 'duplicateName'
+  | 'parentUnlisted';
+
+export interface SkipEntry {
+  path: string;
+  reason: SkipReason;
+  cause: Cause;
+}
+
+export type Note =
+  | { kind: 'failed'; side: SideName; cause: Cause }
+  /** `path` is the related file on the other side. */
+  | { kind: 'letterCase' | 'unicodeForm' | 'moved' | 'duplicate'; path: string };
+
+/**
+ * One path's row in the result log. A folder that could not be listed ends in `/`.
+ *
+ * A hash job logs its folder as the left side and the manifest it extends, if any, as the right:
+ * `leftOnly` is newly hashed, `match` carried over, `rightOnly` gone and `error` skipped.
+ */
+export interface Result {
+  path: string;
+  status: Status;
+  leftHash: string | null;
+  rightHash: string | null;
+  leftSize: number | null;
+  rightSize: number | null;
+  leftModified: number | null;
+  rightModified: number | null;
+  note: Note | null;
+}
+
+/** A result as reports give it, with its note in words. */
+export interface CompareItem extends Omit<Result, 'leftModified' | 'rightModified' | 'note'> {
+  jobId: string;
+  message: string | null;
+}
+
+/** How much of a result log counts: `pages` pages, and `tail` results of the last. */
+export interface LogRef {
+  id: string;
+  pages: number;
+  tail: number;
+}
