@@ -1,0 +1,81 @@
+import { AppState } from 'react-native';
+import type { JobService, JobStatus, ServiceEvent } from '@/store/ports';
+import * as announcements from './announcements';
+import { native } from './native';
+import * as ongoing from './ongoing';
+import { TimeLimit } from './timeLimit';
+
+/**
+ * Notifee makes four new pending intents an update, and some phones refuse an app that holds too
+ * many. So a change in the running figures alone waits this long.
+ */
+const FIGURES_EVERY_MS = 10_000;
+
+let queue = Promise.resolve();
+let handle: ((event: ServiceEvent) => Promise<void>) | undefined;
+
+/** What the service's notification says, and since when. */
+let shown: { status: JobStatus; at: number } | null = null;
+
+const timeLimit = new TimeLimit(() => shown && askToPause(shown.status));
+
+/** Runs each step after all earlier ones, whether or not those failed. */
+function inOrder(...steps: (() => Promise<void>)[]): Promise<void> {
+  for (const step of steps) queue = queue.then(step).catch(console.warn);
+  return queue;
+}
+
+/** Android may freeze the app once an event is handled, so this waits for the calls it caused. */
+async function dispatch(event: ServiceEvent): Promise<void> {
+  await handle?.(event).catch(console.warn);
+  await queue;
+}
+
+const askToPause = ({ jobId }: JobStatus) => void dispatch({ jobId, action: 'timeLimit' });
+
+function gist({ jobId, title, percent, actions }: JobStatus): string {
+  return JSON.stringify([jobId, title, percent && Math.floor(percent), actions]);
+}
+
+async function showWorking(status: JobStatus): Promise<void> {
+  const at = performance.now();
+  if (shown && gist(shown.status) === gist(status) && at - shown.at < FIGURES_EVERY_MS) return;
+
+  const starting = shown?.status.jobId !== status.jobId;
+  if (starting) await native.keepAwake(true);
+  try {
+    await ongoing.display(status, false);
+  } catch (error) {
+    // Android refuses to start a service from the background, and would freeze the job unseen.
+    // A paused job has a Resume button, from which a start is allowed.
+    if (!shown && AppState.currentState !== 'active') askToPause(status);
+    throw error;
+  }
+  shown = { status, at };
+  timeLimit.start();
+  if (starting) await Promise.all([ongoing.removePaused(), announcements.withdraw(status.jobId)]);
+}
+
+async function rest(): Promise<void> {
+  shown = null;
+  timeLimit.stop();
+  await ongoing.stopService().finally(() => native.keepAwake(false));
+}
+
+export const service: JobService = {
+  show: status =>
+    status.working
+      ? inOrder(() => showWorking(status))
+      : // Only opening the app gives it another six hours.
+        inOrder(() => ongoing.display(status, timeLimit.reached), rest),
+
+  stop: () => inOrder(ongoing.removePaused, rest),
+
+  announce: message => inOrder(() => announcements.post(message)),
+
+  listen(handler) {
+    handle = handler;
+    ongoing.listen(dispatch);
+    announcements.listen(dispatch);
+  }
+};

@@ -1,0 +1,60 @@
+import { uuid } from 'expo';
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import type { DocumentKind } from '@/store/ports';
+import type { FileRef } from '@/types';
+import { MIME_TYPES } from './pickers';
+import { read } from './reader';
+import { isPrivate } from './uris';
+import { write } from './writer';
+
+let outbox: Directory | undefined;
+
+function newTemporaryFile(name: string): File {
+  if (!outbox) {
+    // Emptied once a launch and no sooner, since another app may still be reading a shared file.
+    outbox = new Directory(Paths.cache, 'outbox');
+    if (outbox.exists) outbox.delete();
+  }
+  const folder = new Directory(outbox, uuid.v4());
+  folder.create({ intermediates: true });
+  // expo-file-system would leave `[` and `|` unescaped, which its own Android side rejects.
+  return new File(folder.uri + encodeURIComponent(name.replaceAll('/', '_')));
+}
+
+export async function createTemporary(name: string): Promise<FileRef> {
+  const file = newTemporaryFile(name);
+  file.create();
+  return { uri: file.uri, displayName: name };
+}
+
+async function privateCopy(file: FileRef): Promise<FileRef> {
+  const copy = await createTemporary(file.displayName);
+  const reader = await read(file.uri);
+  let writer;
+  try {
+    writer = await write(copy.uri);
+    for (let chunk; (chunk = await reader.next());) await writer.write(chunk);
+    await writer.commit();
+    return copy;
+  } catch (error) {
+    await writer?.abort();
+    throw error;
+  } finally {
+    reader.close();
+  }
+}
+
+export async function share(file: FileRef, kind: DocumentKind): Promise<void> {
+  // expo-sharing takes only the app's own files.
+  const { uri } = isPrivate(file.uri) ? file : await privateCopy(file);
+  await shareAsync(uri, { mimeType: MIME_TYPES[kind] });
+}
+
+export async function sharePdf(name: string, html: string): Promise<void> {
+  const printed = await printToFileAsync({ html });
+  const named = newTemporaryFile(name);
+  await new File(printed.uri).move(named);
+  await shareAsync(named.uri, { mimeType: 'application/pdf' });
+}

@@ -1,0 +1,7 @@
+import type { Storage } from '@/engine/ports';
+import { same } from './identity';
+import { describe, list } from './listing';
+import { read } from './reader';
+import { write } from './writer';
+
+export const storage: Storage = { list, describe, read, write, same };
