@@ -77,7 +77,7 @@ export interface Activity {
 
 export type JobState = 'queued' | 'running' | 'paused' | 'completed' | 'cancelled' | 'failed';
 
-interface JobRecord extends Progress {
+export interface JobRecord extends Progress {
   id: string;
   state: JobState;
   createdAt: number;
@@ -89,6 +89,8 @@ interface JobRecord extends Progress {
   pausedBy: 'interruption' | 'timeLimit' | 'mediaLocation' | null;
   /** The user chose to go on without the permission that keeps photos and videos unaltered. */
   mediaLocationDenied: boolean;
+  /** The job refines an earlier comparison, and takes the hashes of unchanged files from it. */
+  hashesReused: boolean;
   pinned: boolean;
 }
 

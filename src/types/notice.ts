@@ -3,12 +3,7 @@ import type { SideName } from './result';
 export type OtherAlgorithm = 'MD5' | 'SHA-1' | 'SHA-224' | 'SHA-384' | 'SHA-512';
 
 export type LineProblem =
-  | 'malformed'
-  | 'encoding'
-  | 'noName'
-  | 'badEscape'
-  | 'carriageReturns'
-  | OtherAlgorithm;
+  'malformed' | 'encoding' | 'noName' | 'badEscape' | 'carriageReturns' | OtherAlgorithm;
 
 /** A leading folder for each side, with its closing `/`, or '' for none. */
 export type Prefixes = Record<SideName, string>;

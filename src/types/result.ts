@@ -15,12 +15,7 @@ export type SkipReason = 'unreadable' | 'vanished' | 'permission';
 
 /** Why a path has no hash. */
 export type Cause =
-  | SkipReason
-  | 'changed'
-  | 'special'
-  | 'badName'
-  | 'duplicateName'
-  | 'parentUnlisted';
+  SkipReason | 'changed' | 'special' | 'badName' | 'duplicateName' | 'parentUnlisted';
 
 export interface SkipEntry {
   path: string;

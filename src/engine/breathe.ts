@@ -1,0 +1,10 @@
+const SLICE_MS = 15;
+
+let sliceStart = 0;
+
+/** Lets taps and frames through during long work. Only a timer does; a promise alone does not. */
+export async function breathe(): Promise<void> {
+  if (Math.abs(performance.now() - sliceStart) < SLICE_MS) return;
+  await new Promise(resolve => setTimeout(resolve, 0));
+  sliceStart = performance.now();
+}

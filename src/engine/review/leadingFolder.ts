@@ -1,0 +1,62 @@
+import type { CompareRequest, Notice, Prefixes, SideName } from '@/types';
+import { nameOf, parentOf } from '../paths';
+
+const SAMPLE_SIZE = 1000;
+const SIDES: SideName[] = ['left', 'right'];
+
+/** What is left of two paths once the folders and the name that they end in are taken away. */
+function differingStarts(leftPath: string, rightPath: string): Prefixes {
+  let [left, right] = [leftPath, rightPath];
+  while (left !== '' && right !== '' && nameOf(left) === nameOf(right)) {
+    [left, right] = [parentOf(left), parentOf(right)];
+  }
+  return { left, right };
+}
+
+/** Finds the folders that, taken off the front of every path, would line the sides up. */
+export class LeadingFolders {
+  private readonly shared: Partial<Prefixes> = {};
+  private readonly leftByName = new Map<string, string>();
+  private readonly votes = new Map<string, Prefixes & { count: number }>();
+
+  addLeft(path: string): void {
+    this.narrow('left', path);
+    if (this.leftByName.size < SAMPLE_SIZE) this.leftByName.set(nameOf(path), path);
+  }
+
+  /** Call once every left path is in. */
+  addRight(path: string): void {
+    this.narrow('right', path);
+    if (!this.shared.left && !this.shared.right) return;
+    const namesake = this.leftByName.get(nameOf(path));
+    const prefixes = namesake !== undefined && differingStarts(namesake, path);
+    if (!prefixes || !this.leadsEveryPath(prefixes)) return;
+    const key = `${prefixes.left}\0${prefixes.right}`;
+    this.votes.set(key, { ...prefixes, count: (this.votes.get(key)?.count ?? 0) + 1 });
+  }
+
+  notices(request: CompareRequest): Notice[] {
+    const [best] = [...this.votes.values()]
+      .filter(prefixes => this.leadsEveryPath(prefixes))
+      .sort((a, b) => b.count - a.count);
+    if (!best) return [];
+    const folders = SIDES.filter(side => best[side] && request[side].kind === 'folder');
+    if (folders.length > 0) {
+      return folders.map(side => ({ kind: 'deeperFolder', side, prefix: best[side] }));
+    }
+    const { left, right } = request.stripPrefix;
+    return [
+      { kind: 'leadingFolder', prefixes: { left: left + best.left, right: right + best.right } }
+    ];
+  }
+
+  private leadsEveryPath(prefixes: Prefixes): boolean {
+    return SIDES.every(side => this.shared[side]?.startsWith(prefixes[side]));
+  }
+
+  private narrow(side: SideName, path: string): void {
+    let shared = this.shared[side] ?? parentOf(path);
+    while (shared !== '' && !path.startsWith(shared)) shared = parentOf(shared);
+    this.shared[side] = shared;
+  }
+}

@@ -1,0 +1,83 @@
+import type { Counts, Note, Notice, Result } from '@/types';
+import { quoted } from '../paths';
+import { comparePlan, isSound, type Plan } from '../scan/plan';
+import type { Pair } from '../sides/merge';
+import type { FinishedLog } from './finishedLog';
+
+const EMPTY_HASH = 'e3b0c44298fc1c149afbf4c8996fb92427ae41e4649b934ca495991b7852b855';
+
+/** Holds null for a file of unknown size, such as a manifest's, which could pair with any. */
+type Sizes = Set<number | null>;
+
+const couldPair = (size: number | null, others: Sizes) =>
+  size !== 0 && others.size > 0 && (size === null || others.has(size) || others.has(null));
+
+/**
+ * Compares as usual, and also hashes each left-only file whose size occurs on the right, and each
+ * right file that has the size of a left-only one.
+ */
+export async function movedPlan(everyPair: AsyncIterable<Pair[]>): Promise<Plan> {
+  const leftOnlySizes: Sizes = new Set();
+  const rightSizes: Sizes = new Set();
+  const collect = (pair: Pair) => {
+    const entry = pair.right ?? pair.left;
+    if (!entry || !isSound(pair) || entry.size === 0 || entry.hash === EMPTY_HASH) return;
+    (pair.right ? rightSizes : leftOnlySizes).add(entry.size);
+  };
+  for await (const pairs of everyPair) pairs.forEach(collect);
+
+  return {
+    ...comparePlan,
+    needs(entry, pair) {
+      if (comparePlan.needs(entry, pair)) return true;
+      if (entry === pair.right) return couldPair(entry.size, leftOnlySizes);
+      return pair.right === null && couldPair(entry.size, rightSizes);
+    }
+  };
+}
+
+/** The left-only files of one content, and where that content is on the right. */
+class Copies {
+  readonly leftOnly: string[] = [];
+  readonly rightOnly: string[] = [];
+  anywhere: string | null = null;
+  private leftSeen = 0;
+  private rightSeen = 0;
+
+  /** Pairs one to one, in path order, so that one copy never stands in for two files. */
+  nextNote(status: Result['status']): Note | null {
+    const left = status === 'leftOnly';
+    const partner = left ? this.rightOnly[this.leftSeen++] : this.leftOnly[this.rightSeen++];
+    if (partner !== undefined) return { kind: 'moved', path: quoted(partner) };
+    return left && this.anywhere !== null
+      ? { kind: 'duplicate', path: quoted(this.anywhere) }
+      : null;
+  }
+}
+
+export async function markMoved(log: FinishedLog, counts: Counts): Promise<Notice> {
+  const byHash = new Map<string | null, Copies>();
+  await log.eachOneSided(({ leftHash, path }) => {
+    if (leftHash === null || leftHash === EMPTY_HASH) return;
+    const copies = byHash.get(leftHash) ?? new Copies();
+    copies.leftOnly.push(path);
+    byHash.set(leftHash, copies);
+  });
+
+  const found = { pairs: 0, duplicates: 0 };
+  if (byHash.size > 0) {
+    await log.each(({ rightHash, path, status }) => {
+      const copies = byHash.get(rightHash);
+      if (!copies) return;
+      copies.anywhere ??= path;
+      if (status === 'rightOnly') copies.rightOnly.push(path);
+    });
+    await log.annotateOneSided(({ leftHash, rightHash, status }) => {
+      const note = byHash.get(leftHash ?? rightHash)?.nextNote(status) ?? null;
+      if (note && status === 'leftOnly') found[note.kind === 'moved' ? 'pairs' : 'duplicates']++;
+      return note;
+    });
+  }
+  const noCopy = counts.leftOnly - found.pairs - found.duplicates;
+  return { kind: 'moved', ...found, noCopy, unchecked: counts.error };
+}

@@ -1,0 +1,36 @@
+import type { Note, Result } from '@/types';
+import { quoted } from '../paths';
+
+const NOT_ASCII = /[^ -~]/;
+
+const composed = (path: string) => (NOT_ASCII.test(path) ? path.normalize('NFC') : path);
+const folded = (path: string) => composed(path).toLowerCase();
+
+/** Finds one-sided paths that differ from one on the other side only in case or Unicode form. */
+export class NearMisses {
+  private readonly left = new Map<string, string>();
+  /** Only the right paths that have a twin. */
+  private readonly right = new Map<string, string>();
+
+  get found(): boolean {
+    return this.right.size > 0;
+  }
+
+  addLeft(path: string): void {
+    const key = folded(path);
+    this.left.set(key, key === path ? key : path);
+  }
+
+  /** Call once every left path is in. */
+  addRight(path: string): void {
+    const key = folded(path);
+    if (this.left.has(key)) this.right.set(key, path);
+  }
+
+  noteFor({ path, status }: Result): Note | null {
+    const twin = (status === 'leftOnly' ? this.right : this.left).get(folded(path));
+    if (twin === undefined) return null;
+    const kind = composed(twin) === composed(path) ? 'unicodeForm' : 'letterCase';
+    return { kind, path: quoted(twin) };
+  }
+}

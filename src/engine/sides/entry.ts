@@ -1,0 +1,44 @@
+import type { Cause, Notice } from '@/types';
+import type { Stamp } from '../ports';
+
+/** `own`: the job's own manifest, found inside the folder. */
+export type LeftOut = 'hidden' | 'system' | 'own';
+
+/** One path of one side. A file has neither `hash` nor `cause` until it has been read. */
+export interface Entry extends Stamp {
+  /** `sortKey(path)`. */
+  key: string;
+  /** Ends in `/` for a folder, which is an entry only if it is left out or cannot be listed. */
+  path: string;
+  /** Null for a manifest's entry, whose path is never opened. */
+  uri: string | null;
+  hash: string | null;
+  cause: Cause | null;
+  leftOut: LeftOut | null;
+}
+
+export const newEntry = (key: string, path: string, hash: string | null = null): Entry => ({
+  key,
+  path,
+  uri: null,
+  size: null,
+  modified: null,
+  hash,
+  cause: null,
+  leftOut: null
+});
+
+export type Entries = AsyncGenerator<Entry[], void>;
+
+/** A folder or a manifest, as the merge sees it. */
+export interface Source {
+  /** A fresh stream of non-empty batches, in UTF-8 byte order of the whole path. */
+  entries(): Entries;
+  /** How many entries there are, where that is known without listing. */
+  size: number | null;
+  /** Malformed lines, which count as errors and have no path. */
+  badLines: number;
+  notices(): Notice[];
+  /** Promises that `entries` will not be called again, so that memory can go as it is read. */
+  release(): void;
+}

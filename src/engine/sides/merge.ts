@@ -1,0 +1,72 @@
+import { newEntry, type Entries, type Entry } from './entry';
+
+/** One path, and what each side has there. At least one side has something. */
+export interface Pair {
+  path: string;
+  left: Entry | null;
+  right: Entry | null;
+}
+
+class Feed {
+  batch: Entry[] = [];
+  at = 0;
+  ended = false;
+  /** The last folder of this side that was left out or could not be listed. */
+  private unopened: Entry | null = null;
+
+  constructor(private readonly entries: Entries) {}
+
+  async fill(): Promise<void> {
+    if (this.ended || this.at < this.batch.length) return;
+    const { done, value } = await this.entries.next();
+    this.ended = done === true;
+    this.batch = value ?? [];
+    this.at = 0;
+  }
+
+  take(): Entry {
+    const entry = this.batch[this.at++];
+    if ((entry.cause || entry.leftOut) && entry.path.endsWith('/')) this.unopened = entry;
+    return entry;
+  }
+
+  /** What this side has at a path it did not list: nothing, unless it did not look. */
+  lacking(other: Entry): Entry | null {
+    if (!this.unopened || !other.path.startsWith(this.unopened.path)) return null;
+    const leftOut = this.unopened.leftOut ?? other.leftOut;
+    return {
+      ...newEntry(other.key, other.path),
+      leftOut,
+      cause: leftOut ? null : 'parentUnlisted'
+    };
+  }
+}
+
+/** Pairs entries until a side needs its next batch. */
+function pairUp(left: Feed, right: Feed): Pair[] {
+  const pairs: Pair[] = [];
+  for (;;) {
+    const a: Entry | undefined = left.batch[left.at];
+    const b: Entry | undefined = right.batch[right.at];
+    if (a && b && a.key === b.key) {
+      pairs.push({ path: a.path, left: left.take(), right: right.take() });
+    } else if (a && (b ? a.key < b.key : right.ended)) {
+      pairs.push({ path: a.path, left: left.take(), right: right.lacking(a) });
+    } else if (b && (a || left.ended)) {
+      pairs.push({ path: b.path, left: left.lacking(b), right: right.take() });
+    } else {
+      return pairs;
+    }
+  }
+}
+
+/** Lines two sorted sides up by path. It reads no content and gives no verdict. */
+export async function* merge(leftEntries: Entries, rightEntries: Entries): AsyncGenerator<Pair[]> {
+  const left = new Feed(leftEntries);
+  const right = new Feed(rightEntries);
+  for (;;) {
+    await Promise.all([left.fill(), right.fill()]);
+    if (left.ended && right.ended) return;
+    yield pairUp(left, right);
+  }
+}

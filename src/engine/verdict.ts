@@ -1,0 +1,44 @@
+import type { Counts, Job, Notice, Status, Verdict } from '@/types';
+
+/** From worst to best. A folder shows the worst status inside it. */
+export const STATUSES_BY_GRAVITY: Status[] = ['differ', 'error', 'leftOnly', 'rightOnly', 'match'];
+
+const DOUBTS: Notice['kind'][] = [
+  'badLine',
+  'moreBadLines',
+  'conflict',
+  'moreConflicts',
+  'incompleteManifest',
+  'maybeSameSource',
+  'mediaLocationDenied'
+];
+
+/** Whether a notice alone is reason enough to withhold "Identical". */
+export const raisesDoubt = (notice: Notice) => DOUBTS.includes(notice.kind);
+
+/** What the job found, and the terms that it ran on. */
+export const noticesOf = (job: Job): Notice[] => [
+  ...(job.mediaLocationDenied ? [{ kind: 'mediaLocationDenied' } as const] : []),
+  ...job.notices,
+  ...(job.hashesReused ? [{ kind: 'hashesReused' } as const] : [])
+];
+
+export const differencesIn = (counts: Counts) => counts.leftOnly + counts.rightOnly + counts.differ;
+
+/** Whether anything was unread, malformed, conflicting or incomplete. */
+export const isInDoubt = (job: Job) => job.counts.error > 0 || noticesOf(job).some(raisesDoubt);
+
+export function leftOutCount({ notices }: Job): number {
+  let count = 0;
+  for (const notice of notices) {
+    if (notice.kind === 'hiddenLeftOut' || notice.kind === 'systemLeftOut') count += notice.count;
+  }
+  return count;
+}
+
+/** The one place that may say `identical`. */
+export function verdictOf(job: Job): Verdict {
+  if (job.state !== 'completed') return 'unfinished';
+  if (differencesIn(job.counts) > 0) return 'different';
+  return job.counts.match > 0 && !isInDoubt(job) ? 'identical' : 'inconclusive';
+}
