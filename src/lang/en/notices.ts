@@ -1,0 +1,136 @@
+import { MAX_DEPTH, MAX_ENTRIES } from '@/engine/limits';
+import { formats } from '../format';
+import { isAlgorithm, type Causes, type LineProblems, type Sentences } from '../sentences';
+
+const { count, number, plural } = formats.en;
+
+const MANIFEST = { left: 'Left manifest', right: 'Right manifest' };
+
+const cause: Causes = {
+  unreadable: 'could not be read',
+  vanished: 'vanished before it could be read',
+  permission: 'permission to read it was denied',
+  changed: 'changed while it was being read',
+  special: 'is a link, device or pipe, which is not opened',
+  badName: 'has a name that is not valid UTF-8 or cannot be part of a path',
+  duplicateName: 'shares its name with another item in the same folder',
+  parentUnlisted: 'lies in a folder that could not be listed'
+};
+
+const LINE: LineProblems = {
+  malformed: 'is not a checksum line',
+  encoding: 'is not UTF-8. Save the manifest as UTF-8',
+  noName: 'has a checksum but no file name',
+  badEscape: 'has a backslash escape that checksum tools do not write',
+  carriageReturns: 'holds several lines that end in CR alone. Save the manifest with LF or CRLF'
+};
+
+const FILE: LineProblems = {
+  malformed: 'No line has a SHA-256 checksum and a file name',
+  encoding: 'It is not UTF-8 text',
+  noName: 'The checksum has no file name',
+  badEscape: 'Its names have backslash escapes that checksum tools do not write',
+  carriageReturns: 'Its lines end in CR alone, not in LF or CRLF'
+};
+
+export const sentences: Sentences = {
+  cause,
+  note: {
+    failed: note => `${cause[note.cause]} (${note.side} side)`,
+    letterCase: ({ path }) => `the name differs only in letter case from ${path}`,
+    unicodeForm: ({ path }) => `the name differs only in Unicode form from ${path}`,
+    moved: ({ path }) => `same content as ${path}`,
+    duplicate: ({ path }) => `no copy of its own on the right; it duplicates ${path}`
+  },
+  notice: {
+    badLine: ({ side, line, problem }) =>
+      `${MANIFEST[side]}: line ${line} ${isAlgorithm(problem) ? `looks like ${problem}, not SHA-256` : LINE[problem]}.`,
+    moreBadLines: notice =>
+      `${MANIFEST[notice.side]}: ${count(notice.count, 'more line is', 'more lines are')} malformed.`,
+    duplicate: ({ side, path, lines }) =>
+      `${MANIFEST[side]}: lines ${lines[0]} and ${lines[1]} are duplicates for ${path}. The last is used.`,
+    conflict: ({ side, path, lines }) =>
+      `${MANIFEST[side]}: lines ${lines[0]} and ${lines[1]} are duplicates with conflicting checksums for ${path}. The last is used.`,
+    moreDuplicates: notice =>
+      `${MANIFEST[notice.side]}: ${count(notice.count, 'more line is a duplicate', 'more lines are duplicates')}.`,
+    moreConflicts: notice =>
+      `${MANIFEST[notice.side]}: ${count(notice.count, 'more line conflicts', 'more lines conflict')}.`,
+    incompleteManifest: ({ side }) =>
+      `The ${side} manifest is incomplete: the job that wrote it was cancelled or skipped files.`,
+    signatureUnchecked: ({ side }) =>
+      `The ${side} manifest is signed. Its signature was not checked.`,
+    leadingFolder: ({ prefixes }) =>
+      Object.entries(prefixes)
+        .filter(([, prefix]) => prefix)
+        .map(([side, prefix]) => `Every path in the ${side} manifest starts with “${prefix}”.`)
+        .concat('Compare without the leading folder to line the sides up.')
+        .join(' '),
+    deeperFolder: ({ side, prefix }) =>
+      `On the ${side}, the files seem to be inside “${prefix}”. Pick that folder to line the sides up.`,
+    prefixStripped: ({ side, prefix }) => `The ${side} manifest was compared without “${prefix}”.`,
+    hiddenLeftOut: notice =>
+      `${count(notice.count, 'hidden file or folder was', 'hidden files or folders were')} left out.`,
+    systemLeftOut: notice =>
+      `${count(notice.count, 'system file or folder was', 'system files or folders were')} left out.`,
+    onlySystemFilesDiffer: () =>
+      'All the differences are system files, which computers and phones leave on drives by themselves.',
+    maybeSameSource: () =>
+      'Both sides have the same names, sizes and times throughout, so this may be one folder or file picked twice. To rule that out, rename one of them and compare again.',
+    mediaLocationDenied: () =>
+      'Photo and video hashes may be wrong: without access to photo locations, Android can alter these files as they are read.',
+    moved: ({ pairs, duplicates, noCopy, unchecked }) =>
+      [
+        `${count(noCopy, 'left-only file has', 'left-only files have')} no copy anywhere on the right.`,
+        `${count(pairs, 'file was', 'files were')} moved or renamed.`,
+        duplicates > 0 &&
+          `${count(duplicates, 'has no copy of its own, but duplicates', 'have no copy of their own, but duplicate')} another file on the right.`,
+        unchecked > 0 && `${count(unchecked, 'item', 'items')} could not be checked.`
+      ]
+        .filter(Boolean)
+        .join(' '),
+    hashesReused: () =>
+      'Files with the same size and time as in the comparison before this one were not read again.',
+    extended: ({ added, carried, gone }) =>
+      `${count(added, 'new file was', 'new files were')} added. ${count(carried + gone, 'old line was', 'old lines were')} carried over; old files were not rechecked.` +
+      (gone > 0
+        ? ` ${count(gone, 'listed file is', 'listed files are')} gone from the folder and ${plural(gone, 'is', 'are')} kept in the manifest.`
+        : '')
+  },
+  failure: {
+    storageGone: 'Storage no longer available',
+    diskFull: 'The drive is full',
+    writeFailed: 'The file could not be written',
+    unreadable: 'It could not be read',
+    notAManifest: 'Not a checksum manifest.',
+    lineTooLong: 'A manifest line is too long',
+    flawedManifest: 'This manifest cannot be extended',
+    tooManyEntries: 'Too many files',
+    tooDeep: 'Folders are nested too deeply',
+    sameSource: 'Both sides are the same folder or file',
+    outputIsBase: 'The output is the manifest being extended',
+    historyFull: 'Results cannot be saved',
+    historyDamaged: 'Some saved results are damaged',
+    unexpected: 'Something went wrong'
+  },
+  advice: {
+    storageGone: ({ name }) => `Reconnect the drive that holds “${name}”.`,
+    diskFull: ({ name }) => `There is no room for “${name}”. Free some space and try again.`,
+    writeFailed: ({ name }) => `Check that “${name}” and its drive are not read-only or faulty.`,
+    unreadable: ({ name }) => `Check that “${name}” still opens and that you have access to it.`,
+    notAManifest: ({ name, problem }) =>
+      `${problem && isAlgorithm(problem) ? `These look like ${problem} checksums, not SHA-256` : FILE[problem ?? 'malformed']} (${name}).`,
+    lineTooLong: ({ name, line }) => `In “${name}”, line ${line} is over the limit of 64 KiB.`,
+    flawedManifest: ({ name, line }) =>
+      `In “${name}”, line ${line} is malformed or conflicts with another. Correct it first, so that no old checksum is lost.`,
+    tooManyEntries: ({ name }) =>
+      `“${name}” is over the limit of ${number(MAX_ENTRIES)} entries. Work on its folders one at a time.`,
+    tooDeep: ({ name }) =>
+      `“${name}” is over the limit of ${number(MAX_DEPTH)} folder levels or 64 KiB a path.`,
+    sameSource: () =>
+      'Anything matches itself. Pick the original on one side and its copy on the other.',
+    outputIsBase: () => 'The old manifest is never changed. Choose a new file for the output.',
+    historyFull: () => 'Free some space on this device, or delete old jobs, and resume.',
+    historyDamaged: () => 'Your files are not affected. Run the job again to get its results back.',
+    unexpected: ({ detail }) => detail
+  }
+};

@@ -1,0 +1,79 @@
+import { formats } from '../format';
+
+const { count, number } = formats.en;
+
+/** The words that screens, reports, notifications and the command share. */
+export const results = {
+  type: { hash: 'Hash', compare: 'Compare' },
+  side: { left: 'Left', right: 'Right' },
+  kind: { folder: 'Folder', manifest: 'Manifest' },
+  status: {
+    match: 'Matching',
+    leftOnly: 'Left only',
+    rightOnly: 'Right only',
+    differ: 'Different',
+    error: 'Error'
+  },
+  /** Beside a number of results. */
+  total: {
+    match: 'Matching',
+    leftOnly: 'Left only',
+    rightOnly: 'Right only',
+    differ: 'Different',
+    error: 'Errors'
+  },
+  state: {
+    queued: 'Queued',
+    pausing: 'Pausing…',
+    cancelling: 'Cancelling…',
+    paused: 'Paused',
+    completed: 'Completed',
+    cancelled: 'Cancelled',
+    failed: 'Failed'
+  },
+  running: { hash: 'Hashing', compare: 'Comparing' },
+  action: { pause: 'Pause', resume: 'Resume', cancel: 'Cancel' },
+  both: (left: string, right: string) => `${left} and ${right}`,
+  verdict: {
+    identical: 'Identical',
+    unchangedSince: (date: string) => `Unchanged since ${date}`,
+    leftOut: (n: number) => `${count(n, 'item', 'items')} left out`,
+    differences: (n: number) => count(n, 'difference', 'differences'),
+    errors: (n: number) => count(n, 'error', 'errors'),
+    skipped: (n: number) => `${number(n)} skipped`,
+    gone: (n: number) => `${number(n)} gone`,
+    nothingCompared: 'Nothing to compare',
+    unproven: 'Not proven',
+    incomplete: 'Incomplete'
+  },
+  notification: {
+    progressChannel: 'Job progress',
+    outcomeChannel: 'Finished jobs',
+    files: (done: number, total: number | null) =>
+      total === null
+        ? count(done, 'file', 'files')
+        : `${number(done)} of ${count(total, 'file', 'files')}`
+  },
+  pausedBy: {
+    interruption: 'Samesum was closed before this job finished. Resume carries on from here.',
+    timeLimit: 'Android limits how long an app may work in the background. Open Samesum to resume.',
+    mediaLocation:
+      'Samesum needs access to photo locations to read files unaltered. Open it to resume.'
+  },
+  report: {
+    title: 'Samesum comparison report',
+    fileName: (title: string) => `${title} report`,
+    unfinished: (state: string) =>
+      `UNFINISHED (${state}): this comparison did not reach its end, so it proves nothing about the other files.`,
+    field: (label: string, value: string) => `${label}: ${value}`,
+    bytes: (n: number) => count(n, 'byte', 'bytes'),
+    time: 'Time',
+    verdict: 'Verdict',
+    warnings: 'Warnings',
+    differences: 'Differences',
+    allFiles: 'Files',
+    noDifferences: 'No differences.',
+    noneSoFar: 'No file differs among those compared.',
+    more: (n: number) => `${number(n)} more are in the text and JSON reports.`
+  }
+};

@@ -1,0 +1,79 @@
+import type { Language } from '@/types';
+
+const NO_BREAK = '\u00a0';
+
+// Numbers are formatted by hand: loading Intl takes longer than the command needs for a small job.
+const CONVENTIONS = {
+  en: {
+    locale: 'en-GB',
+    group: ',',
+    point: '.',
+    percent: '%',
+    units: ['B', 'kB', 'MB', 'GB', 'TB']
+  },
+  fr: {
+    locale: 'fr-FR',
+    group: NO_BREAK,
+    point: ',',
+    percent: `${NO_BREAK}%`,
+    units: ['o', 'ko', 'Mo', 'Go', 'To']
+  }
+};
+
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+function formatsFor(language: Language) {
+  const { locale, group, point, percent, units } = CONVENTIONS[language];
+  const number = (value: number) => String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, group);
+
+  const unitOf = (bytes: number) => {
+    const unit = units.findIndex((_, power) => bytes < 999.95 * 1000 ** power);
+    return unit < 0 ? units.length - 1 : unit;
+  };
+  const amount = (bytes: number, unit: number) =>
+    String(Math.round((bytes / 1000 ** unit) * 10) / 10).replace('.', point);
+  const bytes = (value: number) => `${amount(value, unitOf(value))} ${units[unitOf(value)]}`;
+
+  const dates = (options: Intl.DateTimeFormatOptions) => {
+    let formatter: Intl.DateTimeFormat | undefined;
+    return (time: number) => (formatter ??= new Intl.DateTimeFormat(locale, options)).format(time);
+  };
+  const day = { day: 'numeric', month: 'short' } as const;
+  const clock = { hour: '2-digit', minute: '2-digit' } as const;
+
+  /** Hermes has no Intl.PluralRules. French treats zero as singular. */
+  const plural = (count: number, one: string, many: string) =>
+    count === 1 || (language === 'fr' && count === 0) ? one : many;
+
+  return {
+    number,
+    plural,
+    /** A number with its noun: "1 file", "2,140 files". */
+    count: (count: number, one: string, many: string) =>
+      `${number(count)} ${plural(count, one, many)}`,
+    bytes,
+    /** The amount alone, in the unit that `bytes(total)` uses: the "37.9" of "37.9 of 61.2 GB". */
+    bytesIn: (value: number, total: number) => amount(value, unitOf(total)),
+    speed(bytesPerSecond: number) {
+      const figure =
+        bytesPerSecond < 10e6 ? amount(bytesPerSecond, 2) : number(bytesPerSecond / 1e6);
+      return `${figure} ${units[2]}/s`;
+    },
+    percent: (fraction: number) => `${Math.floor(fraction * 100)}${percent}`,
+    /** "6:52" or "1:06:52". */
+    duration(ms: number) {
+      const seconds = Math.floor(ms / 1000);
+      const minutes = Math.floor(seconds / 60);
+      const lead =
+        minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
+      return `${lead}:${twoDigits(seconds % 60)}`;
+    },
+    time: dates(clock),
+    dayAndMonth: dates(day),
+    date: dates({ ...day, year: 'numeric' }),
+    dateAndTime: dates({ ...day, year: 'numeric', ...clock })
+  };
+}
+
+export const formats = { en: formatsFor('en'), fr: formatsFor('fr') };
+export type Formats = ReturnType<typeof formatsFor>;

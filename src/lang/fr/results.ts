@@ -1,0 +1,77 @@
+import type { results as english } from '../en/results';
+import { formats } from '../format';
+
+const { count, number } = formats.fr;
+
+export const results: typeof english = {
+  type: { hash: 'Empreintes', compare: 'Comparaison' },
+  side: { left: 'Gauche', right: 'Droite' },
+  kind: { folder: 'Dossier', manifest: 'Manifeste' },
+  status: {
+    match: 'Conforme',
+    leftOnly: 'À gauche seul',
+    rightOnly: 'À droite seul',
+    differ: 'Différent',
+    error: 'Erreur'
+  },
+  total: {
+    match: 'Conformes',
+    leftOnly: 'À gauche',
+    rightOnly: 'À droite',
+    differ: 'Différents',
+    error: 'Erreurs'
+  },
+  state: {
+    queued: 'En attente',
+    pausing: 'Mise en pause…',
+    cancelling: 'Annulation…',
+    paused: 'En pause',
+    completed: 'Terminé',
+    cancelled: 'Annulé',
+    failed: 'Échec'
+  },
+  running: { hash: 'Calcul en cours', compare: 'Comparaison en cours' },
+  action: { pause: 'Pause', resume: 'Reprendre', cancel: 'Annuler' },
+  both: (left, right) => `${left} et ${right}`,
+  verdict: {
+    identical: 'Identique',
+    unchangedSince: date => `Inchangé depuis le ${date}`,
+    leftOut: n => count(n, 'élément écarté', 'éléments écartés'),
+    differences: n => count(n, 'différence', 'différences'),
+    errors: n => count(n, 'erreur', 'erreurs'),
+    skipped: n => count(n, 'ignoré', 'ignorés'),
+    gone: n => count(n, 'disparu', 'disparus'),
+    nothingCompared: 'Rien à comparer',
+    unproven: 'Non prouvé',
+    incomplete: 'Incomplet'
+  },
+  notification: {
+    progressChannel: 'Avancement des tâches',
+    outcomeChannel: 'Tâches terminées',
+    files: (done, total) =>
+      count(done, 'fichier', 'fichiers') + (total === null ? '' : ` sur ${number(total)}`)
+  },
+  pausedBy: {
+    interruption:
+      'Samesum a été fermé avant la fin de cette tâche. Elle reprendra où elle en était.',
+    timeLimit: 'Android limite la durée du travail en arrière-plan. Ouvrez Samesum pour reprendre.',
+    mediaLocation:
+      'Samesum doit accéder à la position des photos pour les lire sans altération. Ouvrez-le pour reprendre.'
+  },
+  report: {
+    title: 'Rapport de comparaison Samesum',
+    fileName: title => `Rapport ${title}`,
+    unfinished: state =>
+      `INACHEVÉ (${state})\u00a0: cette comparaison n’est pas allée à son terme et ne prouve rien pour les autres fichiers.`,
+    field: (label, value) => `${label}\u00a0: ${value}`,
+    bytes: n => count(n, 'octet', 'octets'),
+    time: 'Date',
+    verdict: 'Verdict',
+    warnings: 'Avertissements',
+    differences: 'Différences',
+    allFiles: 'Fichiers',
+    noDifferences: 'Aucune différence.',
+    noneSoFar: 'Aucun des fichiers comparés ne diffère.',
+    more: n => `${count(n, 'autre figure', 'autres figurent')} dans les rapports texte et JSON.`
+  }
+};
