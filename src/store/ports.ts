@@ -13,6 +13,8 @@ export type DocumentKind = 'manifest' | 'text' | 'json';
 
 /** Pickers resolve with null when cancelled, and reject when they fail. */
 export interface Documents {
+  /** True where a pick lists a folder as it was then, so that each new job needs a new pick. */
+  foldersAreSnapshots?: boolean;
   pickFolder(): Promise<FolderRef | null>;
   pickManifest(): Promise<FileRef | null>;
   /** The create-document picker. It may return a file that already has content. */

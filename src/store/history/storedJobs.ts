@@ -1,0 +1,98 @@
+import { refsOf } from '@/engine/job';
+import { splitLogId } from '@/engine/log/ref';
+import type { Job } from '@/types';
+import type { JobsById } from '../jobs/slice';
+import type { KeyValueStore } from '../ports';
+import { Turns } from '../turns';
+import { JOB_PREFIX, jobKey } from './keys';
+import type { StoredPages } from './storedPages';
+
+function parseJob(key: string, text: string | null): Job | null {
+  try {
+    const job = JSON.parse(text ?? '') as Job;
+    const whole = job.counts && job.log.id && job.notices && refsOf(job).every(ref => ref.uri);
+    if (whole && jobKey(job.id) === key) return job;
+  } catch {
+    // Reported below, like a record that parses and is not a job.
+  }
+  console.warn(`${key} is damaged, and is left as it is`);
+  return null;
+}
+
+/**
+ * Job records on the key-value store, a job a row: Android cannot read a row over 2 MB, and a
+ * running job should not rewrite a thousand others. Only rows that were read are ever removed.
+ */
+export class StoredJobs {
+  private readonly stored = new Map<string, Job>();
+  private readonly turns = new Turns();
+  private sweepDue = true;
+
+  constructor(
+    private readonly rows: KeyValueStore,
+    private readonly pages: StoredPages,
+    private readonly exists: (jobId: string) => boolean
+  ) {}
+
+  async load(): Promise<JobsById> {
+    const keys = (await this.rows.getAllKeys()).filter(key => key.startsWith(JOB_PREFIX));
+    for (const [key, text] of keys.length > 0 ? await this.rows.multiGet(keys) : []) {
+      const job = parseJob(key, text);
+      if (job) this.stored.set(job.id, job);
+    }
+    return Object.fromEntries(this.stored);
+  }
+
+  /** Stores what differs from the stored rows, so each call also retries what failed before. */
+  save(jobs: JobsById): Promise<void> {
+    return this.turns.take(async () => {
+      // Removing comes first, since it makes the room that a full store needs.
+      await this.removeDeleted(jobs);
+      await this.sweep();
+      await this.writeChanged(jobs);
+      await this.sweep();
+    });
+  }
+
+  private async removeDeleted(jobs: JobsById): Promise<void> {
+    const deleted = [...this.stored.keys()].filter(id => !jobs[id]);
+    if (deleted.length === 0) return;
+    await this.rows.multiRemove(deleted.map(jobKey));
+    for (const id of deleted) this.stored.delete(id);
+    this.sweepDue = true;
+  }
+
+  private async writeChanged(jobs: JobsById): Promise<void> {
+    const changed = Object.values(jobs).filter(job => job !== this.stored.get(job.id));
+    const covered = [];
+    // A job's pages are stored before the cursor and counts that cover them.
+    for (const job of changed) if ((await this.flushLogs(job)) === 0) covered.push(job);
+    if (covered.length > 0) {
+      await this.rows.multiSet(covered.map(job => [jobKey(job.id), JSON.stringify(job)]));
+    }
+    for (const job of covered) this.stored.set(job.id, job);
+    this.sweepDue ||= covered.some(
+      job => job.state !== 'running' && splitLogId(job.log.id).run > 1
+    );
+    if (covered.length < changed.length)
+      throw new Error('A job is waiting for its results to be stored');
+  }
+
+  private async flushLogs(job: Job): Promise<number> {
+    let unstored = 0;
+    for (const log of [job.log, ...job.earlierLogs]) unstored += await this.pages.flush(log.id);
+    return unstored;
+  }
+
+  /** Frees the pages of deleted jobs, and of runs that a later run has overtaken. */
+  private async sweep(): Promise<void> {
+    if (!this.sweepDue) return;
+    await this.pages.remove(logId => {
+      const { jobId, run } = splitLogId(logId);
+      const job = this.stored.get(jobId);
+      if (!job) return !this.exists(jobId);
+      return run < splitLogId(job.log.id).run && !job.earlierLogs.some(log => log.id === logId);
+    });
+    this.sweepDue = false;
+  }
+}

@@ -1,0 +1,46 @@
+import { writeText } from '@/engine/content';
+import { describePick } from '@/engine/sides/root';
+import { htmlReport } from '@/report/html';
+import { jsonReport } from '@/report/json';
+import { reportOf, type Report } from '@/report/model';
+import { textReport } from '@/report/text';
+import type { CompareJob, HashJob } from '@/types';
+import { inDialogue } from './dialogue';
+import { fileNameFor } from './picks';
+import type { Platform } from './ports';
+import { selectWords } from './selectors';
+
+const nameOf = ({ job, words }: Report, extension: string) =>
+  fileNameFor(words.report.fileName(words.title(job)), extension);
+
+const withReport = <Value>(
+  job: CompareJob,
+  use: (report: Report, platform: Platform) => Promise<Value>
+) =>
+  inDialogue((_, getState, { platform, pages }) =>
+    use(reportOf(job, pages, selectWords(getState())), platform)
+  );
+
+/** Writes the plain-text report to a file that the user creates, and resolves with that file. */
+export const exportReport = (job: CompareJob) =>
+  withReport(job, async (report, { documents, storage }) => {
+    const file = await documents.create(nameOf(report, 'txt'), 'text');
+    if (!file) return null;
+    await writeText(storage, file, textReport(report));
+    await documents.deliver(file);
+    return file;
+  });
+
+export const shareReport = (job: CompareJob, form: 'pdf' | 'json') =>
+  withReport(job, async (report, { documents, storage }) => {
+    if (form === 'pdf') return documents.sharePdf(nameOf(report, form), await htmlReport(report));
+    const file = await documents.createTemporary(nameOf(report, form));
+    await writeText(storage, file, jsonReport(report));
+    await documents.share(file, 'json');
+  });
+
+export const shareOutput = ({ output }: HashJob) =>
+  inDialogue(async (_, __, { platform }) => {
+    await describePick(platform.storage, output);
+    await platform.documents.share(output, 'manifest');
+  });
