@@ -47,6 +47,10 @@ module.exports = defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' }
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['bench/browser{.mjs,/**}', 'dev/screenshots.mjs'],
+    languageOptions: { globals: globals.browser }
+  },
   forbid(
     ['src/{engine,types}/**'],
     hostPackages,

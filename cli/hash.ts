@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { accessSync, constants, lstatSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { parseArgs } from 'node:util';
+import { JobError } from '@/engine/failure';
+import { newJob } from '@/engine/job';
+import { wholeLog } from '@/engine/log/read';
+import { manifestText, saveManifest } from '@/engine/manifest/write';
+import type { Host } from '@/engine/ports';
+import { protectBase } from '@/engine/run';
+import { words } from '@/lang';
+import type { HashJob } from '@/types';
+import { STANDARD_OUTPUT } from './node/storage';
+import { atPath, inspect, openHost, refTo, runInTerminal } from './session';
+import { EXIT, print, Refusal, warn } from './terminal';
+
+const OPTIONS = {
+  output: { type: 'string', short: 'o' },
+  extend: { type: 'string' },
+  force: { type: 'boolean', default: false },
+  crlf: { type: 'boolean', default: false },
+  'no-hidden': { type: 'boolean', default: false },
+  'ignore-system': { type: 'boolean', default: false }
+} as const;
+
+const exists = (path: string) =>
+  atPath(path, () => lstatSync(path, { throwIfNoEntry: false })) !== undefined;
+
+function checkOutput(path: string, force: boolean): void {
+  if (path === '') throw new Refusal('the output needs a file name');
+  atPath(dirname(path), folder => accessSync(folder, constants.W_OK));
+  if (!exists(path) && !path.endsWith('/')) return;
+  if (!inspect(path).isFile()) throw new Refusal(`${path}: not a regular file`);
+  if (!force) throw new Refusal(`${path} already exists. Use --force to replace it.`);
+}
+
+async function explainResults(job: HashJob, { pages }: Host): Promise<void> {
+  if (job.counts.error + job.counts.rightOnly > 0) {
+    for await (const results of wholeLog(pages, job.log)) {
+      for (const { path, status, note } of results) {
+        if (note?.kind === 'failed') warn(`skipped ${path}: ${words.en.cause[note.cause]}`);
+        if (status === 'rightOnly') warn(`gone, but kept in the manifest: ${path}`);
+      }
+    }
+  }
+  for (const notice of job.notices) warn(words.en.notice(notice));
+}
+
+export async function hash(args: string[]): Promise<number> {
+  const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
+  if (positionals.length !== 1) throw new Refusal('hash takes one folder. See samesum --help.');
+  const [folder] = positionals;
+  const path = values.output === '-' ? undefined : values.output;
+  if (!inspect(folder).isDirectory()) throw new Refusal(`${folder}: not a folder`);
+  if (values.extend !== undefined && inspect(values.extend).isDirectory()) {
+    throw new Refusal(`${values.extend}: a folder, not a manifest`);
+  }
+  if (path !== undefined) checkOutput(path, values.force);
+
+  const host = await openHost();
+  const started: HashJob = newJob(randomUUID(), {
+    type: 'hash',
+    source: refTo(folder),
+    output: refTo(path ?? STANDARD_OUTPUT),
+    base: values.extend === undefined ? null : refTo(values.extend),
+    lineEnding: values.crlf ? 'CRLF' : 'LF',
+    includeHidden: !values['no-hidden'],
+    ignoreSystem: values['ignore-system']
+  });
+  await protectBase(started, host.storage);
+  const job = await runInTerminal(started, host);
+  if (job.failure) throw new JobError(job.failure);
+
+  const ending = job.state === 'completed' ? 'completed' : 'cancelled';
+  if (path === undefined) {
+    await print(manifestText(job, ending, host.pages));
+  } else if (ending === 'cancelled' && exists(path)) {
+    throw new Refusal(`cancelled. ${path} is unchanged.`);
+  } else {
+    // Again, since the file may have appeared while the folder was read.
+    checkOutput(path, values.force);
+    await saveManifest(job, ending, host);
+  }
+
+  await explainResults(job, host);
+  if (ending === 'cancelled') throw new Refusal('cancelled. The manifest is partial.');
+  if (job.counts.error > 0)
+    throw new Refusal(`the manifest is incomplete: ${words.en.verdict.skipped(job.counts.error)}.`);
+  return job.counts.rightOnly > 0 ? EXIT.differences : EXIT.clean;
+}

@@ -1,0 +1,54 @@
+import { availableParallelism } from 'node:os';
+import { Worker } from 'node:worker_threads';
+import type { Tasks } from './tasks';
+
+/** No drive feeds more threads than this. */
+const MAX_THREADS = 16;
+
+export class Thread {
+  /** Hash runs that have a file open here, and so will call again. */
+  runs = 0;
+  private readonly worker: Worker;
+  /** A worker answers in the order it was asked. */
+  private readonly calls: { resolve(value: never): void; reject(error: Error): void }[] = [];
+  private failure: Error | null = null;
+
+  constructor(script: string) {
+    this.worker = new Worker(script, { trackUnmanagedFds: false })
+      .on('message', (answer: unknown) => this.calls.shift()?.resolve(answer as never))
+      .on('error', error => {
+        this.failure = error;
+        for (const call of this.calls.splice(0)) call.reject(error);
+      });
+  }
+
+  get load(): number {
+    return this.calls.length + this.runs;
+  }
+
+  call<Name extends keyof Tasks>(name: Name, ...values: Parameters<Tasks[Name]>) {
+    return new Promise<ReturnType<Tasks[Name]>>((resolve, reject) => {
+      if (this.failure) return reject(this.failure);
+      this.calls.push({ resolve, reject });
+      this.worker.postMessage([name, ...values]);
+    });
+  }
+
+  stop(): Promise<number> {
+    return this.worker.terminate();
+  }
+}
+
+/** A worker thread for each core. */
+export class Threads {
+  readonly all: Thread[];
+
+  constructor(script: string) {
+    const length = Math.min(availableParallelism(), MAX_THREADS);
+    this.all = Array.from({ length }, () => new Thread(script));
+  }
+
+  least(cost: (thread: Thread) => number): Thread {
+    return this.all.reduce((best, thread) => (cost(thread) < cost(best) ? thread : best));
+  }
+}
