@@ -1,0 +1,33 @@
+import { spawnSync } from 'node:child_process';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+
+export const BUILT = join(__dirname, '../../dist/cli');
+
+const made = [];
+afterAll(() => made.forEach(folder => rmSync(folder, { recursive: true, force: true })));
+
+/** A new temporary folder that holds `{ path: content }`. */
+export function realFolder(files = {}) {
+  const root = mkdtempSync(join(tmpdir(), 'samesum-'));
+  made.push(root);
+  for (const [path, content] of Object.entries(files)) {
+    mkdirSync(dirname(join(root, path)), { recursive: true });
+    writeFileSync(join(root, path), content);
+  }
+  return root;
+}
+
+export const realFile = (content, name = 'list.sha256') =>
+  join(realFolder({ [name]: content }), name);
+
+export function samesum(args, options = {}) {
+  const command = [join(BUILT, 'samesum.js'), ...args];
+  return spawnSync(process.execPath, command, { encoding: 'utf8', maxBuffer: 1e9, ...options });
+}
+
+export function compareJson(...args) {
+  const { status, stdout } = samesum(['compare', '--json', ...args]);
+  return { status, ...JSON.parse(stdout) };
+}

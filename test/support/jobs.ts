@@ -1,0 +1,80 @@
+import { JobControl } from '@/engine/control';
+import { newJob } from '@/engine/job';
+import { wholeLog } from '@/engine/log/read';
+import { runJob } from '@/engine/run';
+import { memoryHasher } from '../standins/memoryHasher';
+import { MemoryStorage } from '../standins/memoryStorage';
+
+const FILTERS = { includeHidden: true, ignoreSystem: false };
+
+export const counts = some => ({
+  match: 0,
+  leftOnly: 0,
+  rightOnly: 0,
+  differ: 0,
+  error: 0,
+  ...some
+});
+
+let lastId = 0;
+
+export const hashJob = (source, output, changes = {}) =>
+  newJob(`job-${++lastId}`, {
+    type: 'hash',
+    source,
+    output,
+    base: null,
+    lineEnding: 'LF',
+    ...FILTERS,
+    ...changes
+  });
+
+const sideOf = ref => ({ kind: ref.uri.endsWith('.sha256') ? 'manifest' : 'folder', ref });
+
+export const compareJob = (left, right, changes = {}) =>
+  newJob(`job-${++lastId}`, {
+    type: 'compare',
+    left: sideOf(left),
+    right: sideOf(right),
+    stripPrefix: { left: '', right: '' },
+    findMoved: false,
+    unchangedSince: null,
+    ...FILTERS,
+    ...changes
+  });
+
+export async function resultsOf(job, pages) {
+  const results = [];
+  for await (const page of wholeLog(pages, job.log)) results.push(...page);
+  return results;
+}
+
+export const statusesOf = results =>
+  Object.fromEntries(results.map(({ path, status }) => [path, status]));
+
+/** The engine alone, on drives in memory. `run` gives the job as it ended, with its `results`. */
+export function memoryEngine(hasherOptions) {
+  const storage = new MemoryStorage();
+  const held = new Map();
+  const pages = {
+    put: (log, page, results) => void held.set(`${log}:${page}`, results),
+    get: async (log, page) => held.get(`${log}:${page}`) ?? null,
+    flush: async () => 0
+  };
+  const host = { storage, pages, hasher: memoryHasher(storage, hasherOptions) };
+
+  async function run(job, control = new JobControl(), observe = () => {}) {
+    const { progress, ...ending } = await runJob(job, host, control, observe);
+    return { ...job, ...progress, ...ending, results: await resultsOf(progress, pages) };
+  }
+
+  /** Pauses or cancels the job as it opens a file. */
+  function runUntil(job, uri, action = 'pause') {
+    const control = new JobControl();
+    storage.before = (operation, at) =>
+      void (operation === 'read' && at === uri && control[action]());
+    return run(job, control).finally(() => (storage.before = () => {}));
+  }
+
+  return { storage, host, run, runUntil };
+}
