@@ -30,14 +30,17 @@ const ACTIONS: Partial<Record<string, ServiceEvent['action']>> = {
 
 let channelName: string | undefined;
 
-/** What ends the service's tasks; null while no service runs. */
+/** Null unless a job is working. */
 let taskEnders: (() => void)[] | null = null;
+
+/** In the background, timers fire only while one of Notifee's tasks is pending. */
+const untilStopped = () => new Promise<void>(end => (taskEnders ? taskEnders.push(end) : end()));
 
 /** Notifee reads its text as HTML. */
 const asText = (text: string) => text.replace(/[&<>]/g, mark => `&#${mark.charCodeAt(0)};`);
 
 /** A working status starts or updates the service, and rejects if Android refuses to start it. */
-export async function display(status: JobStatus, resumeOpensApp: boolean): Promise<void> {
+export async function display(status: JobStatus): Promise<void> {
   const { jobId, channel, title, body, working, percent, actions } = status;
   if (channel !== channelName) {
     await notifee.createChannel({
@@ -50,42 +53,33 @@ export async function display(status: JobStatus, resumeOpensApp: boolean): Promi
     channelName = channel;
   }
 
-  const enders = taskEnders;
   if (working) taskEnders ??= [];
-  try {
-    await notifee.displayNotification({
-      id: working ? WORKING : PAUSED,
-      title: asText(title),
-      body: asText(body),
-      data: { jobId },
-      android: {
-        channelId: CHANNEL,
-        // The expo-notifications config plugin makes this drawable.
-        smallIcon: 'notification_icon',
-        asForegroundService: working,
-        foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_DATA_SYNC],
-        ongoing: working,
-        autoCancel: false,
-        onlyAlertOnce: true,
-        progress: {
-          max: 100,
-          current: Math.floor(percent ?? 0),
-          indeterminate: working && percent === null
-        },
-        pressAction: { id: 'default', launchActivity: 'default' },
-        actions: actions.map(({ action, label }) => ({
-          title: asText(label),
-          pressAction: {
-            id: action,
-            ...(action === 'resume' && resumeOpensApp && { launchActivity: 'default' })
-          }
-        }))
-      }
-    });
-  } catch (error) {
-    taskEnders = enders;
-    throw error;
-  }
+  await notifee.displayNotification({
+    id: working ? WORKING : PAUSED,
+    title: asText(title),
+    body: asText(body),
+    data: { jobId },
+    android: {
+      channelId: CHANNEL,
+      // The expo-notifications config plugin makes this drawable.
+      smallIcon: 'notification_icon',
+      asForegroundService: working,
+      foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_DATA_SYNC],
+      ongoing: working,
+      autoCancel: false,
+      onlyAlertOnce: true,
+      progress: {
+        max: 100,
+        current: Math.floor(percent ?? 0),
+        indeterminate: working && percent === null
+      },
+      pressAction: { id: 'default', launchActivity: 'default' },
+      actions: actions.map(({ action, label }) => ({
+        title: asText(label),
+        pressAction: { id: action }
+      }))
+    }
+  });
 }
 
 export const removePaused = () => notifee.cancelDisplayedNotification(PAUSED);
@@ -107,12 +101,12 @@ export function listen(handle: (event: ServiceEvent) => Promise<void>): void {
 
   async function onEvent({ type, detail }: Event) {
     if (type === EventType.PRESS || type === EventType.ACTION_PRESS) await onPress(detail);
+    // A job whose service was refused has only this task to get it as far as a pause.
+    else if (type === EventType.DELIVERED && detail.notification?.id === PAUSED)
+      await untilStopped();
   }
 
-  // In the background, timers fire only while this task or an event's is pending.
-  notifee.registerForegroundService(
-    () => new Promise<void>(end => (taskEnders ? taskEnders.push(end) : end()))
-  );
+  notifee.registerForegroundService(untilStopped);
   notifee.onBackgroundEvent(onEvent);
   notifee.onForegroundEvent(onEvent);
 

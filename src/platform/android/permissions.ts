@@ -1,6 +1,7 @@
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
-import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 import type { Permissions } from '@/store/ports';
+import { answerOf } from './systemScreen';
 
 const MEDIA_LOCATION = 'android.permission.ACCESS_MEDIA_LOCATION';
 const ANDROID_10 = 29;
@@ -15,16 +16,17 @@ export const permissions: Permissions = {
 
   async requestMediaLocation() {
     if (!hidesLocation()) return true;
-    const answer = await PermissionsAndroid.request(MEDIA_LOCATION);
+    const answer = await answerOf(PermissionsAndroid.request(MEDIA_LOCATION));
     // Android has stopped showing its dialog, so the app's settings are the only way left.
     if (answer === 'never_ask_again') await Linking.openSettings();
     return answer === 'granted';
   },
 
   async requestNotifications() {
+    if ((await getPermissionsAsync()).status === 'granted') return true;
     // The status is `denied` before the first question too, so it cannot say whether to ask.
-    const ask = askedForNotifications ? getPermissionsAsync : requestPermissionsAsync;
+    if (askedForNotifications || AppState.currentState !== 'active') return false;
     askedForNotifications = true;
-    return (await ask()).status === 'granted';
+    return (await answerOf(requestPermissionsAsync()))?.status === 'granted';
   }
 };

@@ -3,6 +3,7 @@ import type { DocumentKind } from '@/store/ports';
 import type { FileRef } from '@/types';
 import { inspect } from './listing';
 import { native } from './native';
+import { answerOf } from './systemScreen';
 import { INTERNAL, parseUri, placeOfUri } from './uris';
 
 export const MIME_TYPES: Record<DocumentKind, string> = {
@@ -11,8 +12,6 @@ export const MIME_TYPES: Record<DocumentKind, string> = {
   text: 'text/plain',
   json: 'application/json'
 };
-
-let openPickers = 0;
 
 async function toRef(uri: string): Promise<FileRef> {
   const place = placeOfUri(uri);
@@ -28,13 +27,8 @@ async function toRef(uri: string): Promise<FileRef> {
 }
 
 async function pick(showPicker: () => Promise<string | null>): Promise<FileRef | null> {
-  openPickers++;
-  try {
-    const uri = await showPicker();
-    return uri ? await toRef(uri) : null;
-  } finally {
-    openPickers--;
-  }
+  const uri = await answerOf(showPicker());
+  return uri ? await toRef(uri) : null;
 }
 
 export const pickFolder = () =>
@@ -56,8 +50,6 @@ export const create = (suggestedName: string, kind: DocumentKind) =>
   pick(() => native.createDocument(suggestedName, MIME_TYPES[kind]));
 
 export async function keepOnly(uris: ReadonlySet<string>): Promise<void> {
-  // An open picker's grant is not in `uris` yet. A later call releases what this one leaves.
-  if (openPickers > 0) return;
   const kept = new Set([...uris].map(decodeURIComponent));
   for (const grant of await native.grants()) {
     if (!kept.has(decodeURIComponent(grant))) await native.releaseGrant(grant);

@@ -44,11 +44,13 @@ async function showWorking(status: JobStatus): Promise<void> {
   const starting = shown?.status.jobId !== status.jobId;
   if (starting) await native.keepAwake(true);
   try {
-    await ongoing.display(status, false);
+    await ongoing.display(status);
   } catch (error) {
     // Android refuses to start a service from the background, and would freeze the job unseen.
-    // A paused job has a Resume button, from which a start is allowed.
-    if (!shown && AppState.currentState !== 'active') askToPause(status);
+    if (!shown && AppState.currentState !== 'active') {
+      askToPause(status);
+      await ongoing.display({ ...status, working: false });
+    }
     throw error;
   }
   shown = { status, at };
@@ -66,8 +68,7 @@ export const service: JobService = {
   show: status =>
     status.working
       ? inOrder(() => showWorking(status))
-      : // Only opening the app gives it another six hours.
-        inOrder(() => ongoing.display(status, timeLimit.reached), rest),
+      : inOrder(() => ongoing.display(status), rest),
 
   stop: () => inOrder(ongoing.removePaused, rest),
 

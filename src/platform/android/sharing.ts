@@ -6,6 +6,7 @@ import type { DocumentKind } from '@/store/ports';
 import type { FileRef } from '@/types';
 import { MIME_TYPES } from './pickers';
 import { read } from './reader';
+import { answerOf } from './systemScreen';
 import { isPrivate } from './uris';
 import { write } from './writer';
 
@@ -49,12 +50,12 @@ async function privateCopy(file: FileRef): Promise<FileRef> {
 export async function share(file: FileRef, kind: DocumentKind): Promise<void> {
   // expo-sharing takes only the app's own files.
   const { uri } = isPrivate(file.uri) ? file : await privateCopy(file);
-  await shareAsync(uri, { mimeType: MIME_TYPES[kind] });
+  await answerOf(shareAsync(uri, { mimeType: MIME_TYPES[kind] }));
 }
 
 export async function sharePdf(name: string, html: string): Promise<void> {
   const printed = await printToFileAsync({ html });
   const named = newTemporaryFile(name);
   await new File(printed.uri).move(named);
-  await shareAsync(named.uri, { mimeType: 'application/pdf' });
+  await answerOf(shareAsync(named.uri, { mimeType: 'application/pdf' }));
 }

@@ -20,15 +20,11 @@ export class TimeLimit {
     });
   }
 
-  get reached(): boolean {
-    return this.minutes >= ALLOWED_MINUTES;
-  }
-
   start(): void {
     if (Number(Platform.Version) < ANDROID_15) return;
     this.timer ??= setInterval(() => {
       if (AppState.currentState !== 'active') this.minutes++;
-      if (this.reached) this.onReached();
+      if (this.minutes >= ALLOWED_MINUTES) this.onReached();
     }, MINUTE_MS);
   }
 
