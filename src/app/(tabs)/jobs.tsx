@@ -1,0 +1,1 @@
+export { Jobs as default } from '@/screens/jobs/Jobs';

@@ -1,0 +1,5 @@
+import { Article } from '@/screens/settings/Article';
+
+export default function HelpPage() {
+  return <Article page="help" />;
+}

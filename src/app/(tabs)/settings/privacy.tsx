@@ -1,0 +1,5 @@
+import { Article } from '@/screens/settings/Article';
+
+export default function PrivacyPage() {
+  return <Article page="privacy" />;
+}

@@ -1,0 +1,1 @@
+export { Extend as default } from '@/screens/start/Extend';

@@ -1,0 +1,31 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { radius, size, space } from '@/theme';
+import { usePalette } from './palette';
+
+export function Card({ style, ...rest }: ViewProps) {
+  return <View {...rest} style={[styles.card, { backgroundColor: usePalette().card }, style]} />;
+}
+
+/** A card of rows, with a hairline between them that starts where their text does. */
+export function Group({ children }: { children: ReactNode }) {
+  const backgroundColor = usePalette().hairline;
+  return (
+    <Card style={styles.group}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <View style={[styles.hairline, { backgroundColor }]} />}
+            {row}
+          </Fragment>
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.card, padding: space.l, gap: space.s },
+  group: { padding: 0, gap: 0 },
+  hairline: { height: 1, marginLeft: space.l + size.icon + space.m }
+});

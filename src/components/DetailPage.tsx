@@ -1,0 +1,94 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space } from '@/theme';
+import { IconButton, type Action } from './Button';
+import { layout, useScreenStyle } from './layout';
+import { closePage } from './navigation';
+import { usePalette } from './palette';
+import { Text } from './Text';
+import { useWords } from './words';
+
+export type ScrollProps = Pick<
+  ScrollViewProps,
+  | 'onScroll'
+  | 'scrollEventThrottle'
+  | 'keyboardShouldPersistTaps'
+  | 'contentContainerStyle'
+  | 'tabIndex'
+>;
+
+interface Props {
+  /** Shown in the top bar once the hero has scrolled away. */
+  title: string;
+  withoutHero?: boolean;
+  action?: Required<Action>;
+  footer?: ReactNode;
+  /** A function, where the content is a list that does its own scrolling. */
+  children: ReactNode | ((scroll: ScrollProps) => ReactNode);
+}
+
+/** A page over the tabs, with floating buttons at the top and its actions at the bottom. */
+export function DetailPage({ title, withoutHero, action, footer, children }: Props) {
+  const t = useWords();
+  const { screen } = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const [scrolled, setScrolled] = useState(false);
+  const scroll = useMemo<ScrollProps>(
+    () => ({
+      onScroll: event => setScrolled(event.nativeEvent.contentOffset.y > space.xxl),
+      scrollEventThrottle: 32,
+      keyboardShouldPersistTaps: 'handled',
+      contentContainerStyle: layout.scrollContent,
+      tabIndex: 0
+    }),
+    []
+  );
+
+  return (
+    <View style={[useScreenStyle(), { paddingBottom: bottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <View
+          style={[
+            !withoutHero && styles.floating,
+            scrolled ? { backgroundColor: screen } : styles.seeThrough
+          ]}
+        >
+          <View style={[layout.column, layout.line, styles.buttons, styles.seeThrough]}>
+            <IconButton icon="close" label={t.common.close} onPress={closePage} />
+            <View style={layout.fill} aria-hidden>
+              {(scrolled || withoutHero) && (
+                <Text variant="value" numberOfLines={1} centred>
+                  {title}
+                </Text>
+              )}
+            </View>
+            {action ? <IconButton {...action} /> : <View style={styles.noAction} />}
+          </View>
+        </View>
+        {typeof children === 'function' ? (
+          children(scroll)
+        ) : (
+          <ScrollView {...scroll} contentContainerStyle={[layout.scrollContent, layout.stack]}>
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={[layout.column, layout.stack, styles.footer]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  floating: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  seeThrough: { pointerEvents: 'box-none' },
+  buttons: { paddingHorizontal: space.m, paddingTop: space.m, paddingBottom: space.xs },
+  noAction: { width: size.target },
+  footer: { paddingTop: space.s, paddingBottom: space.l }
+});

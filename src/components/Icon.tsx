@@ -1,0 +1,16 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { size as sizes, type Tone } from '@/theme';
+import { usePalette } from './palette';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface Props {
+  name: IconName;
+  tone?: Tone;
+  size?: number;
+}
+
+/** Always decoration: a word or a label beside it carries the meaning. */
+export function Icon({ name, tone = 'quiet', size = sizes.icon }: Props) {
+  return <Ionicons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
+}

@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, size, space, type Tone } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { usePalette } from './palette';
+import { Text } from './Text';
+import { Touch } from './Touch';
+
+interface RowProps {
+  icon: IconName;
+  label: string;
+  hint?: string;
+  tone?: Tone;
+}
+
+/** The control drops below the label where the two do not fit side by side. */
+export function Row({ icon, label, hint, tone, children }: RowProps & { children?: ReactNode }) {
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} tone={tone} />
+      <View style={styles.content}>
+        <View style={[styles.words, hint !== undefined && styles.wrapping]}>
+          <Text tone={tone}>{label}</Text>
+          {hint !== undefined && (
+            <Text variant="caption" tone="quiet">
+              {hint}
+            </Text>
+          )}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+export function ActionRow({ onPress, ...row }: RowProps & { onPress(): void }) {
+  return (
+    <Touch aria-label={row.label} accessibilityHint={row.hint} onPress={() => onPress()}>
+      <View style={styles.withEnd}>
+        <Row {...row} />
+        {!row.tone && <Icon name="chevron-forward" size={size.smallIcon} />}
+      </View>
+    </Touch>
+  );
+}
+
+interface SwitchRowProps extends RowProps {
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
+  const { primary, switchOff, white } = usePalette();
+  return (
+    <Touch
+      role="switch"
+      aria-checked={value}
+      aria-label={row.label}
+      accessibilityHint={row.hint}
+      onPress={() => onChange(!value)}
+    >
+      <View style={styles.withEnd}>
+        <Row {...row} />
+        <View
+          style={[
+            styles.track,
+            value && styles.on,
+            { backgroundColor: value ? primary : switchOff }
+          ]}
+        >
+          <View style={[styles.thumb, { backgroundColor: white }]} />
+        </View>
+      </View>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.xs
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s
+  },
+  words: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
+  wrapping: { flexBasis: '50%' },
+  withEnd: { flexDirection: 'row', alignItems: 'center', paddingRight: space.l },
+  track: { width: 46, padding: 3, borderRadius: radius.pill },
+  on: { alignItems: 'flex-end' },
+  thumb: { width: size.icon, height: size.icon, borderRadius: radius.pill }
+});

@@ -1,0 +1,44 @@
+import { useIsFocused } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { selectRunningJob, useAppSelector } from '@/store';
+import { space } from '@/theme';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { layout } from './layout';
+import { jobIcons } from './looks';
+import { openJob } from './navigation';
+import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
+import { Touch } from './Touch';
+import { useWords } from './words';
+
+/** Keeps the running job in sight, above the tab bar. */
+export function RunningJob() {
+  const t = useWords();
+  const focused = useIsFocused();
+  const job = useAppSelector(state => (focused ? selectRunningJob(state) : undefined));
+  if (!job) return null;
+  return (
+    <Touch aria-label={t.jobs.open(t.title(job))} onPress={() => openJob(job.id)}>
+      <Card style={[layout.line, styles.card]}>
+        <Icon name={jobIcons[job.type]} tone="primary" />
+        <View style={styles.content}>
+          <View style={layout.line}>
+            <Text variant="strong" numberOfLines={1} style={layout.fill}>
+              {t.title(job)}
+            </Text>
+            <Text variant="control" tone="primary">
+              {t.format.percent(job.fraction ?? 0)}
+            </Text>
+          </View>
+          <ProgressBar fraction={job.fraction} label={t.progress.label} />
+        </View>
+      </Card>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.m, marginVertical: space.s, paddingVertical: space.m },
+  content: { flex: 1, gap: space.xs }
+});

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space } from '@/theme';
+import { usePalette } from './palette';
+
+const column = {
+  width: '100%',
+  maxWidth: size.column,
+  alignSelf: 'center',
+  paddingHorizontal: space.gutter
+} as const;
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  /** On a wide screen, everything sits in this one centred column. */
+  column,
+  scrollContent: { ...column, flexGrow: 1, paddingTop: space.l, paddingBottom: space.m },
+  stack: { gap: space.m },
+  /** Lines a round button up with the column, as its target is wider than its disc. */
+  flushRight: { marginRight: (size.round - size.target) / 2 },
+  afterList: { paddingTop: space.l, paddingHorizontal: space.l, gap: space.s },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.s }
+});
+
+/** A screen's ground, clear of the status bar and of a cut-out at either side. */
+export function useScreenStyle() {
+  const { top, left, right } = useSafeAreaInsets();
+  const backgroundColor = usePalette().screen;
+  return { flex: 1, backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right };
+}

@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+import { useAppDispatch, type AppThunk } from '@/store';
+
+export const openJob = (id: string) => router.navigate(`/job/${id}`);
+
+export const closePage = () => (router.canGoBack() ? router.back() : router.replace('/jobs'));
+
+/** Starts a job and shows it, unless the user backs out of a question on the way. */
+export function useJobStarter(how: 'push' | 'replace') {
+  const dispatch = useAppDispatch();
+  return async (start: AppThunk<Promise<string | null>>) => {
+    const id = await dispatch(start);
+    if (id !== null) router[how](`/job/${id}`);
+  };
+}

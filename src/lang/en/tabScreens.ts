@@ -1,0 +1,127 @@
+import { formats } from '../format';
+
+const { count } = formats.en;
+
+export const tabScreens = {
+  common: {
+    ok: 'OK',
+    cancel: 'Cancel',
+    close: 'Close',
+    back: 'Back',
+    tryAgain: 'Try again',
+    includeHidden: 'Include hidden files',
+    ignoreSystem: 'Ignore system files'
+  },
+  tabs: { hash: 'Hash', compare: 'Compare', jobs: 'Jobs', settings: 'Settings' },
+  picks: {
+    pick: 'Pick',
+    create: 'Create',
+    none: { folder: 'No folder picked', manifest: 'No manifest picked', output: 'No file created' }
+  },
+  hash: {
+    purpose: 'Fingerprint every file in a folder.',
+    source: 'Source folder',
+    pickSource: 'Pick source folder',
+    output: 'Output file',
+    createOutput: 'Create output file',
+    start: 'Compute hashes'
+  },
+  extend: {
+    title: 'Add new files to a manifest',
+    purpose:
+      'Only the files that the manifest lacks are read. The old manifest stays as it is, and its files are not rechecked.',
+    base: 'Old manifest',
+    pickBase: 'Pick old manifest',
+    start: 'Add new files'
+  },
+  compare: {
+    purpose: 'Check that a copy matches its original.',
+    pick: { left: 'Pick left side', right: 'Pick right side' },
+    swap: 'Swap',
+    start: 'Compare'
+  },
+  jobs: {
+    none: 'No jobs yet — start on Hash or Compare.',
+    nonePinned: 'No pinned jobs',
+    howToPin: 'Tap the star on a job to keep it here.',
+    howToDelete: 'Swipe or hold a job to delete it. Your files stay as they are.',
+    showPinned: 'Show pinned jobs only',
+    showAll: 'Show all jobs',
+    pin: 'Pin',
+    unpin: 'Unpin',
+    delete: 'Delete',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    pausedAt: (percent: string) => `Paused at ${percent}`,
+    open: (title: string) => `Open the running job, ${title}`
+  },
+  settings: {
+    forNewJobs: 'Default for new jobs',
+    systemFiles: 'Such as .DS_Store and Thumbs.db',
+    lineEnding: 'Line ending',
+    crlfWarning: 'Some desktop tools reject CRLF',
+    separator: 'Path separator',
+    alwaysSlash: 'Always /',
+    accelerated: 'Accelerated hashing',
+    slowWarning: 'Jobs are far slower without it',
+    theme: 'Theme',
+    themes: { system: 'System', light: 'Light', dark: 'Dark' },
+    language: 'Language',
+    version: (version: string) => `Version ${version}`,
+    clear: 'Clear job history',
+    clearQuestion: 'Clear job history?',
+    clearEffect: (n: number) =>
+      `This deletes ${count(n, 'finished job', 'finished jobs')}. Pinned and unfinished jobs stay, and so do your files and manifests.`,
+    nothingToClear: 'There is nothing to clear. Pinned and unfinished jobs are always kept.',
+    confirmClear: 'Clear'
+  },
+  prompts: {
+    queue: {
+      title: 'Another job is running',
+      body: 'Samesum runs one job at a time. This one can start as soon as its turn comes.',
+      yes: 'Add to queue'
+    },
+    overwrite: {
+      title: 'Replace this file?',
+      body: (name: string) => `“${name}” is not empty. What it holds now will be lost.`,
+      yes: 'Replace'
+    },
+    mediaLocation: {
+      title: 'Read photos unaltered',
+      body: 'Android blanks the location inside photos and videos unless an app may see it, which changes their hashes. When it asks about photos and videos, choose “Allow all”. Nothing leaves this device.',
+      yes: 'Continue'
+    },
+    mediaLocationRefused: {
+      title: 'Hashes may be wrong',
+      body: 'Without this permission, photos and videos may be altered as they are read, and Samesum cannot call a copy identical.',
+      yes: 'Allow access',
+      anyway: 'Go on without it'
+    },
+    pickAgain: {
+      title: {
+        folder: 'Pick the folder again',
+        manifest: 'Pick the manifest again',
+        output: 'Create the output again'
+      },
+      body: (name: string) =>
+        `Samesum can no longer reach “${name}”. Connect its drive if you removed it, then choose it again.`,
+      stale: (name: string) =>
+        `A browser sees a folder only as it was when you picked it. Pick “${name}” again to check it as it is now.`
+    },
+    wrongPick: {
+      title: 'That is not the same one',
+      body: (name: string) => `This job needs “${name}”. To use something else, start a new job.`
+    }
+  },
+  trouble: {
+    opening: 'Opening your jobs…',
+    otherTab: 'Samesum works in one tab at a time. If it is open in another, close that one.',
+    unread: 'Your jobs could not be opened',
+    nothingLost: 'Your files and your saved jobs are not affected.',
+    unsaved: 'Recent changes could not be saved. Free some space on this device.',
+    crashed: 'This screen stopped working',
+    notFound: 'Nothing here',
+    notFoundBody: 'This page does not exist, or its job was deleted.',
+    toJobs: 'Go to Jobs'
+  }
+};

@@ -1,0 +1,105 @@
+import type { jobScreens as english } from '../en/jobScreens';
+import { formats } from '../format';
+
+const { count, number } = formats.fr;
+
+export const jobScreens: typeof english = {
+  progress: {
+    label: 'Avancement',
+    currentFile: 'Fichier en cours',
+    lastFile: 'Dernier fichier',
+    files: 'Fichiers',
+    read: 'Lu',
+    speed: 'Débit',
+    elapsed: 'Durée',
+    of: (done, total) => `${done} sur ${total}`,
+    phase: {
+      preparing: 'Préparation…',
+      rechecking: 'Contrôle du travail fait…',
+      reading: 'Estimation…',
+      finishing: 'Finalisation…'
+    },
+    secondsLeft: 'Moins d’une minute',
+    timeLeft: time => `Encore ${time} environ`
+  },
+  job: {
+    queued: 'Cette tâche démarrera quand les précédentes seront terminées.',
+    pausing: 'Fin des fichiers en cours…',
+    notificationsOff:
+      'Les notifications sont désactivées\u00a0: l’avancement ne s’affichera pas hors de l’application. La tâche continue.',
+    openSettings: 'Ouvrir les réglages',
+    cancelQuestion: 'Annuler cette tâche\u00a0?',
+    cancelEffect:
+      'Une tâche annulée ne peut pas reprendre. Pour continuer plus tard, laissez-la en pause.',
+    confirmCancel: 'Annuler la tâche',
+    keep: 'Garder la tâche',
+    cancelled: {
+      hash: 'Le fichier de sortie est partiel\u00a0: il ne liste pas tous les fichiers. Recommencez pour un manifeste complet.',
+      compare:
+        'Cette comparaison n’est pas allée à son terme et ne prouve rien pour les autres fichiers.'
+    },
+    pickAgain: 'Rechoisir',
+    startAgain: 'Recommencer',
+    browserLimits:
+      'Un navigateur ne montre à Samesum ni les liens, ni les noms invalides, ni les dossiers qu’il ne peut pas ouvrir, et change en «\u00a0/\u00a0» la barre inverse d’un nom de dossier.'
+  },
+  hashJob: {
+    to: output => `vers ${output}`,
+    totalRead: 'Total lu',
+    share: 'Partager',
+    verify: 'Vérifier',
+    extendHint: 'Ne lire que ce qui s’est ajouté',
+    lists: { error: 'Fichiers ignorés', rightOnly: 'Fichiers disparus' },
+    status: { match: 'Conservé', leftOnly: 'Calculé', rightOnly: 'Disparu', error: 'Ignoré' }
+  },
+  results: {
+    summary: 'Résumé',
+    filter: 'Filtre',
+    filters: { differences: 'Différences seules', all: 'Tout' },
+    search: 'Chercher un chemin',
+    endSearch: 'Fermer la recherche',
+    loading: 'Chargement des résultats',
+    showMore: 'Afficher la suite',
+    showAll: n => `Tout afficher (${number(n)})`,
+    folder: (name, n, status) => `${name}, dossier, ${count(n, 'élément', 'éléments')}, ${status}`,
+    noneYet: 'Aucune différence pour l’instant.',
+    noneOfKind: 'Aucun fichier à afficher.',
+    noneFound: 'Aucun chemin ne correspond.',
+    widen: 'Choisissez Tout pour parcourir tous les fichiers.',
+    matched: (n, read) =>
+      `${count(n, 'fichier conforme', 'fichiers conformes')}${read === null ? '' : `, ${read} lus`}.`,
+    cacheWarning:
+      'Une copie toute récente a pu être lue en mémoire. Par sécurité, rebranchez le disque et relancez.',
+    runAgain: 'Relancer',
+    findMoved: 'Chercher les fichiers déplacés',
+    stripPrefix: 'Comparer sans ce dossier',
+    export: 'Exporter',
+    saved: name => `Enregistré sous ${name}`,
+    share: 'Partager le rapport',
+    asPdf: 'Partager en PDF',
+    asJson: 'Partager en JSON'
+  },
+  file: {
+    size: 'Taille',
+    copyHash: { left: 'Copier l’empreinte de gauche', right: 'Copier l’empreinte de droite' },
+    copyPath: 'Copier le chemin',
+    copied: 'Copié',
+    path: 'Chemin',
+    meaning: {
+      match: 'Même contenu des deux côtés.',
+      leftOnly: 'Rien ne porte ce chemin à droite.',
+      rightOnly: 'Rien ne porte ce chemin à gauche.',
+      differ: 'Même chemin, contenu différent.',
+      error: 'La comparaison n’a pas été possible.'
+    },
+    sameSize: 'Même taille, contenu différent.',
+    gone: 'Absent du dossier, mais conservé dans le manifeste.',
+    absent: 'Absent de ce côté.',
+    noSize: { folder: 'Inconnue', manifest: 'Non indiquée dans un manifeste' },
+    noHash: {
+      sizesDiffer: 'Non lu\u00a0: les tailles diffèrent déjà.',
+      oneSided: 'Non lu\u00a0: il n’y a rien à lui comparer.',
+      failed: 'Aucune, à cause de l’erreur ci-dessus.'
+    }
+  }
+};

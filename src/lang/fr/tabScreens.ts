@@ -1,0 +1,130 @@
+import type { tabScreens as english } from '../en/tabScreens';
+import { formats } from '../format';
+
+const { count } = formats.fr;
+
+export const tabScreens: typeof english = {
+  common: {
+    ok: 'OK',
+    cancel: 'Annuler',
+    close: 'Fermer',
+    back: 'Retour',
+    tryAgain: 'Réessayer',
+    includeHidden: 'Inclure les fichiers cachés',
+    ignoreSystem: 'Ignorer les fichiers système'
+  },
+  tabs: { hash: 'Empreintes', compare: 'Comparer', jobs: 'Tâches', settings: 'Réglages' },
+  picks: {
+    pick: 'Choisir',
+    create: 'Créer',
+    none: { folder: 'Aucun dossier', manifest: 'Aucun manifeste', output: 'Aucun fichier' }
+  },
+  hash: {
+    purpose: 'Une empreinte pour chaque fichier d’un dossier.',
+    source: 'Dossier source',
+    pickSource: 'Choisir le dossier source',
+    output: 'Fichier de sortie',
+    createOutput: 'Créer le fichier de sortie',
+    start: 'Calculer les empreintes'
+  },
+  extend: {
+    title: 'Compléter un manifeste',
+    purpose:
+      'Seuls les fichiers absents du manifeste sont lus. L’ancien manifeste reste intact et ses fichiers ne sont pas revérifiés.',
+    base: 'Ancien manifeste',
+    pickBase: 'Choisir l’ancien manifeste',
+    start: 'Ajouter les nouveaux fichiers'
+  },
+  compare: {
+    purpose: 'Vérifiez qu’une copie est fidèle à l’original.',
+    pick: { left: 'Choisir le côté gauche', right: 'Choisir le côté droit' },
+    swap: 'Inverser',
+    start: 'Comparer'
+  },
+  jobs: {
+    none: 'Aucune tâche — commencez dans Empreintes ou Comparer.',
+    nonePinned: 'Aucune tâche épinglée',
+    howToPin: 'Touchez l’étoile d’une tâche pour la garder ici.',
+    howToDelete: 'Balayez ou maintenez une tâche pour la supprimer. Vos fichiers restent intacts.',
+    showPinned: 'Afficher seulement les tâches épinglées',
+    showAll: 'Afficher toutes les tâches',
+    pin: 'Épingler',
+    unpin: 'Désépingler',
+    delete: 'Supprimer',
+    today: 'Aujourd’hui',
+    yesterday: 'Hier',
+    pausedAt: percent => `En pause à ${percent}`,
+    open: title => `Ouvrir la tâche en cours, ${title}`
+  },
+  settings: {
+    forNewJobs: 'Pour les nouvelles tâches',
+    systemFiles: 'Comme .DS_Store et Thumbs.db',
+    lineEnding: 'Fin de ligne',
+    crlfWarning: 'Certains outils refusent CRLF',
+    separator: 'Séparateur',
+    alwaysSlash: 'Toujours /',
+    accelerated: 'Calcul accéléré',
+    slowWarning: 'Sans lui, tout est bien plus lent',
+    theme: 'Thème',
+    themes: { system: 'Système', light: 'Clair', dark: 'Sombre' },
+    language: 'Langue',
+    version: version => `Version ${version}`,
+    clear: 'Effacer l’historique',
+    clearQuestion: 'Effacer l’historique\u00a0?',
+    clearEffect: n =>
+      `Cela supprime ${count(n, 'tâche terminée', 'tâches terminées')}. Les tâches épinglées ou inachevées restent, tout comme vos fichiers et manifestes.`,
+    nothingToClear: 'Il n’y a rien à effacer. Les tâches épinglées ou inachevées restent toujours.',
+    confirmClear: 'Effacer'
+  },
+  prompts: {
+    queue: {
+      title: 'Une autre tâche est en cours',
+      body: 'Samesum traite une tâche à la fois. Celle-ci peut démarrer dès que son tour viendra.',
+      yes: 'Mettre en attente'
+    },
+    overwrite: {
+      title: 'Remplacer ce fichier\u00a0?',
+      body: name => `«\u00a0${name}\u00a0» n’est pas vide. Son contenu actuel sera perdu.`,
+      yes: 'Remplacer'
+    },
+    mediaLocation: {
+      title: 'Lire les photos sans altération',
+      body: 'Android efface la position inscrite dans les photos et vidéos si l’application ne peut pas la voir, ce qui change leur empreinte. À sa question sur les photos et vidéos, répondez «\u00a0Tout autoriser\u00a0». Rien ne quitte cet appareil.',
+      yes: 'Continuer'
+    },
+    mediaLocationRefused: {
+      title: 'Les empreintes peuvent être fausses',
+      body: 'Sans cette autorisation, les photos et vidéos peuvent être altérées à la lecture, et Samesum ne peut pas déclarer une copie identique.',
+      yes: 'Autoriser l’accès',
+      anyway: 'Continuer sans'
+    },
+    pickAgain: {
+      title: {
+        folder: 'Choisissez à nouveau le dossier',
+        manifest: 'Choisissez à nouveau le manifeste',
+        output: 'Recréez le fichier de sortie'
+      },
+      body: name =>
+        `Samesum n’a plus accès à «\u00a0${name}\u00a0». Rebranchez son disque si vous l’avez retiré, puis choisissez-le à nouveau.`,
+      stale: name =>
+        `Un navigateur ne voit un dossier que tel qu’il était quand vous l’avez choisi. Choisissez à nouveau «\u00a0${name}\u00a0» pour le vérifier tel qu’il est.`
+    },
+    wrongPick: {
+      title: 'Ce n’est pas le même',
+      body: name =>
+        `Cette tâche a besoin de «\u00a0${name}\u00a0». Pour autre chose, lancez une nouvelle tâche.`
+    }
+  },
+  trouble: {
+    opening: 'Ouverture de vos tâches…',
+    otherTab: 'Samesum fonctionne dans un seul onglet. S’il est ouvert dans un autre, fermez-le.',
+    unread: 'Impossible d’ouvrir vos tâches',
+    nothingLost: 'Vos fichiers et vos tâches enregistrées ne sont pas touchés.',
+    unsaved:
+      'Les derniers changements n’ont pas été enregistrés. Libérez de l’espace sur cet appareil.',
+    crashed: 'Cet écran ne répond plus',
+    notFound: 'Il n’y a rien ici',
+    notFoundBody: 'Cette page n’existe pas, ou sa tâche a été supprimée.',
+    toJobs: 'Voir les tâches'
+  }
+};

@@ -1,0 +1,22 @@
+import type { Platform } from '@/store/ports';
+import { history } from './web/database';
+import { documents } from './web/documents';
+import { accelerated } from './web/hasher';
+import { service } from './web/service';
+import { storage } from './web/storage';
+
+const notNeeded = async () => true;
+
+export const platform: Platform = {
+  storage,
+  accelerated,
+  history,
+  documents,
+  permissions: {
+    hasMediaLocation: notNeeded,
+    requestMediaLocation: notNeeded,
+    requestNotifications: notNeeded
+  },
+  service,
+  newId: () => crypto.randomUUID()
+};

@@ -1,0 +1,62 @@
+import type { Documents } from '@/store/ports';
+import type { FileRef } from '@/types';
+import { addFile, addFolder, createFile, fileAt, keepOnly } from './picks';
+
+// A file input, because directory handles leave out files whose names they distrust.
+function choose(what: 'folder' | 'file') {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    webkitdirectory: what === 'folder',
+    hidden: true
+  });
+  document.body.append(input);
+  return new Promise<File[]>(resolve => {
+    input.onchange = input.oncancel = () => {
+      resolve(Array.from(input.files ?? []));
+      input.remove();
+    };
+    input.click();
+  });
+}
+
+async function download({ uri, displayName }: FileRef) {
+  const href = URL.createObjectURL(await fileAt(uri));
+  Object.assign(document.createElement('a'), { href, download: displayName }).click();
+  URL.revokeObjectURL(href);
+}
+
+let printed: HTMLIFrameElement | undefined;
+
+// On the web, expo-print ignores the HTML that it is given and prints the app's own page.
+function print(name: string, html: string) {
+  printed?.remove();
+  const frame = Object.assign(document.createElement('iframe'), {
+    title: name,
+    sandbox: 'allow-same-origin allow-modals',
+    srcdoc: html,
+    hidden: true
+  });
+  printed = frame;
+  return new Promise<void>(resolve => {
+    frame.onload = () => resolve(frame.contentWindow?.print());
+    document.body.append(frame);
+  });
+}
+
+export const documents: Documents = {
+  foldersAreSnapshots: true,
+  async pickFolder() {
+    const files = await choose('folder');
+    return files.length > 0 ? addFolder(files) : null;
+  },
+  async pickManifest() {
+    const [file] = await choose('file');
+    return file ? addFile(file) : null;
+  },
+  create: createFile,
+  createTemporary: createFile,
+  deliver: download,
+  share: download,
+  sharePdf: print,
+  keepOnly
+};

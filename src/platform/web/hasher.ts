@@ -1,0 +1,59 @@
+import type { AcceleratedHasher, HashStep } from '@/engine/ports';
+import type { Answer, Question } from './hashWorker';
+import { fileAt } from './picks';
+
+/** A run has a worker to itself, so a run that the engine rests never holds up another. */
+const idle: Worker[] = [];
+
+const hire = () => idle.pop() ?? new Worker(new URL('./hashWorker', window.location.href));
+
+function ask<Value extends HashStep | string>(worker: Worker, question: Question) {
+  return new Promise<Value>((resolve, reject) => {
+    worker.onmessage = ({ data }: MessageEvent<Answer>) =>
+      'error' in data ? reject(new Error(data.error)) : resolve(data.value as Value);
+    worker.onerror = () => reject(new Error('The hashing worker did not start.'));
+    worker.postMessage(question);
+  });
+}
+
+export const accelerated: AcceleratedHasher = {
+  maxLanes: navigator.hardwareConcurrency,
+  filesPerRun: 64,
+
+  start(wanted) {
+    const worker = hire();
+    let started = false;
+    let unfinished = wanted.length;
+    let abandonStep = () => {};
+
+    async function step(ms: number) {
+      const files = started
+        ? undefined
+        : await Promise.all(wanted.map(({ uri }) => fileAt(uri).catch(() => null)));
+      started = true;
+      const done = await ask<HashStep>(worker, { files, ms });
+      unfinished -= done.digests.length;
+      return done;
+    }
+
+    return {
+      advance: ms =>
+        new Promise((resolve, reject) => {
+          abandonStep = () => resolve({ bytes: 0, digests: [] });
+          step(ms).then(resolve, reject);
+        }),
+      close() {
+        if (unfinished === 0) idle.push(worker);
+        else worker.terminate();
+        abandonStep();
+      }
+    };
+  },
+
+  async digestSample(sample) {
+    const worker = hire();
+    const hash = await ask<string>(worker, { sample });
+    idle.push(worker);
+    return hash;
+  }
+};

@@ -1,0 +1,107 @@
+import { CHUNK_BYTES, StorageError, type Child, type Storage } from '@/engine/ports';
+import { faultOf } from './fault';
+import { fileAt, fileUri, folderAt, pickAt, pickedFolderName, replaceFile, rootOf } from './picks';
+
+const LISTING_SLICE_MS = 8;
+const NO_STAMP = { size: null, modified: null };
+
+const stampOf = (file: File) => ({ size: file.size, modified: file.lastModified });
+
+// A message, as timers slow to one a second in a background tab.
+const letTapsThrough = () =>
+  new Promise(resume => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = resume;
+    port2.postMessage(null);
+  });
+
+async function readRange(file: File, start: number, length: number) {
+  // A slice of an empty file reads without a look at the drive, even once the file has grown.
+  const range = file.size <= length ? file : file.slice(start, start + length);
+  try {
+    return new Uint8Array(await range.arrayBuffer());
+  } catch (error) {
+    throw new StorageError(faultOf(error));
+  }
+}
+
+const nameOf = async (uri: string) =>
+  folderAt(uri) ? pickedFolderName(pickAt(uri).files) : (await fileAt(uri)).name;
+
+export const storage: Storage = {
+  async list(uri) {
+    const { files } = pickAt(uri);
+    const folder = folderAt(uri);
+    if (!folder) throw new StorageError('unreadable', 'Not a folder.');
+    const children = Array.from(folder.folders, ([name, child]): Child => ({
+      name,
+      uri: child.uri,
+      kind: 'folder',
+      ...NO_STAMP
+    }));
+    let sliceStart = performance.now();
+    for (const position of folder.files) {
+      const file = files[position];
+      // The first look at a file's size blocks the page while the browser asks the drive.
+      children.push({
+        name: file.name,
+        uri: fileUri(uri, position),
+        kind: 'file',
+        ...stampOf(file)
+      });
+      if (performance.now() - sliceStart > LISTING_SLICE_MS) {
+        await letTapsThrough();
+        sliceStart = performance.now();
+      }
+    }
+    return children;
+  },
+
+  async describe(uri) {
+    const drive = rootOf(uri);
+    if (folderAt(uri)) return { drive, ...NO_STAMP };
+    const file = await fileAt(uri);
+    const stamp = stampOf(file);
+    await readRange(file, 0, 1);
+    return { drive, ...stamp };
+  },
+
+  async read(uri) {
+    const file = await fileAt(uri);
+    let offset = 0;
+    return {
+      async next() {
+        if (offset > 0 && offset >= file.size) return null;
+        const bytes = await readRange(file, offset, CHUNK_BYTES);
+        offset += bytes.length;
+        return bytes.length > 0 ? bytes : null;
+      },
+      close() {}
+    };
+  },
+
+  async write(uri) {
+    const { name } = await fileAt(uri);
+    const parts: Blob[] = [];
+    return {
+      async write(bytes) {
+        parts.push(new Blob([bytes.slice()]));
+      },
+      async commit() {
+        try {
+          // With no type, a download of `x.sha256` would be saved as `x.sha256.txt`.
+          await replaceFile(uri, new File(parts, name, { type: 'application/octet-stream' }));
+        } catch (error) {
+          const full = error instanceof DOMException && error.name === 'QuotaExceededError';
+          throw full ? new StorageError('full') : error;
+        }
+      },
+      async abort() {}
+    };
+  },
+
+  async same(uri, otherUri) {
+    if (uri === otherUri) return true;
+    return (await nameOf(uri)) === (await nameOf(otherUri)) ? null : false;
+  }
+};

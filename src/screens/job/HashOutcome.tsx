@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card, Group } from '@/components/Card';
+import { Facts } from '@/components/Facts';
+import { useJobStarter } from '@/components/navigation';
+import { PathText } from '@/components/PathText';
+import { ActionRow } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { useWords } from '@/components/words';
+import { printable } from '@/lang';
+import { addNewFiles } from '@/store';
+import type { HashJob } from '@/types';
+import { Footnotes, Notices } from './Notices';
+import { NO_VALUE } from './pace';
+
+function Skipped({ job: { id, skipped, counts } }: { job: HashJob }) {
+  const t = useWords();
+  return (
+    <Card>
+      <Text role="heading" variant="value" tone="error">
+        {t.hashJob.lists.error}
+      </Text>
+      {skipped.map(({ path, cause }, index) => (
+        <View key={index} accessible>
+          <PathText variant="mono" path={printable(path)} />
+          <Text variant="label" tone="quiet">
+            {t.cause[cause]}
+          </Text>
+        </View>
+      ))}
+      {counts.error > skipped.length && (
+        <Button
+          label={t.results.showAll(counts.error)}
+          look="tinted"
+          small
+          onPress={() => router.navigate(`/job/${id}/skipped`)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function HashOutcome({ job }: { job: HashJob }) {
+  const t = useWords();
+  const { format, progress } = t;
+  const start = useJobStarter('replace');
+  const { counts, bytesDone, elapsedMs } = job;
+  return (
+    <>
+      <Card>
+        <Facts
+          facts={[
+            [progress.files, format.number(job.filesDone - counts.error)],
+            [t.hashJob.totalRead, format.bytes(bytesDone)],
+            [
+              progress.speed,
+              elapsedMs > 0 ? format.speed((bytesDone * 1000) / elapsedMs) : NO_VALUE
+            ],
+            [progress.elapsed, format.duration(elapsedMs)]
+          ]}
+        />
+      </Card>
+      <Notices job={job} />
+      {counts.error > 0 && <Skipped job={job} />}
+      {job.state === 'completed' && (
+        <Group>
+          {counts.rightOnly > 0 && (
+            <ActionRow
+              icon="help-circle-outline"
+              label={t.hashJob.lists.rightOnly}
+              onPress={() => router.navigate(`/job/${job.id}/gone`)}
+            />
+          )}
+          <ActionRow
+            icon="duplicate-outline"
+            label={t.extend.start}
+            hint={t.hashJob.extendHint}
+            onPress={() => start(addNewFiles(job))}
+          />
+        </Group>
+      )}
+      <Footnotes job={job} />
+    </>
+  );
+}

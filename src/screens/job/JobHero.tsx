@@ -1,0 +1,41 @@
+import { Linking } from 'react-native';
+import { Aside } from '@/components/Aside';
+import { Banner } from '@/components/Banner';
+import { Hero } from '@/components/Hero';
+import { jobIcons, lookOf } from '@/components/looks';
+import { UnsavedBanner } from '@/components/UnsavedBanner';
+import { useWords } from '@/components/words';
+import { printable } from '@/lang';
+import { isFinished, useAppSelector } from '@/store';
+import type { Job } from '@/types';
+
+/** A job's name and standing, and what the user should know about the state that it is in. */
+export function JobHero({ job, subtitle }: { job: Job; subtitle: string }) {
+  const t = useWords();
+  const stopping = useAppSelector(state => state.session.stopping);
+  const notificationsDenied = useAppSelector(state => state.session.notificationsDenied);
+  const { state, failure, pausedBy } = job;
+  return (
+    <>
+      <Hero
+        icon={jobIcons[job.type]}
+        title={t.title(job)}
+        standing={{ ...lookOf(job), text: t.headline(job, stopping) }}
+      >
+        <Aside numberOfLines={2}>{printable(subtitle)}</Aside>
+      </Hero>
+      {failure && <Banner kind="failure" title={t.state.failed} text={t.failureAdvice(failure)} />}
+      {pausedBy && <Banner kind="info" text={t.pausedBy[pausedBy]} />}
+      {state === 'queued' && <Banner kind="info" text={t.job.queued} />}
+      {state === 'cancelled' && <Banner kind="warning" text={t.job.cancelled[job.type]} />}
+      {notificationsDenied && !isFinished(job) && (
+        <Banner
+          kind="info"
+          text={t.job.notificationsOff}
+          action={{ label: t.job.openSettings, onPress: () => Linking.openSettings() }}
+        />
+      )}
+      <UnsavedBanner />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/Card';
+import { statusLooks } from '@/components/looks';
+import { usePalette } from '@/components/palette';
+import { Text } from '@/components/Text';
+import { Touch } from '@/components/Touch';
+import { useWords } from '@/components/words';
+import { filterChanged, useAppDispatch, useAppSelector } from '@/store';
+import { radius, space, typeScale } from '@/theme';
+import type { Counts, Status } from '@/types';
+
+const STATUSES = Object.keys(statusLooks) as Status[];
+
+const Total = memo(function Total({ status, count }: { status: Status; count: number }) {
+  const t = useWords();
+  const dispatch = useAppDispatch();
+  const { primary, card } = usePalette();
+  const chosen = useAppSelector(state => state.results.view.filter === status);
+  const figure = t.format.number(count);
+  return (
+    <Touch
+      role="radio"
+      aria-checked={chosen}
+      aria-label={`${t.total[status]} ${figure}`}
+      onPress={() => dispatch(filterChanged(chosen ? 'differences' : status))}
+      style={[styles.total, { borderColor: chosen ? primary : card }]}
+    >
+      <Text
+        variant="count"
+        tone={status === 'match' ? 'text' : statusLooks[status].tone}
+        style={count >= 10_000 && styles.long}
+      >
+        {figure}
+      </Text>
+      <Text variant="tiny" tone="quiet">
+        {t.total[status]}
+      </Text>
+    </Touch>
+  );
+});
+
+/** The five counts. Each shows only its own files when tapped. */
+export function Summary({ counts }: { counts: Counts }) {
+  const t = useWords();
+  return (
+    <Card role="radiogroup" aria-label={t.results.summary} style={styles.summary}>
+      {STATUSES.map(status => (
+        <Total key={status} status={status} count={counts[status]} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: space.xs },
+  total: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    borderWidth: 2,
+    borderRadius: radius.card - space.xs
+  },
+  long: { fontSize: typeScale.strong.fontSize }
+});

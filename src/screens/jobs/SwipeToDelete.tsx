@@ -1,0 +1,64 @@
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { SharedValue } from 'react-native-reanimated';
+import { Icon } from '@/components/Icon';
+import { usePalette } from '@/components/palette';
+import { Text } from '@/components/Text';
+import { Touch } from '@/components/Touch';
+import { useWords } from '@/components/words';
+import { radius, space } from '@/theme';
+
+const BUTTON_WIDTH = 96;
+const LONG_SWIPE = 200;
+
+interface Props {
+  name: string;
+  enabled: boolean;
+  /** Whether a long swipe is enough, with no tap on the button that it uncovers. */
+  inOneSwipe: boolean;
+  onDelete(): void;
+  children: ReactNode;
+}
+
+export function SwipeToDelete({ name, enabled, inOneSwipe, onDelete, children }: Props) {
+  const t = useWords();
+  const { destructive } = usePalette();
+  const offset = useRef<SharedValue<number>>(null);
+
+  function renderButton(_: unknown, translation: SharedValue<number>, row: SwipeableMethods) {
+    offset.current = translation;
+    return (
+      <Touch
+        aria-label={`${t.jobs.delete} ${name}`}
+        onPress={onDelete}
+        onFocus={() => row.openRight()}
+        onBlur={() => row.close()}
+        style={[styles.button, { backgroundColor: destructive }]}
+      >
+        <Icon name="trash" tone="white" />
+        <Text variant="tag" tone="white" maxFontSizeMultiplier={1.3}>
+          {t.jobs.delete}
+        </Text>
+      </Touch>
+    );
+  }
+
+  return (
+    <Swipeable
+      enabled={enabled}
+      renderRightActions={enabled ? renderButton : undefined}
+      onSwipeableWillOpen={() => {
+        if (inOneSwipe && (offset.current?.get() ?? 0) < -LONG_SWIPE) onDelete();
+      }}
+      containerStyle={styles.row}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginTop: space.m, borderRadius: radius.card },
+  button: { width: BUTTON_WIDTH, alignItems: 'center', gap: space.xs }
+});

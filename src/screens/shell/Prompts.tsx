@@ -1,0 +1,55 @@
+import { Dialog, type DialogProps } from '@/components/Overlay';
+import { useWords } from '@/components/words';
+import { printable } from '@/lang';
+import { answerPrompt, useAppDispatch, useAppSelector, type Answer, type Prompt } from '@/store';
+
+/** Shows the store's questions, over whichever screen is open. */
+export function Prompts() {
+  const t = useWords();
+  const dispatch = useAppDispatch();
+  const current = useAppSelector(state => state.session.prompt);
+  const offer = (label: string, answer: Answer = 'yes') => ({
+    label,
+    onPress: () => dispatch(answerPrompt(answer))
+  });
+
+  function dialogFor(prompt: Prompt): Omit<DialogProps, 'onDismiss'> {
+    switch (prompt.kind) {
+      case 'queue':
+      case 'mediaLocation': {
+        const { title, body, yes } = t.prompts[prompt.kind];
+        return { title, body, actions: [offer(yes)] };
+      }
+      case 'mediaLocationRefused': {
+        const { title, body, yes, anyway } = t.prompts.mediaLocationRefused;
+        return { title, body, actions: [offer(yes), offer(anyway, 'anyway')] };
+      }
+      case 'overwrite': {
+        const { title, body, yes } = t.prompts.overwrite;
+        return { title, body: body(prompt.name), actions: [offer(yes)], destructive: true };
+      }
+      case 'pickAgain': {
+        const { title, body, stale } = t.prompts.pickAgain;
+        return {
+          title: title[prompt.what],
+          body: (prompt.stale ? stale : body)(prompt.name),
+          actions: [offer(prompt.what === 'output' ? t.picks.create : t.picks.pick)]
+        };
+      }
+      case 'wrongPick':
+        return { title: t.prompts.wrongPick.title, body: t.prompts.wrongPick.body(prompt.name) };
+      case 'problem':
+        return { title: t.failureTitle(prompt.failure), body: t.failureAdvice(prompt.failure) };
+    }
+  }
+
+  if (!current) return null;
+  const dialog = dialogFor(current);
+  return (
+    <Dialog
+      {...dialog}
+      body={printable(dialog.body)}
+      onDismiss={() => dispatch(answerPrompt('no'))}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { layout } from '@/components/layout';
+import { usePalette } from '@/components/palette';
+import { Text } from '@/components/Text';
+import { Touch } from '@/components/Touch';
+import { useWords } from '@/components/words';
+import { radius, space } from '@/theme';
+import { tabs } from './tabs';
+
+/** Android's navigation bar, drawn for the browser. */
+function Bar({ state, navigateToTab, insets }: BottomTabBarProps) {
+  const t = useWords();
+  const { card, tint } = usePalette();
+  return (
+    <View style={{ backgroundColor: card, paddingBottom: insets.bottom }}>
+      <View role="tablist" style={[layout.column, styles.bar]}>
+        {tabs.map(({ route, word, icon }, index) => {
+          const chosen = index === state.index;
+          return (
+            <Touch
+              key={route}
+              role="tab"
+              aria-selected={chosen}
+              onPress={() => navigateToTab(state.routes[index].key)}
+              style={styles.tab}
+            >
+              <View style={[styles.indicator, chosen && { backgroundColor: tint }]}>
+                <Icon name={icon} tone={chosen ? 'primary' : 'quiet'} />
+              </View>
+              <Text variant={chosen ? 'tag' : 'label'} tone={chosen ? 'text' : 'quiet'}>
+                {t.tabs[word]}
+              </Text>
+            </Touch>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export const TabBar = () => (
+  <Tabs tabBar={props => <Bar {...props} />} screenOptions={{ headerShown: false }}>
+    {tabs.map(({ route }) => (
+      <Tabs.Screen key={route} name={route} />
+    ))}
+  </Tabs>
+);
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', paddingHorizontal: 0 },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingTop: space.s,
+    paddingBottom: space.m
+  },
+  indicator: { paddingHorizontal: space.gutter, paddingVertical: 3, borderRadius: radius.pill }
+});

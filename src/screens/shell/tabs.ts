@@ -1,0 +1,8 @@
+import { jobIcons } from '@/components/looks';
+
+export const tabs = [
+  { route: 'index', word: 'hash', icon: jobIcons.hash },
+  { route: 'compare', word: 'compare', icon: jobIcons.compare },
+  { route: 'jobs', word: 'jobs', icon: 'archive-outline' },
+  { route: 'settings', word: 'settings', icon: 'settings-outline' }
+] as const;
