@@ -15,6 +15,8 @@ exports.serve = () =>
   });
 
 exports.drive = page => {
+  // With a listener already in place, no picker can open before `pick` is ready for it.
+  page.on('filechooser', () => {});
   const role = (kind, name) => page.getByRole(kind, { name, exact: true });
   const button = name => role('button', name);
   const tap = name => button(name).click();
@@ -49,6 +51,11 @@ exports.drive = page => {
     await tap('Create output file');
   }
 
+  async function start(name) {
+    await tap(name);
+    await button('Close').or(page.getByRole('dialog')).waitFor();
+  }
+
   return {
     role,
     button,
@@ -60,7 +67,7 @@ exports.drive = page => {
     pickForHash,
     status: page.getByRole('status'),
     text: text => page.getByText(text).filter({ visible: true }),
-    compare: (left, right) => pickSides(left, right).then(() => tap('Compare')),
-    hash: folder => pickForHash(folder).then(() => tap('Compute hashes'))
+    compare: (left, right) => pickSides(left, right).then(() => start('Compare')),
+    hash: folder => pickForHash(folder).then(() => start('Compute hashes'))
   };
 };

@@ -1,9 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, size } from '@/theme';
+import { radius, size, type Tone } from '@/theme';
 import { usePalette } from './palette';
 
-export function ProgressBar({ fraction, label }: { fraction: number | null; label: string }) {
-  const { hairline, primary } = usePalette();
+interface Props {
+  fraction: number | null;
+  label: string;
+  track?: Tone;
+}
+
+export function ProgressBar({ fraction, label, track = 'hairline' }: Props) {
+  const palette = usePalette();
   const percent = (fraction ?? 0) * 100;
   return (
     <View
@@ -12,9 +18,9 @@ export function ProgressBar({ fraction, label }: { fraction: number | null; labe
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.floor(percent)}
-      style={[styles.bar, { backgroundColor: hairline }]}
+      style={[styles.bar, { backgroundColor: palette[track] }]}
     >
-      <View style={[styles.bar, { backgroundColor: primary, width: `${percent}%` }]} />
+      <View style={[styles.bar, { backgroundColor: palette.primary, width: `${percent}%` }]} />
     </View>
   );
 }

@@ -33,9 +33,11 @@ export function Row({ icon, label, hint, tone, children }: RowProps & { children
   );
 }
 
+const spoken = ({ label, hint }: RowProps) => (hint ? `${label}, ${hint}` : label);
+
 export function ActionRow({ onPress, ...row }: RowProps & { onPress(): void }) {
   return (
-    <Touch aria-label={row.label} accessibilityHint={row.hint} onPress={() => onPress()}>
+    <Touch aria-label={spoken(row)} onPress={() => onPress()}>
       <View style={styles.withEnd}>
         <Row {...row} />
         {!row.tone && <Icon name="chevron-forward" size={size.smallIcon} />}
@@ -55,8 +57,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
     <Touch
       role="switch"
       aria-checked={value}
-      aria-label={row.label}
-      accessibilityHint={row.hint}
+      aria-label={spoken(row)}
       onPress={() => onChange(!value)}
     >
       <View style={styles.withEnd}>

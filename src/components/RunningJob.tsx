@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { layout } from './layout';
 import { jobIcons } from './looks';
 import { openJob } from './navigation';
+import { usePalette } from './palette';
 import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 import { Touch } from './Touch';
@@ -15,23 +16,25 @@ import { useWords } from './words';
 /** Keeps the running job in sight, above the tab bar. */
 export function RunningJob() {
   const t = useWords();
+  const { tint } = usePalette();
   const focused = useIsFocused();
   const job = useAppSelector(state => (focused ? selectRunningJob(state) : undefined));
   if (!job) return null;
+  const percent = t.format.percent(job.fraction ?? 0);
   return (
-    <Touch aria-label={t.jobs.open(t.title(job))} onPress={() => openJob(job.id)}>
-      <Card style={[layout.line, styles.card]}>
+    <Touch aria-label={`${t.jobs.open(t.title(job))}, ${percent}`} onPress={() => openJob(job.id)}>
+      <Card style={[layout.line, styles.card, { backgroundColor: tint }]}>
         <Icon name={jobIcons[job.type]} tone="primary" />
         <View style={styles.content}>
           <View style={layout.line}>
             <Text variant="strong" numberOfLines={1} style={layout.fill}>
               {t.title(job)}
             </Text>
-            <Text variant="control" tone="primary">
-              {t.format.percent(job.fraction ?? 0)}
+            <Text variant="control" tone="onTint">
+              {percent}
             </Text>
           </View>
-          <ProgressBar fraction={job.fraction} label={t.progress.label} />
+          <ProgressBar fraction={job.fraction} label={t.progress.label} track="card" />
         </View>
       </Card>
     </Touch>

@@ -19,19 +19,19 @@ interface Props {
 export function TabPage({ title, purpose, beforeTitle, afterTitle, footer, children }: Props) {
   const heading = (
     <View style={layout.stack}>
-      <View style={[layout.line, styles.heading]}>
-        {beforeTitle}
-        <View style={layout.fill}>
-          <Text role="heading" variant="title">
+      <View>
+        <View style={[layout.line, styles.heading]}>
+          {beforeTitle}
+          <Text role="heading" variant="title" style={layout.fill}>
             {title}
           </Text>
-          {purpose !== undefined && (
-            <Text variant="caption" tone="quiet">
-              {purpose}
-            </Text>
-          )}
+          {afterTitle}
         </View>
-        {afterTitle}
+        {purpose !== undefined && (
+          <Text variant="caption" tone="quiet" style={styles.purpose}>
+            {purpose}
+          </Text>
+        )}
       </View>
       <UnsavedBanner />
     </View>
@@ -57,5 +57,6 @@ export function TabPage({ title, purpose, beforeTitle, afterTitle, footer, child
 
 const styles = StyleSheet.create({
   heading: { minHeight: size.target },
+  purpose: { marginTop: -space.s },
   footer: { paddingTop: space.xs, paddingBottom: space.l }
 });

@@ -38,7 +38,7 @@ export const jobScreens = {
     pickAgain: 'Pick again',
     startAgain: 'Start again',
     browserLimits:
-      'A browser does not show Samesum links, names that are not valid text, or folders that it may not open, and gives a backslash in a folder’s name as “/”.'
+      'A browser hides links, unreadable folders and invalid names from Samesum, and turns \\ in a folder’s name into /.'
   },
   hashJob: {
     to: (output: string) => `to ${output}`,
@@ -59,7 +59,7 @@ export const jobScreens = {
     showMore: 'Show more',
     showAll: (n: number) => `Show all ${number(n)}`,
     folder: (name: string, n: number, status: string) =>
-      `${name}, folder, ${count(n, 'item', 'items')}, ${status}`,
+      `Folder ${name}, ${count(n, 'item', 'items')}, ${status}`,
     noneYet: 'No differences so far.',
     noneOfKind: 'No files to show.',
     noneFound: 'No path matches.',

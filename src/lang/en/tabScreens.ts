@@ -44,7 +44,7 @@ export const tabScreens = {
     none: 'No jobs yet — start on Hash or Compare.',
     nonePinned: 'No pinned jobs',
     howToPin: 'Tap the star on a job to keep it here.',
-    howToDelete: 'Swipe or hold a job to delete it. Your files stay as they are.',
+    howToDelete: 'Swipe or hold a job to delete it.\nYour files stay as they are.',
     showPinned: 'Show pinned jobs only',
     showAll: 'Show all jobs',
     pin: 'Pin',
@@ -57,7 +57,7 @@ export const tabScreens = {
   },
   settings: {
     forNewJobs: 'Default for new jobs',
-    systemFiles: 'Such as .DS_Store and Thumbs.db',
+    systemFiles: '.DS_Store, Thumbs.db…',
     lineEnding: 'Line ending',
     crlfWarning: 'Some desktop tools reject CRLF',
     separator: 'Path separator',

@@ -41,7 +41,7 @@ export const jobScreens: typeof english = {
     pickAgain: 'Rechoisir',
     startAgain: 'Recommencer',
     browserLimits:
-      'Un navigateur ne montre à Samesum ni les liens, ni les noms invalides, ni les dossiers qu’il ne peut pas ouvrir, et change en «\u00a0/\u00a0» la barre inverse d’un nom de dossier.'
+      'Un navigateur cache à Samesum les liens, les dossiers illisibles et les noms invalides, et change \\ en / dans un nom de dossier.'
   },
   hashJob: {
     to: output => `vers ${output}`,
@@ -61,7 +61,7 @@ export const jobScreens: typeof english = {
     loading: 'Chargement des résultats',
     showMore: 'Afficher la suite',
     showAll: n => `Tout afficher (${number(n)})`,
-    folder: (name, n, status) => `${name}, dossier, ${count(n, 'élément', 'éléments')}, ${status}`,
+    folder: (name, n, status) => `Dossier ${name}, ${count(n, 'élément', 'éléments')}, ${status}`,
     noneYet: 'Aucune différence pour l’instant.',
     noneOfKind: 'Aucun fichier à afficher.',
     noneFound: 'Aucun chemin ne correspond.',

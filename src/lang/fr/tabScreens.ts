@@ -58,7 +58,7 @@ export const tabScreens: typeof english = {
   },
   settings: {
     forNewJobs: 'Pour les nouvelles tâches',
-    systemFiles: 'Comme .DS_Store et Thumbs.db',
+    systemFiles: '.DS_Store, Thumbs.db…',
     lineEnding: 'Fin de ligne',
     crlfWarning: 'Certains outils refusent CRLF',
     separator: 'Séparateur',

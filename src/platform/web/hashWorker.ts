@@ -26,8 +26,10 @@ async function* chunksOf(file: File) {
       if (done) return;
       yield value;
     }
-  } finally {
-    await reader.cancel();
+  } catch (error) {
+    // A stream's error never says that the file is gone. A plain read's does.
+    await file.slice(0, 1).arrayBuffer();
+    throw error;
   }
 }
 
@@ -55,10 +57,7 @@ async function* hashAll(files: (File | null)[]): AsyncGenerator<HashStep, void> 
 
 async function answer(question: Question) {
   if ('sample' in question) return sha256(question.sample);
-  if (question.files) {
-    await run?.return();
-    run = hashAll(question.files);
-  }
+  if (question.files) run = hashAll(question.files);
   const step: HashStep = { bytes: 0, digests: [] };
   const deadline = performance.now() + question.ms;
   do {

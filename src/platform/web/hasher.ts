@@ -2,10 +2,13 @@ import type { AcceleratedHasher, HashStep } from '@/engine/ports';
 import type { Answer, Question } from './hashWorker';
 import { fileAt } from './picks';
 
+const LANES = Math.min(navigator.hardwareConcurrency, 8);
+
 /** A run has a worker to itself, so a run that the engine rests never holds up another. */
 const idle: Worker[] = [];
 
-const hire = () => idle.pop() ?? new Worker(new URL('./hashWorker', window.location.href));
+const newWorker = () => new Worker(new URL('./hashWorker', window.location.href));
+const hire = () => idle.pop() ?? newWorker();
 
 function ask<Value extends HashStep | string>(worker: Worker, question: Question) {
   return new Promise<Value>((resolve, reject) => {
@@ -17,7 +20,7 @@ function ask<Value extends HashStep | string>(worker: Worker, question: Question
 }
 
 export const accelerated: AcceleratedHasher = {
-  maxLanes: navigator.hardwareConcurrency,
+  maxLanes: LANES,
   filesPerRun: 64,
 
   start(wanted) {
@@ -43,17 +46,18 @@ export const accelerated: AcceleratedHasher = {
           step(ms).then(resolve, reject);
         }),
       close() {
-        if (unfinished === 0) idle.push(worker);
-        else worker.terminate();
+        if (unfinished > 0) worker.terminate();
+        idle.push(unfinished > 0 ? newWorker() : worker);
         abandonStep();
       }
     };
   },
 
+  // Starts the workers for two drives, or their start-up would make more lanes look slower.
   async digestSample(sample) {
-    const worker = hire();
-    const hash = await ask<string>(worker, { sample });
-    idle.push(worker);
+    const workers = Array.from({ length: 2 * LANES }, hire);
+    const [hash] = await Promise.all(workers.map(worker => ask<string>(worker, { sample })));
+    idle.push(...workers);
     return hash;
   }
 };

@@ -102,6 +102,8 @@ export const storage: Storage = {
 
   async same(uri, otherUri) {
     if (uri === otherUri) return true;
-    return (await nameOf(uri)) === (await nameOf(otherUri)) ? null : false;
+    // Nothing is known of a pick from before a reload, not even its name.
+    const [name, otherName] = await Promise.all([uri, otherUri].map(nameOf)).catch(() => []);
+    return name === otherName ? null : false;
   }
 };

@@ -14,6 +14,8 @@ import type { HashJob } from '@/types';
 import { Footnotes, Notices } from './Notices';
 import { NO_VALUE } from './pace';
 
+const ENOUGH_TO_TIME = 1e6;
+
 function Skipped({ job: { id, skipped, counts } }: { job: HashJob }) {
   const t = useWords();
   return (
@@ -55,7 +57,9 @@ export function HashOutcome({ job }: { job: HashJob }) {
             [t.hashJob.totalRead, format.bytes(bytesDone)],
             [
               progress.speed,
-              elapsedMs > 0 ? format.speed((bytesDone * 1000) / elapsedMs) : NO_VALUE
+              elapsedMs > 0 && bytesDone >= ENOUGH_TO_TIME
+                ? format.speed((bytesDone * 1000) / elapsedMs)
+                : NO_VALUE
             ],
             [progress.elapsed, format.duration(elapsedMs)]
           ]}

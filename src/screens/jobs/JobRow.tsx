@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Icon } from '@/components/Icon';
@@ -34,6 +34,8 @@ export const JobRow = memo(function JobRow({ job }: { job: Job }) {
   const dispatch = useAppDispatch();
   const { card } = usePalette();
   const [menuOpen, setMenuOpen] = useState(false);
+  // With a mouse, a swipe ends in a click.
+  const swiped = useRef(false);
 
   const running = job.state === 'running';
   const paused = job.state === 'paused';
@@ -62,6 +64,7 @@ export const JobRow = memo(function JobRow({ job }: { job: Job }) {
         enabled={!running}
         inOneSwipe={isClearable(job)}
         onDelete={remove.onPress}
+        onSwiped={value => (swiped.current = value)}
       >
         <View style={[styles.card, { backgroundColor: card }]}>
           <Touch
@@ -70,7 +73,7 @@ export const JobRow = memo(function JobRow({ job }: { job: Job }) {
             onAccessibilityAction={({ nativeEvent }) =>
               nativeEvent.actionName === 'delete' && remove.onPress()
             }
-            onPress={() => openJob(job.id)}
+            onPress={() => swiped.current || openJob(job.id)}
             onLongPress={() => setMenuOpen(true)}
             style={[layout.line, styles.summary]}
           >

@@ -1,4 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
@@ -40,8 +42,17 @@ function Bar({ state, navigateToTab, insets }: BottomTabBarProps) {
   );
 }
 
+/** A tab that is only covered would still be read out, and reached with the keyboard. */
+function WhileChosen({ children }: { children: ReactNode }) {
+  return <View style={useIsFocused() ? layout.fill : styles.gone}>{children}</View>;
+}
+
 export const TabBar = () => (
-  <Tabs tabBar={props => <Bar {...props} />} screenOptions={{ headerShown: false }}>
+  <Tabs
+    tabBar={props => <Bar {...props} />}
+    screenLayout={({ children }) => <WhileChosen>{children}</WhileChosen>}
+    screenOptions={{ headerShown: false }}
+  >
     {tabs.map(({ route }) => (
       <Tabs.Screen key={route} name={route} />
     ))}
@@ -49,6 +60,7 @@ export const TabBar = () => (
 );
 
 const styles = StyleSheet.create({
+  gone: { display: 'none' },
   bar: { flexDirection: 'row', paddingHorizontal: 0 },
   tab: {
     flex: 1,

@@ -1,12 +1,11 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Icon } from '@/components/Icon';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/Button';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/Text';
-import { Touch } from '@/components/Touch';
 import { useWords } from '@/components/words';
-import { size, space } from '@/theme';
+import { space } from '@/theme';
 
 const CONFIRMATION_MS = 2000;
 
@@ -14,11 +13,10 @@ interface Props {
   label: string;
   spoken: string;
   value: string;
-  children: ReactNode;
+  shown: string;
 }
 
-/** A labelled value that a tap copies. */
-export function Copyable({ label, spoken, value, children }: Props) {
+export function Copyable({ label, spoken, value, shown }: Props) {
   const t = useWords();
   const [copied, setCopied] = useState(false);
   useEffect(() => {
@@ -28,22 +26,28 @@ export function Copyable({ label, spoken, value, children }: Props) {
   }, [copied]);
 
   return (
-    <Touch
-      aria-label={spoken}
-      accessibilityHint={value}
-      onPress={async () => setCopied(await setStringAsync(value))}
-      style={{ gap: space.xs }}
-    >
-      <View style={layout.line}>
+    <View>
+      <View style={[layout.line, styles.heading]}>
         <Text variant="label" tone="quiet" style={layout.fill}>
           {label}
         </Text>
         <Text variant="tag" tone="primary" aria-live="polite">
           {copied && t.file.copied}
         </Text>
-        <Icon name={copied ? 'checkmark' : 'copy-outline'} tone="primary" size={size.mediumIcon} />
+        <IconButton
+          icon={copied ? 'checkmark' : 'copy-outline'}
+          tone="primary"
+          bare
+          label={spoken}
+          onPress={async () => setCopied(await setStringAsync(value))}
+        />
       </View>
-      {children}
-    </Touch>
+      <Text variant="mono">{shown}</Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button's target reaches into the space around its line.
+  heading: { marginVertical: -space.m, marginRight: -space.m, zIndex: 1 }
+});

@@ -5,7 +5,6 @@ import { DetailPage } from '@/components/DetailPage';
 import { Hero } from '@/components/Hero';
 import { statusLooks } from '@/components/looks';
 import { PathText } from '@/components/PathText';
-import { Text } from '@/components/Text';
 import { useWords } from '@/components/words';
 import { nameOf } from '@/engine/paths';
 import { printable } from '@/lang';
@@ -58,9 +57,12 @@ function Detail({ job, address }: { job: Job; address: number }) {
         </>
       )}
       <Card>
-        <Copyable label={t.file.path} spoken={t.file.copyPath} value={path}>
-          <Text variant="mono">{printable(path)}</Text>
-        </Copyable>
+        <Copyable
+          label={t.file.path}
+          spoken={t.file.copyPath}
+          value={path}
+          shown={printable(path)}
+        />
       </Card>
     </DetailPage>
   );

@@ -40,9 +40,12 @@ function Values({ job, side, result }: Props) {
           <Text variant="prose">{t.file.noHash[whyUnread(result)]}</Text>
         </View>
       ) : (
-        <Copyable label="SHA-256" spoken={t.file.copyHash[side]} value={hash}>
-          <Text variant="mono">{grouped(hash)}</Text>
-        </Copyable>
+        <Copyable
+          label="SHA-256"
+          spoken={t.file.copyHash[side]}
+          value={hash}
+          shown={grouped(hash)}
+        />
       )}
     </>
   );

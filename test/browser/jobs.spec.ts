@@ -1,0 +1,146 @@
+import { manifestOf } from '../support/bytes';
+import { expect, test } from './fixtures';
+import { clips, stallDrive } from './slowDrive';
+
+const EMPTY = 'No jobs yet — start on Hash or Compare.';
+const row = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}, `) });
+
+async function swipe(page, title, distance) {
+  const { x, y, width, height } = await row(page, title).boundingBox();
+  await page.mouse.move(x + width - 5, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width - distance, y + height / 2, { steps: 20 });
+  await page.mouse.up();
+}
+
+test('a paused job outlives a reload, and resumes to the same manifest', async ({
+  app,
+  disk,
+  page
+}) => {
+  const files = clips();
+  const card = disk.folder('Card', files);
+  const release = await stallDrive(page);
+  await app.hash(card);
+  await expect(app.text('4 of 24')).toBeVisible();
+  await app.expectAccessible();
+  await app.tap('Pause');
+  await expect(app.status).toContainText('Pausing…');
+  await release();
+  await expect(app.status).toContainText('Paused');
+
+  await page.reload();
+  await app.tap('Resume');
+  await app.pick('Pick', disk.folder('Other', { a: '' }));
+  await expect(app.text('This job needs “Card”')).toBeVisible();
+  await app.tap('OK');
+
+  disk.file('Card/added.txt', 'during the pause');
+  await app.tap('Resume');
+  const { text } = await app.saved(() => app.pick('Pick', card));
+  expect(text).toBe(manifestOf({ ...files, 'added.txt': 'during the pause' }));
+});
+
+test('leaving during a job asks first, and the job comes back paused', async ({
+  app,
+  disk,
+  page
+}) => {
+  const sides = [disk.folder('Card', clips()), disk.folder('Copy', clips())];
+  await stallDrive(page);
+  await app.compare(...sides);
+  await app.expectResult('Comparing', { Matching: 4 });
+  await expect(app.text('No differences so far.')).toBeVisible();
+  const asked = page
+    .waitForEvent('dialog')
+    .then(dialog => dialog.accept().then(() => dialog.type()));
+  await page.reload();
+  expect(await asked).toBe('beforeunload');
+
+  await expect(app.status).toContainText('Paused');
+  await app.tap('Resume');
+  await app.pickAgain(...sides);
+  await app.expectResult('Identical', { Matching: 24 });
+});
+
+test('a second job queues, and a cancelled one leaves a partial output', async ({
+  app,
+  disk,
+  page
+}) => {
+  await stallDrive(page);
+  await app.hash(disk.folder('Card', clips()));
+  await expect(app.text('4 of 24')).toBeVisible();
+  await app.hash(disk.folder('Next', { 'a.txt': 'a' }));
+  await app.tap('Add to queue');
+  await expect(app.status).toContainText('Queued');
+
+  await app.openTab('Settings');
+  await app.tap(/^Open the running job, Card/);
+  await app.tap('Cancel');
+  const { text } = await app.saved(() => app.tap('Cancel job'));
+  expect(text).toMatch(/clip13\.mov\n# incomplete: .*\n$/);
+  await expect(app.text('The output file is partial')).toBeVisible();
+  await app.openTab('Jobs');
+  await expect(row(page, 'Next')).toContainText('Completed');
+});
+
+test('files that change or vanish after the pick are skipped, with reasons', async ({
+  app,
+  disk,
+  page
+}) => {
+  const release = await stallDrive(page);
+  await app.hash(disk.folder('Card', { ...clips(), 'empty.log': '' }));
+  await expect(app.text('4 of 25')).toBeVisible();
+  disk.remove('Card/clip20.mov');
+  disk.file('Card/empty.log', 'no longer empty');
+  await release();
+  await expect(app.status).toContainText('Incomplete, 2 skipped');
+  await expect(app.text(/^clip20\.movvanished/)).toBeVisible();
+  await expect(app.text(/^empty\.logcould not be read/)).toBeVisible();
+});
+
+test('jobs are pinned, deleted in three ways, and cleared', async ({ app, disk, page }) => {
+  await app.openTab('Jobs');
+  await expect(app.text(EMPTY)).toBeVisible();
+  for (const name of ['Kept', 'Cleared', 'Tapped', 'Swiped']) {
+    await app.saved(() => app.hash(disk.folder(name, { a: name })));
+  }
+  await app.openTab('Jobs');
+  await swipe(page, 'Swiped', 280);
+  await expect(row(page, 'Swiped')).toBeHidden();
+  await swipe(page, 'Tapped', 110);
+  await app.tap('Delete Tapped');
+  await expect(row(page, 'Tapped')).toBeHidden();
+
+  await app.tap('Pin Kept');
+  await app.openTab('Settings');
+  await app.tap('Clear job history');
+  await expect(page.getByRole('dialog')).toContainText('1 finished job.');
+  await app.expectAccessible();
+  await app.tap('Clear');
+  await app.openTab('Jobs');
+  await expect(row(page, 'Kept')).toBeVisible();
+  await expect(row(page, 'Cleared')).toBeHidden();
+
+  await row(page, 'Kept').click({ delay: 1000 });
+  await app.tap('Delete');
+  await expect(app.text(EMPTY)).toBeVisible();
+});
+
+test('a second tab waits for the first, then has its history', async ({
+  app,
+  disk,
+  page,
+  context
+}) => {
+  await expect(app.button('Compute hashes')).toBeVisible();
+  const second = await context.newPage();
+  await second.goto('/jobs');
+  await expect(second.getByText('one tab at a time')).toBeVisible();
+  await page.bringToFront();
+  await app.saved(() => app.hash(disk.folder('Card', { a: 'a' })));
+  await page.close();
+  await expect(row(second, 'Card')).toContainText('Completed');
+});
