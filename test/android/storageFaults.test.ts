@@ -1,0 +1,125 @@
+import { CHUNK_BYTES } from '@/engine/ports';
+import { eventually, phone, picked, platform, withPhone, writeText } from './harness';
+
+withPhone();
+
+let video;
+
+beforeEach(() => {
+  for (const volume of [phone.card, phone.remote]) {
+    volume.put('DCIM', { 'video.mp4': Buffer.alloc(3 * CHUNK_BYTES, 7), 'out.sha256': '' });
+  }
+  video = phone.card.at('DCIM/video.mp4');
+  phone.launch();
+});
+
+const faultOf = promise => promise.then(String, error => error.fault);
+const startHash = uri => platform.accelerated.start([{ uri, size: null }]);
+const noneLeftOpen = () => eventually(() => expect(phone.resolver.descriptors.size).toBe(0));
+
+test.each([
+  ['a removed drive', 'vanished', () => (phone.card.mounted = false)],
+  ['a lost grant', 'permission', () => phone.resolver.grants.clear()]
+])('%s fails every call as %s', async (_, fault, lose) => {
+  const [folder, file] = [picked(phone.card.at('DCIM')), picked(video)];
+  const { storage } = platform;
+  lose();
+  const calls = [
+    storage.list(folder),
+    storage.describe(folder),
+    storage.read(file),
+    storage.write(file)
+  ];
+  expect(await Promise.all(calls.map(faultOf))).toEqual(Array(4).fill(fault));
+  expect((await startHash(file).advance(0)).digests).toEqual([{ fault }]);
+});
+
+test.each([
+  ['EACCES (Permission denied)', 'permission'],
+  ['EIO (I/O error)', 'unreadable'],
+  ['ENOENT (No such file or directory)', 'vanished']
+])('an open that fails with %s is %s', async (openError, fault) => {
+  video.openError = openError;
+  expect(await faultOf(platform.storage.read(picked(video)))).toBe(fault);
+});
+
+describe('a listing', () => {
+  const listCloud = () => platform.storage.list(picked(phone.remote.at('DCIM'), phone.cloud));
+
+  test('that is empty because the drive went away is an error', async () => {
+    jest.spyOn(phone.resolver, 'queryChildren').mockImplementation(() => {
+      phone.card.mounted = false;
+      return [];
+    });
+    expect(await faultOf(platform.storage.list(picked(phone.card.at('DCIM'))))).toBe('vanished');
+  });
+
+  test("that comes with the provider's error is an error", async () => {
+    phone.cloud.listingError = 'You are offline';
+    expect(await faultOf(listCloud())).toBe('unreadable');
+  });
+
+  test('gives null for a size of -1 and a time of 0, and marks an online document', async () => {
+    phone.cloud.stamp = { size: -1, modified: 0 };
+    phone.remote.put('DCIM', { 'notes.gdoc': '' });
+    expect((await listCloud())[0]).toMatchObject({ kind: 'special', size: null, modified: null });
+  });
+});
+
+describe('a read', () => {
+  test('never passes on the zeros that pad a file which shrank', async () => {
+    const reader = await platform.storage.read(picked(video));
+    video.beforeRead = () => video.store(Buffer.from('short'));
+    expect(await faultOf(reader.next())).toBe('unreadable');
+  });
+
+  test('under way is not waited for by close', async () => {
+    const gate = video.hold();
+    const reader = await platform.storage.read(picked(video));
+    void reader.next();
+    await eventually(() => expect(gate.reached).toBe(true));
+    reader.close();
+    gate.release();
+    await noneLeftOpen();
+  });
+
+  test('gives a fault, not the hash of a part, when the drive goes', async () => {
+    const run = startHash(picked(video));
+    expect(await run.advance(0)).toEqual({ bytes: CHUNK_BYTES, digests: [] });
+    phone.card.mounted = false;
+    expect((await run.advance(0)).digests).toEqual([{ fault: 'unreadable' }]);
+  });
+
+  test('that was closed does not open the file again', async () => {
+    const run = startHash(picked(video));
+    await run.advance(0);
+    run.close();
+    expect((await run.advance(1000)).digests).toEqual([{ fault: 'unreadable' }]);
+    expect(phone.resolver.calls).toEqual(['open:r DCIM/video.mp4']);
+    await noneLeftOpen();
+  });
+});
+
+describe('a write', () => {
+  test('is synced to the drive', async () => {
+    await writeText(platform.storage, picked(phone.card.at('DCIM/out.sha256')), 'lines');
+    expect(phone.synced).toEqual(['DCIM/out.sha256']);
+  });
+
+  test('to a full drive says so', async () => {
+    const writer = await platform.storage.write(picked(phone.card.at('DCIM/out.sha256')));
+    phone.card.full = true;
+    expect(await faultOf(writer.write(Buffer.from('lines')))).toBe('full');
+    await writer.abort();
+    await noneLeftOpen();
+  });
+
+  test('to a provider that cannot truncate fills an empty file, and spares any other', async () => {
+    phone.camera.rejectsTruncate = true;
+    const uri = picked(phone.remote.at('DCIM/out.sha256'), phone.camera);
+    await writeText(platform.storage, uri, 'long lines');
+    await expect(writeText(platform.storage, uri, 'short')).rejects.toThrow('Unsupported mode');
+    expect(phone.remote.text('DCIM/out.sha256')).toBe('long lines');
+    await noneLeftOpen();
+  });
+});
