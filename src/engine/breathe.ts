@@ -1,4 +1,5 @@
-const SLICE_MS = 15;
+// On Android a timer waits for the next frame, so shorter slices would spend half the time idle.
+const SLICE_MS = 25;
 
 let sliceStart = 0;
 

@@ -26,7 +26,13 @@ export const exportReport = (job: CompareJob) =>
   withReport(job, async (report, { documents, storage }) => {
     const file = await documents.create(nameOf(report, 'txt'), 'text');
     if (!file) return null;
-    await writeText(storage, file, textReport(report));
+    try {
+      await writeText(storage, file, textReport(report));
+    } catch (error) {
+      // A report that stops halfway would look whole.
+      await writeText(storage, file, []).catch(() => {});
+      throw error;
+    }
     await documents.deliver(file);
     return file;
   });

@@ -52,7 +52,7 @@ export class Manifest {
     while (line[line.length - 1] === '\r') line = line.slice(0, -1);
     const parsed = parseLine(line);
     if (typeof parsed === 'string') return this.addOtherLine(line, parsed);
-    if (line[64] !== ' ' && line.trimStart()[0] === '\\') this.hasEscapedLine = true;
+    if (line[0] !== parsed.hash[0] && line.trimStart()[0] === '\\') this.hasEscapedLine = true;
     this.table.add(parsed.path, parsed.hash, this.lineCount);
   }
 

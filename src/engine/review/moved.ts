@@ -1,10 +1,12 @@
-import type { Counts, Note, Notice, Result } from '@/types';
+import type { Note, Notice, Result } from '@/types';
 import { quoted } from '../paths';
 import { comparePlan, isSound, type Plan } from '../scan/plan';
 import type { Pair } from '../sides/merge';
 import type { FinishedLog } from './finishedLog';
 
 const EMPTY_HASH = 'e3b0c44298fc1c149afbf4c8996fb92427ae41e4649b934ca495991b7852b855';
+
+const isEmpty = (size: number | null, hash: string | null) => size === 0 || hash === EMPTY_HASH;
 
 /** Holds null for a file of unknown size, such as a manifest's, which could pair with any. */
 type Sizes = Set<number | null>;
@@ -21,7 +23,7 @@ export async function movedPlan(everyPair: AsyncIterable<Pair[]>): Promise<Plan>
   const rightSizes: Sizes = new Set();
   const collect = (pair: Pair) => {
     const entry = pair.right ?? pair.left;
-    if (!entry || !isSound(pair) || entry.size === 0 || entry.hash === EMPTY_HASH) return;
+    if (!entry || !isSound(pair) || isEmpty(entry.size, entry.hash)) return;
     (pair.right ? rightSizes : leftOnlySizes).add(entry.size);
   };
   for await (const pairs of everyPair) pairs.forEach(collect);
@@ -55,7 +57,7 @@ class Copies {
   }
 }
 
-export async function markMoved(log: FinishedLog, counts: Counts): Promise<Notice> {
+export async function markMoved(log: FinishedLog, errors: number): Promise<Notice> {
   const byHash = new Map<string | null, Copies>();
   await log.eachOneSided(({ leftHash, path }) => {
     if (leftHash === null || leftHash === EMPTY_HASH) return;
@@ -64,20 +66,30 @@ export async function markMoved(log: FinishedLog, counts: Counts): Promise<Notic
     byHash.set(leftHash, copies);
   });
 
-  const found = { pairs: 0, duplicates: 0 };
-  if (byHash.size > 0) {
-    await log.each(({ rightHash, path, status }) => {
-      const copies = byHash.get(rightHash);
-      if (!copies) return;
-      copies.anywhere ??= path;
-      if (status === 'rightOnly') copies.rightOnly.push(path);
-    });
-    await log.annotateOneSided(({ leftHash, rightHash, status }) => {
-      const note = byHash.get(leftHash ?? rightHash)?.nextNote(status) ?? null;
-      if (note && status === 'leftOnly') found[note.kind === 'moved' ? 'pairs' : 'duplicates']++;
-      return note;
-    });
-  }
-  const noCopy = counts.leftOnly - found.pairs - found.duplicates;
-  return { kind: 'moved', ...found, noCopy, unchecked: counts.error };
+  const rightSizes: Sizes = new Set();
+  const unreadRightSizes: Sizes = new Set();
+  await log.each(({ rightHash, rightSize, path, status }) => {
+    if (status === 'leftOnly' || status === 'error' || isEmpty(rightSize, rightHash)) return;
+    rightSizes.add(rightSize);
+    if (rightHash === null) unreadRightSizes.add(rightSize);
+    const copies = byHash.get(rightHash);
+    if (!copies) return;
+    copies.anywhere ??= path;
+    if (status === 'rightOnly') copies.rightOnly.push(path);
+  });
+
+  /** A file that the first listing missed was not read, so nothing can be said against it. */
+  const isUnchecked = ({ leftSize, leftHash }: Result) =>
+    !isEmpty(leftSize, leftHash) &&
+    couldPair(leftSize, leftHash === null ? rightSizes : unreadRightSizes);
+
+  const found = { pairs: 0, duplicates: 0, noCopy: 0, unchecked: errors };
+  await log.annotateOneSided(result => {
+    const note = byHash.get(result.leftHash ?? result.rightHash)?.nextNote(result.status) ?? null;
+    if (result.status !== 'leftOnly') return note;
+    if (note) found[note.kind === 'moved' ? 'pairs' : 'duplicates']++;
+    else found[isUnchecked(result) ? 'unchecked' : 'noCopy']++;
+    return note;
+  });
+  return { kind: 'moved', ...found };
 }

@@ -24,7 +24,7 @@ export async function review(
   const notices = await explainOneSided(request, counts, finished);
   const badLines = sides.left.source.badLines + sides.right.source.badLines;
   if (request.findMoved) {
-    notices.unshift(await markMoved(finished, { ...counts, error: counts.error + badLines }));
+    notices.unshift(await markMoved(finished, counts.error + badLines));
   }
   if (tally.onlySystemFilesDiffer && counts.match < tally.total && badLines === 0) {
     notices.push({ kind: 'onlySystemFilesDiffer' });

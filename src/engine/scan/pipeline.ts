@@ -72,12 +72,13 @@ export class Pipeline {
     this.feed().catch(error => this.fail(error));
     try {
       for (;;) {
-        if (this.failure) throw this.failure.error;
         this.obey();
         if (window.hasReady) {
           this.logReady();
           await this.log.keepPace();
           await breathe();
+        } else if (this.failure) {
+          throw this.failure.error;
         } else if (window.nextPath === undefined && (control.request || this.fed)) {
           return await control.proceed();
         } else {
@@ -111,7 +112,7 @@ export class Pipeline {
     const readsNothing = !sides.left.root && !sides.right.root;
     for await (const pairs of pairsOf(sides, this.control, readsNothing)) {
       await this.earlier.fill(pairs);
-      this.obey();
+      if (this.failure || this.control.request) return;
       this.found.addPairs(pairs, this.plan, sides);
       window.admit(pairs);
       this.wake();
@@ -138,7 +139,7 @@ export class Pipeline {
   }
 
   private obey(): void {
-    if (this.control.request === 'cancel') this.window.abort();
+    if (this.failure || this.control.request === 'cancel') this.window.abort();
     else if (this.control.request === 'pause') this.window.windDown();
   }
 

@@ -125,11 +125,8 @@ export class Scan {
   }
 
   private isRechecking({ tally, window }: Pipeline): boolean {
-    const awaitsRead = window.nextPath !== undefined && !window.hasReady;
-    if (
-      this.phase === 'rechecking' &&
-      (awaitsRead || !precedes(tally.cursor, this.before.cursor))
-    ) {
+    const reads = window.filesRead > 0 || (window.nextPath !== undefined && !window.hasReady);
+    if (this.phase === 'rechecking' && (reads || !precedes(tally.cursor, this.before.cursor))) {
       this.phase = 'reading';
     }
     return this.phase === 'rechecking';

@@ -3,6 +3,7 @@ import { MAX_LISTED } from '../limits';
 import { quoted } from '../paths';
 import type { LeftOut } from '../sides/entry';
 import { isSystemPath } from '../sides/filters';
+import { timesAlike } from '../sides/sameSource';
 
 export const noCounts = (): Counts => ({
   match: 0,
@@ -36,7 +37,8 @@ export class Tally {
     this.total++;
     this.counts[status]++;
     this.cursor = path;
-    this.stampsAlike &&= status === 'match' && result.leftModified === result.rightModified;
+    this.stampsAlike &&=
+      status === 'match' && timesAlike(result.leftModified, result.rightModified);
     if (status === 'match') return;
     this.onlySystemFilesDiffer &&= isSystemPath(path);
     if (status === 'leftOnly' || status === 'rightOnly') this.oneSidedPages.add(page);

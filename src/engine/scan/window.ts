@@ -55,11 +55,12 @@ export class HashWindow {
 
   /** The path that the results are waiting for; undefined if none is wanted any more. */
   get nextPath(): string | undefined {
-    return this.next()?.pair.path;
+    const task = this.tasks.peek();
+    return task && task.position <= this.lastWanted ? task.pair.path : undefined;
   }
 
   get hasReady(): boolean {
-    return this.next()?.unread === 0;
+    return this.tasks.peek()?.unread === 0;
   }
 
   admit(pairs: Pair[]): void {
@@ -74,7 +75,7 @@ export class HashWindow {
   }
 
   takeReady(): Pair | undefined {
-    const task = this.next();
+    const task = this.tasks.peek();
     if (!task || task.unread > 0) return undefined;
     this.tasks.drop();
     return task.pair;
@@ -89,11 +90,6 @@ export class HashWindow {
 
   abort(): void {
     this.stopAfter(-1);
-  }
-
-  private next(): Task | undefined {
-    const task = this.tasks.peek();
-    return task && task.position <= this.lastWanted ? task : undefined;
   }
 
   private stopAfter(position: number): void {

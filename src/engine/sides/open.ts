@@ -1,11 +1,10 @@
 import type { CompareRequest, FileRef, Filters, HashRequest, JobRequest, SideName } from '@/types';
 import type { JobControl } from '../control';
-import { explain } from '../content';
-import { JobError } from '../failure';
 import type { Storage } from '../ports';
 import type { Source } from './entry';
 import { manifestSource } from './manifestSource';
-import { describePick, Root } from './root';
+import { Root } from './root';
+import { refuseSameSource } from './sameSource';
 import { folderSource } from './walk';
 
 export interface OpenSide {
@@ -63,24 +62,4 @@ export function openSides(job: JobRequest, storage: Storage, control: JobControl
   }
 
   return job.type === 'hash' ? hashSides(job) : compareSides(job);
-}
-
-/** Anything matches itself, which proves nothing. Resolves with whether a doubt remains. */
-async function refuseSameSource(
-  { left, right }: CompareRequest,
-  storage: Storage
-): Promise<boolean> {
-  if (left.kind !== right.kind) return false;
-  const a = await describePick(storage, left.ref);
-  const b = await describePick(storage, right.ref);
-  const same =
-    left.ref.uri === right.ref.uri ||
-    (await storage.same(left.ref.uri, right.ref.uri).catch(async (error: unknown) => {
-      await describePick(storage, right.ref);
-      throw await explain(error, storage, left.ref, 'unreadable');
-    }));
-  if (same) throw new JobError({ kind: 'sameSource' });
-  return (
-    same === null && (left.kind === 'folder' || (a.size === b.size && a.modified === b.modified))
-  );
 }
