@@ -18,8 +18,11 @@ export const counts = some => ({
 
 let lastId = 0;
 
+// The request is spread twice, so that it can also set what a new job starts with.
+const jobFor = request => ({ ...newJob(`job-${++lastId}`, request), ...request });
+
 export const hashJob = (source, output, changes = {}) =>
-  newJob(`job-${++lastId}`, {
+  jobFor({
     type: 'hash',
     source,
     output,
@@ -32,7 +35,7 @@ export const hashJob = (source, output, changes = {}) =>
 const sideOf = ref => ({ kind: ref.uri.endsWith('.sha256') ? 'manifest' : 'folder', ref });
 
 export const compareJob = (left, right, changes = {}) =>
-  newJob(`job-${++lastId}`, {
+  jobFor({
     type: 'compare',
     left: sideOf(left),
     right: sideOf(right),

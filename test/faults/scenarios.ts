@@ -1,0 +1,65 @@
+import * as app from '@/store';
+import { manifestOf } from '../support/bytes';
+
+const LEFT = { a: 'same', 'd/edited': 'before', 'd/e/lost': 'moved', 'd/grown': 'x', empty: '' };
+const RIGHT = { a: 'same', 'd/edited': 'after!', 'd/grown': 'xx', empty: '', 'n/added': 'moved' };
+
+const side = (storage, kind, uri, files) =>
+  kind === 'folder' ? storage.folder(uri, files) : storage.file(`${uri}.sha256`, manifestOf(files));
+
+const hashing = base => async phone => {
+  const { storage } = phone;
+  const picks = {
+    source: storage.folder('sd/left', LEFT),
+    output: storage.file(base ? 'usb/out.sha256' : 'sd/left/d/out.sha256'),
+    base: base && storage.file('usb/base.sha256', manifestOf(base))
+  };
+  await phone.act(app.hashDraftChanged(picks));
+  return app.startHash();
+};
+
+const comparing = (left, right) => async phone => {
+  const { storage, act } = phone;
+  await act(
+    app.sideChanged({ side: 'left', kind: left, [left]: side(storage, left, 'sd/left', LEFT) })
+  );
+  await act(
+    app.sideChanged({
+      side: 'right',
+      kind: right,
+      [right]: side(storage, right, 'usb/right', RIGHT)
+    })
+  );
+  return app.startCompare();
+};
+
+const after = (first, next) => async phone =>
+  next(await phone.ended(phone.act(await first(phone))));
+
+const withSettings = (settings, scenario) => async phone => {
+  phone.storage.file('usb/right/d/Thumbs.db');
+  await phone.act(app.settingsChanged(settings));
+  return scenario(phone);
+};
+
+/** Every kind of job. Each sets up a phone, and gives the action that starts the job. */
+export const SCENARIOS = Object.entries({
+  hash: hashing(null),
+  'hash through crypto-es': withSettings({ accelerated: false }, hashing(null)),
+  extend: hashing(RIGHT),
+  'folder against folder': comparing('folder', 'folder'),
+  'folder against manifest': comparing('folder', 'manifest'),
+  'manifest against folder': comparing('manifest', 'folder'),
+  'manifest against manifest': comparing('manifest', 'manifest'),
+  'ignoring system files': withSettings({ ignoreSystem: true }, comparing('folder', 'folder')),
+  'run again': after(comparing('folder', 'folder'), app.runAgain),
+  'moved files': after(comparing('folder', 'folder'), app.findMovedFiles),
+  verify: after(hashing(null), app.verify)
+});
+
+/** All that a user could learn from a job, as it is stored. */
+export async function outcomeOf(phone, id) {
+  const { state, counts, notices, filesDone, output } = await phone.ended(id);
+  const manifest = output && phone.storage.text(output.uri);
+  return { state, counts, notices, filesDone, manifest, results: await phone.storedResults(id) };
+}

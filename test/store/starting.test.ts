@@ -1,0 +1,143 @@
+import { words } from '@/lang';
+import * as app from '@/store';
+import { launch, useVirtualTime } from '../support/app';
+import { manifestOf } from '../support/bytes';
+
+useVirtualTime();
+
+const FILES = { a: 'one', b: 'two' };
+
+let phone, storage, card, copy, output;
+beforeEach(async () => {
+  phone = await launch();
+  ({ storage } = phone);
+  card = storage.folder('sd/Trip: Iceland', FILES);
+  copy = storage.folder('usb/copy', FILES);
+  output = storage.file('usb/out.sha256');
+});
+
+const kindsAsked = () => phone.prompts.map(({ kind }) => kind);
+const headline = async started => words.en.headline(await phone.ended(started));
+
+test('a cancelled picker keeps the earlier choice, and the output is named after the folder', async () => {
+  phone.documents.picks.push(card, output);
+  for (const pick of [app.pickSource, app.createOutput, app.pickSource, app.createOutput])
+    await phone.act(pick());
+  expect(phone.state().drafts.hash).toMatchObject({ source: card, output });
+  expect(phone.documents.suggestedNames[0]).toBe('Trip_ Iceland.sha256');
+});
+
+test('a double tap starts one job, and the output is then forgotten', async () => {
+  await phone.act(app.hashDraftChanged({ source: card, output }));
+  void phone.store.dispatch(app.startHash());
+  await phone.act(app.startHash());
+  await phone.act(app.startHash());
+  expect(phone.jobs()).toHaveLength(1);
+  expect(phone.state().drafts.hash).toMatchObject({ source: card, output: null });
+});
+
+test('an output that has content is replaced only after a yes', async () => {
+  storage.file(output.uri, 'precious');
+  expect(await phone.hash(card, output, {}, 'no')).toBeNull();
+  expect(storage.text(output.uri)).toBe('precious');
+  await phone.ended(phone.hash(card, output));
+  expect(storage.text(output.uri)).toBe(manifestOf(FILES));
+});
+
+test('with accelerated hashing off, crypto-es writes the same manifest', async () => {
+  const accelerated = jest.spyOn(phone.accelerated, 'start');
+  await phone.act(app.settingsChanged({ accelerated: false }));
+  await phone.ended(phone.hash(card, output));
+  expect(accelerated).not.toHaveBeenCalled();
+  expect(storage.text(output.uri)).toBe(manifestOf(FILES));
+});
+
+test('without photo locations nothing starts until the user goes on, and then it is not "Identical"', async () => {
+  Object.assign(phone.permissions, { mediaLocation: false, grantsMediaLocation: false });
+  expect(await phone.compare(card, copy, 'yes', 'no')).toBeNull();
+  expect(kindsAsked()).toEqual(['mediaLocation', 'mediaLocationRefused']);
+  expect(await headline(phone.compare(card, copy, 'yes', 'anyway'))).toBe('Not proven');
+});
+
+describe('a job whose drive was removed', () => {
+  let id;
+  beforeEach(async () => {
+    storage.before = (operation, uri) =>
+      void (operation === 'read' && uri.endsWith('/b') && storage.unplugged.add('sd'));
+    ({ id } = await phone.ended(phone.hash(card, output)));
+    storage.before = () => {};
+  });
+
+  test('fails with the message, and resumes once the drive is back', async () => {
+    expect(phone.job(id)).toMatchObject({ state: 'failed', error: 'Storage no longer available' });
+    expect(await phone.act(app.checkReachable(phone.job(id)))).toBe(false);
+    storage.unplugged.clear();
+    await phone.act(app.resumeJob(id));
+    await phone.ended(id);
+    expect(storage.text(output.uri)).toBe(manifestOf(FILES));
+  });
+
+  test('does not take another folder for its own', async () => {
+    phone.documents.picks.push({ ...copy, displayName: card.displayName });
+    await phone.act(app.resumeJob(id));
+    expect(kindsAsked()).toEqual(['pickAgain', 'wrongPick']);
+    expect(phone.job(id).state).toBe('failed');
+  });
+
+  test('checks photo locations again on a resume from the notification', async () => {
+    storage.unplugged.clear();
+    phone.permissions.mediaLocation = false;
+    await phone.service.tap(id, 'resume');
+    expect(await phone.ended(id)).toMatchObject({ state: 'paused', pausedBy: 'mediaLocation' });
+  });
+});
+
+describe('after the verdict, with no pick', () => {
+  afterEach(() => expect(kindsAsked()).toEqual([]));
+
+  test('Run again reads every file, and so finds damage that left size and time alone', async () => {
+    const first = await phone.ended(phone.compare(card, copy));
+    storage.nodes.get('usb/copy/a').bytes[0] ^= 1;
+    expect(await headline(phone.act(app.runAgain(first)))).toBe('1 difference');
+    expect(await headline(first.id)).toBe('Identical');
+  });
+
+  test('Verify says since when a folder is unchanged', async () => {
+    jest.setSystemTime(new Date(2026, 11, 3, 12));
+    const hashed = await phone.ended(phone.hash(card, storage.file(`${card.uri}/own.sha256`)));
+    jest.setSystemTime(new Date(2027, 0, 3));
+    expect(await headline(phone.act(app.verify(hashed)))).toBe('Unchanged since 3 Dec 2026');
+  });
+
+  test('Add new files writes a new manifest', async () => {
+    const hashed = await phone.ended(phone.hash(card, output));
+    storage.folder(card.uri, { c: 'three' });
+    phone.documents.picks.push(storage.file('usb/new.sha256'));
+    await phone.ended(phone.act(app.addNewFiles(hashed)));
+    expect(storage.text('usb/new.sha256')).toBe(manifestOf({ ...FILES, c: 'three' }));
+    expect(storage.text(output.uri)).toBe(manifestOf(FILES));
+  });
+
+  test('system files can be ignored', async () => {
+    storage.file('usb/copy/.DS_Store');
+    const first = await phone.ended(phone.compare(card, copy));
+    expect(await headline(phone.act(app.ignoreSystemFiles(first)))).toBe(
+      'Identical, 1 item left out'
+    );
+  });
+
+  test('reports are exported and shared', async () => {
+    const job = await phone.ended(phone.compare(card, copy));
+    phone.documents.picks.push(storage.file('usb/report.txt'));
+    await phone.act(app.exportReport(job));
+    await phone.act(app.shareReport(job, 'json'));
+    await phone.act(app.shareReport(job, 'pdf'));
+    const [json, pdf] = phone.documents.shared;
+    expect(storage.text('usb/report.txt')).toContain('Verdict: Identical');
+    expect(JSON.parse(json.text).verdict).toBe('identical');
+    expect(pdf).toEqual({
+      name: 'Trip_ Iceland and copy report.pdf',
+      text: expect.stringContaining('<td>Identical')
+    });
+  });
+});
