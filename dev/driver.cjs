@@ -1,13 +1,14 @@
 // Uses the web build as a person would. Browser tests, screenshots and benchmarks share it.
-const { spawn } = require('node:child_process');
+const { execSync, spawn } = require('node:child_process');
 const { stripVTControlCharacters } = require('node:util');
 
-/** Serves dist/web until `stop` is called. */
+/** Builds the app, and serves it until `stop` is called. */
 exports.serve = () =>
   new Promise((resolve, reject) => {
+    execSync('npm run build:web');
     const server = spawn('npm', ['run', '--silent', 'serve'], { detached: true });
     const stop = () => process.kill(-server.pid);
-    server.on('exit', () => reject(new Error('No server. Run `npm run build:web` first.')));
+    server.on('exit', () => reject(new Error('`npm run serve` ended early.')));
     server.stdout.on('data', text => {
       const [url] = /http:\S+/.exec(stripVTControlCharacters(String(text))) ?? [];
       if (url) resolve({ url, stop });

@@ -27,7 +27,7 @@ export function Hero({ icon, title, standing, children }: Props) {
       <View style={[styles.disc, { backgroundColor: card, borderColor: hairline }]}>
         <Icon name={icon} tone="primary" size={size.heroIcon} />
       </View>
-      <Text role="heading" variant="headline" numberOfLines={3} centred style={styles.bounded}>
+      <Text role="heading" variant="headline" centred style={styles.bounded}>
         {title}
       </Text>
       <View style={styles.subtitle}>{children}</View>

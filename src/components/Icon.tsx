@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { size as sizes, type Tone } from '@/theme';
 import { usePalette } from './palette';
 
@@ -11,6 +12,6 @@ interface Props {
 }
 
 /** Always decoration: a word or a label beside it carries the meaning. */
-export function Icon({ name, tone = 'quiet', size = sizes.icon }: Props) {
+export const Icon = memo(function Icon({ name, tone = 'quiet', size = sizes.icon }: Props) {
   return <Ionicons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
-}
+});

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Name } from './Name';
-import { Text, type TextProps } from './Text';
+import { Name, type NameProps } from './Name';
+import { Text } from './Text';
 
 /** A path on one line. Its folders give way first, so the file's name stays in sight. */
-export function PathText({ path, ...text }: { path: string } & Omit<TextProps, 'children'>) {
+export function PathText({ path, ...text }: { path: string } & Omit<NameProps, 'name' | 'style'>) {
   const nameStart = path.lastIndexOf('/', path.length - 2);
   if (nameStart <= 0) return <Name {...text} name={path} />;
   return (
@@ -11,9 +11,7 @@ export function PathText({ path, ...text }: { path: string } & Omit<TextProps, '
       <Text {...text} numberOfLines={1} style={styles.folders}>
         {path.slice(0, nameStart)}
       </Text>
-      <View style={styles.name}>
-        <Name {...text} name={path.slice(nameStart)} />
-      </View>
+      <Name {...text} name={path.slice(nameStart)} style={styles.name} />
     </View>
   );
 }

@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   words: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
   wrapping: { flexBasis: '50%' },
   withEnd: { flexDirection: 'row', alignItems: 'center', paddingRight: space.l },
-  track: { width: 46, padding: 3, borderRadius: radius.pill },
+  track: { width: 46, marginLeft: -space.s, padding: 3, borderRadius: radius.pill },
   on: { alignItems: 'flex-end' },
   thumb: { width: size.icon, height: size.icon, borderRadius: radius.pill }
 });

@@ -9,6 +9,7 @@ import { jobIcons } from './looks';
 import { openJob } from './navigation';
 import { usePalette } from './palette';
 import { ProgressBar } from './ProgressBar';
+import { titleOf } from './shortened';
 import { Text } from './Text';
 import { Touch } from './Touch';
 import { useWords } from './words';
@@ -22,13 +23,16 @@ export function RunningJob() {
   if (!job) return null;
   const percent = t.format.percent(job.fraction ?? 0);
   return (
-    <Touch aria-label={`${t.jobs.open(t.title(job))}, ${percent}`} onPress={() => openJob(job.id)}>
+    <Touch
+      aria-label={`${t.jobs.open(titleOf(job, t))}, ${percent}`}
+      onPress={() => openJob(job.id)}
+    >
       <Card style={[layout.line, styles.card, { backgroundColor: tint }]}>
         <Icon name={jobIcons[job.type]} tone="primary" />
         <View style={styles.content}>
           <View style={layout.line}>
             <Text variant="strong" numberOfLines={1} style={layout.fill}>
-              {t.title(job)}
+              {titleOf(job, t)}
             </Text>
             <Text variant="control" tone="onTint">
               {percent}

@@ -66,7 +66,7 @@ export const tabScreens: typeof english = {
     accelerated: 'Calcul accéléré',
     slowWarning: 'Sans lui, tout est bien plus lent',
     theme: 'Thème',
-    themes: { system: 'Système', light: 'Clair', dark: 'Sombre' },
+    themes: { system: 'Auto', light: 'Clair', dark: 'Sombre' },
     language: 'Langue',
     version: version => `Version ${version}`,
     clear: 'Effacer l’historique',

@@ -2,6 +2,7 @@ import { Aside } from '@/components/Aside';
 import { DetailPage } from '@/components/DetailPage';
 import { Hero } from '@/components/Hero';
 import { jobIcons } from '@/components/looks';
+import { titleOf } from '@/components/shortened';
 import { useWords } from '@/components/words';
 import { selectJob, useAppSelector } from '@/store';
 import { NotFound } from '../shell/Trouble';
@@ -15,7 +16,7 @@ export function HashList({ id, status }: { id: string; status: 'error' | 'rightO
   const title = t.hashJob.lists[status];
   const header = (
     <Hero icon={jobIcons.hash} title={title}>
-      <Aside numberOfLines={2}>{t.title(job)}</Aside>
+      <Aside numberOfLines={2}>{titleOf(job, t)}</Aside>
     </Hero>
   );
   return (

@@ -5,6 +5,7 @@ import { Facts } from '@/components/Facts';
 import { useJobStarter } from '@/components/navigation';
 import { PathText } from '@/components/PathText';
 import { ProgressBar } from '@/components/ProgressBar';
+import { shortNameOf, titleOf } from '@/components/shortened';
 import { Text } from '@/components/Text';
 import { useWords } from '@/components/words';
 import { printable } from '@/lang';
@@ -67,8 +68,8 @@ function Actions({ job }: { job: HashJob }) {
 export function HashProgress({ job }: { job: HashJob }) {
   const t = useWords();
   return (
-    <DetailPage title={t.title(job)} footer={<Actions job={job} />}>
-      <JobHero job={job} subtitle={t.hashJob.to(job.output.displayName)} />
+    <DetailPage title={titleOf(job, t)} footer={<Actions job={job} />}>
+      <JobHero job={job} subtitle={t.hashJob.to(shortNameOf(job.output))} />
       {isFinished(job) ? job.state !== 'failed' && <HashOutcome job={job} /> : <Pace job={job} />}
     </DetailPage>
   );

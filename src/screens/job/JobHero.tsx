@@ -3,6 +3,7 @@ import { Aside } from '@/components/Aside';
 import { Banner } from '@/components/Banner';
 import { Hero } from '@/components/Hero';
 import { jobIcons, lookOf } from '@/components/looks';
+import { titleOf } from '@/components/shortened';
 import { UnsavedBanner } from '@/components/UnsavedBanner';
 import { useWords } from '@/components/words';
 import { printable } from '@/lang';
@@ -19,7 +20,7 @@ export function JobHero({ job, subtitle }: { job: Job; subtitle: string }) {
     <>
       <Hero
         icon={jobIcons[job.type]}
-        title={t.title(job)}
+        title={titleOf(job, t)}
         standing={{ ...lookOf(job), text: t.headline(job, stopping) }}
       >
         <Aside numberOfLines={2}>{printable(subtitle)}</Aside>

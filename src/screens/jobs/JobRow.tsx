@@ -4,11 +4,11 @@ import { IconButton } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
 import { jobIcons, lookOf } from '@/components/looks';
-import { Name } from '@/components/Name';
 import { openJob } from '@/components/navigation';
 import { Sheet } from '@/components/Overlay';
 import { usePalette } from '@/components/palette';
 import { ProgressBar } from '@/components/ProgressBar';
+import { titleOf } from '@/components/shortened';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { useWords } from '@/components/words';
@@ -39,7 +39,7 @@ export const JobRow = memo(function JobRow({ job }: { job: Job }) {
 
   const running = job.state === 'running';
   const paused = job.state === 'paused';
-  const title = t.title(job);
+  const title = titleOf(job, t);
   const when = `${t.type[job.type]} · ${dayOf(job.createdAt, t)}, ${t.format.time(job.createdAt)}`;
   const outcome =
     paused && job.fraction !== null
@@ -79,7 +79,7 @@ export const JobRow = memo(function JobRow({ job }: { job: Job }) {
           >
             <Icon name={jobIcons[job.type]} tone="primary" />
             <View style={styles.words}>
-              <Name variant="value" name={title} />
+              <Text variant="value">{title}</Text>
               <Text variant="caption" tone="quiet">
                 {when}
               </Text>

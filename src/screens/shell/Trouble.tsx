@@ -1,6 +1,6 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, useState, type ComponentProps } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Button, type Action } from '@/components/Button';
 import { Empty } from '@/components/Empty';
 import { layout, useScreenStyle } from '@/components/layout';
@@ -15,7 +15,7 @@ function Message({ action, ...empty }: ComponentProps<typeof Empty> & { action?:
   return (
     <View style={useScreenStyle()}>
       <ScrollView contentContainerStyle={layout.scrollContent}>
-        <Empty {...empty}>{action && <Button {...action} style={{ marginTop: space.m }} />}</Empty>
+        <Empty {...empty}>{action && <Button {...action} style={styles.action} />}</Empty>
       </ScrollView>
     </View>
   );
@@ -69,3 +69,5 @@ export function Crashed({ retry }: ErrorBoundaryProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({ action: { minWidth: 200, marginTop: space.m } });

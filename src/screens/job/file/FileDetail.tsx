@@ -5,6 +5,7 @@ import { DetailPage } from '@/components/DetailPage';
 import { Hero } from '@/components/Hero';
 import { statusLooks } from '@/components/looks';
 import { PathText } from '@/components/PathText';
+import { shortened } from '@/components/shortened';
 import { useWords } from '@/components/words';
 import { nameOf } from '@/engine/paths';
 import { printable } from '@/lang';
@@ -19,7 +20,9 @@ import { SideCard } from './SideCard';
 function meaningOf({ status, note, leftSize, rightSize }: Result, job: Job, t: ScreenWords) {
   if (note) {
     const phrase =
-      job.type === 'hash' && note.kind === 'failed' ? t.cause[note.cause] : t.note(note);
+      job.type === 'hash' && note.kind === 'failed'
+        ? t.cause[note.cause]
+        : t.note('path' in note ? { ...note, path: shortened(note.path, 160) } : note);
     return phrase[0].toUpperCase() + phrase.slice(1);
   }
   if (job.type === 'hash') return status === 'rightOnly' ? t.file.gone : '';
@@ -39,7 +42,7 @@ function Detail({ job, address }: { job: Job; address: number }) {
   if (!result) return <DetailPage title="">{null}</DetailPage>;
 
   const { path, status } = result;
-  const name = printable(nameOf(path));
+  const name = printable(shortened(nameOf(path), 48));
   return (
     <DetailPage title={name}>
       <Hero

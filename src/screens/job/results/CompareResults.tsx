@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { DetailPage } from '@/components/DetailPage';
 import { Sheet } from '@/components/Overlay';
+import { titleOf } from '@/components/shortened';
 import { useWords } from '@/components/words';
 import { exportReport, isFinished, shareReport, useAppDispatch } from '@/store';
 import type { CompareJob, SideName } from '@/types';
@@ -50,7 +51,7 @@ export function CompareResults({ job }: { job: CompareJob }) {
   return (
     <>
       <DetailPage
-        title={t.title(job)}
+        title={titleOf(job, t)}
         withoutHero={searching}
         action={refused ? undefined : share}
         footer={!searching && <ResultActions job={job} />}

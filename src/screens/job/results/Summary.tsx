@@ -12,7 +12,13 @@ import type { Counts, Status } from '@/types';
 
 const STATUSES = Object.keys(statusLooks) as Status[];
 
-const Total = memo(function Total({ status, count }: { status: Status; count: number }) {
+interface TotalProps {
+  status: Status;
+  count: number;
+  crowded: boolean;
+}
+
+const Total = memo(function Total({ status, count, crowded }: TotalProps) {
   const t = useWords();
   const dispatch = useAppDispatch();
   const { primary, card } = usePalette();
@@ -29,7 +35,7 @@ const Total = memo(function Total({ status, count }: { status: Status; count: nu
       <Text
         variant="count"
         tone={status === 'match' ? 'text' : statusLooks[status].tone}
-        style={count >= 10_000 && styles.long}
+        style={crowded && styles.crowded}
       >
         {figure}
       </Text>
@@ -43,10 +49,11 @@ const Total = memo(function Total({ status, count }: { status: Status; count: nu
 /** The five counts. Each shows only its own files when tapped. */
 export function Summary({ counts }: { counts: Counts }) {
   const t = useWords();
+  const crowded = STATUSES.some(status => counts[status] >= 100_000);
   return (
     <Card role="radiogroup" aria-label={t.results.summary} style={styles.summary}>
       {STATUSES.map(status => (
-        <Total key={status} status={status} count={counts[status]} />
+        <Total key={status} status={status} count={counts[status]} crowded={crowded} />
       ))}
     </Card>
   );
@@ -61,5 +68,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.card - space.xs
   },
-  long: { fontSize: typeScale.strong.fontSize }
+  crowded: { fontSize: typeScale.strong.fontSize }
 });

@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import {
   ActivityIndicator,
+  Platform,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -86,7 +87,7 @@ export function Tree({ job: { id, type }, firstFilter, header, empty, footer, sc
       })}
       keyExtractor={keyOf}
       renderItem={renderRow}
-      windowSize={3}
+      windowSize={Platform.select({ web: 2, default: 3 })}
       ListHeaderComponent={
         <View
           onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}

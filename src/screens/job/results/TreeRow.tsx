@@ -35,56 +35,52 @@ function Line({ row, jobId, jobType, height, first, last }: Props) {
   const palette = usePalette();
   const look = statusLooks[row.status];
   const name = printable(row.name);
-  const status = statusWord(row.status, jobType, t);
-  const indent = space.m + INDENTS[Math.min(row.depth, INDENTS.length - 1)];
-  const frame = (paddingLeft: number) => [
-    layout.line,
-    styles.row,
-    first && styles.first,
-    last && styles.last,
-    { height, paddingLeft, backgroundColor: palette.card }
-  ];
+  // The summary's words for these are as short as they can be, which leaves room for the name.
+  const oneSided = jobType === 'compare' && row.status.endsWith('Only');
+  const status = oneSided ? t.total[row.status] : statusWord(row.status, jobType, t);
+  const folder = row.kind === 'folder';
+  const moved =
+    !folder && row.sameContentAs !== null && t.note({ kind: 'moved', path: row.sameContentAs });
+  const indent = INDENTS[Math.min(row.depth, INDENTS.length - 1)];
+  const paddingLeft = space.m + indent + (folder ? 0 : CHEVRON + space.s);
 
-  if (row.kind === 'folder') {
-    return (
-      <Touch
-        aria-label={t.results.folder(name, row.count, status)}
-        aria-expanded={row.open}
-        onPress={() => dispatch(folderToggled({ path: row.path, open: !row.open }))}
-        style={frame(indent)}
-      >
-        <Icon name={row.open ? 'chevron-down' : 'chevron-forward'} size={CHEVRON} />
-        <Icon name="folder" tone="primary" size={size.mediumIcon} />
-        <View style={layout.fill}>
-          <Name variant="strong" name={name} />
-        </View>
-        <Text variant="label" tone="quiet">
-          {t.format.number(row.count)}
-        </Text>
-        <View style={[styles.dot, { backgroundColor: palette[look.mark] }]} />
-      </Touch>
-    );
-  }
-
-  const moved = row.sameContentAs !== null && t.note({ kind: 'moved', path: row.sameContentAs });
+  // One flat shape for both kinds: opening a folder redraws every row below it.
   return (
     <Touch
-      aria-label={[name, status, moved].filter(Boolean).join(', ')}
-      onPress={() => router.navigate(`/job/${jobId}/file/${row.address}`)}
-      style={frame(indent + CHEVRON + space.s)}
+      aria-label={
+        folder
+          ? t.results.folder(name, row.count, status)
+          : [name, status, moved].filter(Boolean).join(', ')
+      }
+      aria-expanded={folder ? row.open : undefined}
+      onPress={() =>
+        folder
+          ? dispatch(folderToggled({ path: row.path, open: !row.open }))
+          : router.navigate(`/job/${jobId}/file/${row.address}`)
+      }
+      style={[
+        styles.row,
+        first && styles.first,
+        last && styles.last,
+        { height, paddingLeft, backgroundColor: palette.card }
+      ]}
     >
-      <Icon name={look.icon} tone={look.mark} size={size.mediumIcon} />
-      <View style={layout.fill}>
-        <View style={layout.line}>
-          <View style={layout.fill}>
-            <Name variant="prose" name={name} />
-          </View>
-          <Text variant="tag" tone={look.tone} maxFontSizeMultiplier={1.3}>
-            {status}
-          </Text>
-        </View>
-        {moved && <Name variant="tiny" tone="quiet" name={moved} />}
-      </View>
+      {folder && <Icon name={row.open ? 'chevron-down' : 'chevron-forward'} size={CHEVRON} />}
+      <Icon
+        name={folder ? 'folder' : look.icon}
+        tone={folder ? 'primary' : look.mark}
+        size={size.mediumIcon}
+      />
+      <Name variant={folder ? 'strong' : 'prose'} name={name} style={layout.fill} />
+      <Text
+        variant={folder ? 'label' : 'tag'}
+        tone={folder ? 'quiet' : look.tone}
+        maxFontSizeMultiplier={1.3}
+      >
+        {folder ? t.format.number(row.count) : status}
+      </Text>
+      {folder && <View style={[styles.dot, { backgroundColor: palette[look.mark] }]} />}
+      {moved && <Name variant="tiny" tone="quiet" name={moved} style={styles.secondLine} />}
     </Touch>
   );
 }
@@ -97,7 +93,15 @@ export const TreeRow = memo(
 );
 
 const styles = StyleSheet.create({
-  row: { paddingRight: space.l },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: space.s,
+    paddingRight: space.l
+  },
+  secondLine: { width: '100%', paddingLeft: size.mediumIcon + space.s },
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   dot: { width: size.dot, height: size.dot, borderRadius: radius.pill }
