@@ -1,8 +1,8 @@
-const HIGH_UNIT = /[\ud800-\uffff]/;
+const ONLY_LOW_UNITS = /^[^\ud800-\uffff]*$/;
 const HIGH_UNITS = /[\ud800-\uffff]/g;
 
 /** Whether `sortKey` would leave every part of this text as it is. */
-export const isOwnSortKey = (text: string) => !HIGH_UNIT.test(text);
+export const isOwnSortKey = (text: string) => ONLY_LOW_UNITS.test(text);
 
 /**
  * Text whose `<` order is the UTF-8 byte order of the original. `<` compares UTF-16 units, which

@@ -4,7 +4,7 @@ import { faultOf } from '../failure';
 import type { Digest, FileToHash, Hasher, HashRun, HashStep, Reader, Storage } from '../ports';
 
 // A whole chunk takes Hermes a third of a second, so taps get their turn between parts of it.
-const PART_BYTES = 32 * 1024;
+const PART_BYTES = 16 * 1024;
 
 // Given a bare Uint8Array, crypto-es returns one wrong hash for every input.
 const words = (bytes: Uint8Array) => WordArray.create(bytes);

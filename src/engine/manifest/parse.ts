@@ -130,6 +130,7 @@ export async function parseManifest(
     stripped++;
     return withoutDots(path.slice(prefix.length));
   };
-  await table.sort(rewrite, () => control.proceed());
+  const asWritten = !windows && prefix === '' && !table.anyPathHas('./');
+  await table.sort(asWritten ? null : rewrite, () => control.proceed());
   return { manifest, stripped };
 }

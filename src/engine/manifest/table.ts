@@ -13,28 +13,40 @@ interface Run {
   paths: string;
   hashes: string;
   lines: Uint32Array;
+  /** Whether each path is its own sort key. */
+  plain: boolean;
 }
+
+/** Null leaves every path as it is. */
+type Rewrite = ((path: string) => string) | null;
 
 // The parser lets no NUL into a path.
 const SEPARATOR = '\0';
 const HASH_LENGTH = 64;
 
-const pack = (paths: string[], hashes: string[], lines: number[]): Run => ({
-  paths: paths.join(SEPARATOR),
-  hashes: hashes.join(''),
-  lines: new Uint32Array(lines)
-});
+/** Hermes keeps decoded text at two bytes a character. `replace` rebuilds ASCII at one. */
+const compact = (text: string) => ` ${text}`.replace(' ', '');
+
+function pack(paths: string[], hashes: string[], lines: ArrayLike<number>): Run {
+  const joined = compact(paths.join(SEPARATOR));
+  return {
+    paths: joined,
+    hashes: compact(hashes.join('')),
+    lines: new Uint32Array(lines),
+    plain: isOwnSortKey(joined)
+  };
+}
 
 /** Reads runs one after another, and lets go of each once it is read. */
 function unpack(runs: (Run | undefined)[]): Cursor<Row> {
   let runIndex = 0;
   let row = 0;
   let offset = 0;
-  let plain = true;
+
   return () => {
     const run = runs[runIndex];
     if (run === undefined) return undefined;
-    if (row === 0) plain = isOwnSortKey(run.paths);
+
     const end = run.paths.indexOf(SEPARATOR, offset);
     const path = run.paths.slice(offset, end < 0 ? undefined : end);
     const hash = run.hashes.slice(row * HASH_LENGTH, (row + 1) * HASH_LENGTH);
@@ -44,7 +56,7 @@ function unpack(runs: (Run | undefined)[]): Cursor<Row> {
       runs[runIndex++] = undefined;
       row = 0;
     }
-    return { key: plain ? path : sortKey(path), path, hash, line };
+    return { key: run.plain ? path : sortKey(path), path, hash, line };
   };
 }
 
@@ -54,22 +66,25 @@ export class ManifestTable {
   private runs: Run[] = [];
   /** Sorted runs, grouped where each follows the last. A sorted manifest is one group. */
   private groups: Run[][] = [];
-  private paths: string[] = [];
-  private hashes: string[] = [];
-  private lines: number[] = [];
+  private readonly paths = new Array<string>(RUN_SIZE).fill('');
+  private readonly hashes = new Array<string>(RUN_SIZE).fill('');
+  private readonly lines = new Uint32Array(RUN_SIZE);
+  private unpacked = 0;
 
   add(path: string, hash: string, line: number): void {
-    this.paths.push(path);
-    this.hashes.push(hash);
-    this.lines.push(line);
-    if (++this.size % RUN_SIZE === 0) this.closeRun();
+    const at = this.unpacked++;
+    this.paths[at] = path;
+    this.hashes[at] = hash;
+    this.lines[at] = line;
+    this.size++;
+    if (this.unpacked === RUN_SIZE) this.closeRun();
   }
 
   closeRun(): void {
-    if (this.paths.length > 0) this.runs.push(pack(this.paths, this.hashes, this.lines));
-    this.paths = [];
-    this.hashes = [];
-    this.lines = [];
+    const { paths, hashes, lines, unpacked: end } = this;
+    if (end > 0)
+      this.runs.push(pack(paths.slice(0, end), hashes.slice(0, end), lines.subarray(0, end)));
+    this.unpacked = 0;
   }
 
   anyPathHas(text: string): boolean {
@@ -77,7 +92,7 @@ export class ManifestTable {
   }
 
   /** Gives every path its final form and sorts by it, awaiting `between` after each run. */
-  async sort(rewrite: (path: string) => string, between: () => Promise<void>): Promise<void> {
+  async sort(rewrite: Rewrite, between: () => Promise<void>): Promise<void> {
     let lastKey: string | undefined;
     for (const run of this.runs) {
       const keys = sortRun(run, rewrite);
@@ -101,16 +116,19 @@ export class ManifestTable {
 }
 
 /** Rewrites and sorts a run in place, and returns its keys in order. */
-function sortRun(run: Run, rewrite: (path: string) => string): string[] {
-  const paths = run.paths.split(SEPARATOR).map(rewrite);
-  const keys = isOwnSortKey(run.paths) ? paths : paths.map(sortKey);
+function sortRun(run: Run, rewrite: Rewrite): string[] {
+  const written = run.paths.split(SEPARATOR);
+  const paths = rewrite ? written.map(rewrite) : written;
+  const keys = run.plain ? paths : paths.map(sortKey);
   if (keys.every((key, at) => at === 0 || keys[at - 1] <= key)) {
-    run.paths = paths.join(SEPARATOR);
+    if (rewrite) run.paths = paths.join(SEPARATOR);
     return keys;
   }
+  // Each key carries its row as a last character, since Hermes sorts far faster with no comparator.
   const order = keys
-    .map((_, at) => at)
-    .sort((a, b) => (keys[a] < keys[b] ? -1 : keys[a] === keys[b] ? a - b : 1));
+    .map((key, at) => key + SEPARATOR + String.fromCharCode(at))
+    .sort()
+    .map(key => key.charCodeAt(key.length - 1));
   const sorted = pack(
     order.map(at => paths[at]),
     order.map(at => run.hashes.slice(at * HASH_LENGTH, (at + 1) * HASH_LENGTH)),

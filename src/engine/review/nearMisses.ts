@@ -1,7 +1,7 @@
 import type { Note, Result } from '@/types';
 import { quoted } from '../paths';
 
-const NOT_ASCII = /[^ -~]/;
+const NOT_ASCII = /[\u0080-\uffff]/;
 
 const composed = (path: string) => (NOT_ASCII.test(path) ? path.normalize('NFC') : path);
 const folded = (path: string) => composed(path).toLowerCase();

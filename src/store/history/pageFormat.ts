@@ -7,8 +7,10 @@ interface StoredPage {
   paths: string[];
   /** A digit for each result: its place in STATUSES. */
   statuses: string;
-  /** For each result its left and right hash, with commas between; '=' repeats the left one. */
-  hashes: string;
+  /** With commas between, and nothing for null. */
+  leftHashes: string;
+  /** Likewise; '=' repeats the left one. */
+  rightHashes: string;
   /** For each result its left and right size, then time. Empty if neither side is a folder. */
   stamps: Figure[];
   notes: Record<number, Note>;
@@ -17,31 +19,29 @@ interface StoredPage {
 const STATUSES: Status[] = ['match', 'leftOnly', 'rightOnly', 'differ', 'error'];
 const DIGITS = Object.fromEntries(STATUSES.map((status, digit) => [status, String(digit)]));
 
-const isStamped = (result: Result) =>
-  (result.leftSize ?? result.rightSize ?? result.leftModified ?? result.rightModified) !== null;
-
 export function encodePage(results: Result[]): string {
-  const paths = [];
-  const statuses = [];
-  const hashes = [];
-  const stamps = [];
   const notes: StoredPage['notes'] = {};
-  const stamped = results.some(isStamped);
-  for (let at = 0; at < results.length; at++) {
-    const result = results[at];
-    const { leftHash, rightHash } = result;
-    paths.push(result.path);
-    statuses.push(DIGITS[result.status]);
-    hashes.push(leftHash ?? '', rightHash === leftHash ? '=' : (rightHash ?? ''));
-    if (stamped)
-      stamps.push(result.leftSize, result.rightSize, result.leftModified, result.rightModified);
+  let stamped = false;
+  results.forEach((result, at) => {
     if (result.note) notes[at] = result.note;
-  }
+    stamped ||=
+      (result.leftSize ?? result.rightSize ?? result.leftModified ?? result.rightModified) !== null;
+  });
   const page: StoredPage = {
-    paths,
-    statuses: statuses.join(''),
-    hashes: hashes.join(),
-    stamps,
+    paths: results.map(result => result.path),
+    statuses: results.map(result => DIGITS[result.status]).join(''),
+    leftHashes: results.map(result => result.leftHash).join(),
+    rightHashes: results
+      .map(({ leftHash, rightHash }) => (rightHash === leftHash ? '=' : rightHash))
+      .join(),
+    stamps: stamped
+      ? results.flatMap(result => [
+          result.leftSize,
+          result.rightSize,
+          result.leftModified,
+          result.rightModified
+        ])
+      : [],
     notes
   };
   return JSON.stringify(page);
@@ -55,16 +55,18 @@ function hashOf(field: string): string | null {
 
 /** Throws if the page is damaged. */
 export function decodePage(text: string): Result[] {
-  const { paths, statuses, hashes, stamps, notes } = JSON.parse(text) as StoredPage;
-  const fields = hashes.split(',');
+  const { paths, statuses, leftHashes, rightHashes, stamps, notes } = JSON.parse(
+    text
+  ) as StoredPage;
+  const lefts = leftHashes.split(',');
+  const rights = rightHashes.split(',');
   const whole =
-    statuses.length === paths.length &&
-    fields.length === paths.length * 2 &&
+    [statuses, lefts, rights].every(column => column.length === paths.length) &&
     [0, paths.length * 4].includes(stamps.length);
   if (!whole || /[^0-4]/.test(statuses)) throw new Error('The columns do not agree');
   return paths.map((path, at) => {
-    const leftHash = hashOf(fields[at * 2]);
-    const right = fields[at * 2 + 1];
+    const leftHash = hashOf(lefts[at]);
+    const right = rights[at];
     return {
       path,
       status: STATUSES[Number(statuses[at])],

@@ -14,14 +14,11 @@ const READ_AHEAD = 4;
 
 function outlineOf(results: Result[], final: boolean): Outline {
   const partners: Outline['partners'] = {};
-  const paths = [];
-  const statuses: Outline['statuses'] = [];
-  for (let row = 0; row < results.length; row++) {
-    const { path, status, note } = results[row];
-    paths.push(path);
-    statuses.push(status);
+  const paths = results.map(({ path, note }, row) => {
     if (note?.kind === 'moved') partners[row] = note.path;
-  }
+    return path;
+  });
+  const statuses = results.map(result => result.status);
   return { paths, statuses, partners, final };
 }
 
