@@ -12,12 +12,14 @@ import { IconButton, type Action } from './Button';
 import { layout, useScreenStyle } from './layout';
 import { closePage } from './navigation';
 import { usePalette } from './palette';
+import { resyncScroll } from './resyncScroll';
 import { Text } from './Text';
 import { useWords } from './words';
 
 export type ScrollProps = Pick<
   ScrollViewProps,
   | 'onScroll'
+  | 'onLayout'
   | 'scrollEventThrottle'
   | 'keyboardShouldPersistTaps'
   | 'contentContainerStyle'
@@ -44,6 +46,7 @@ export function DetailPage({ title, withoutHero, action, footer, children }: Pro
     () => ({
       onScroll: event => setScrolled(event.nativeEvent.contentOffset.y > space.xxl),
       scrollEventThrottle: 32,
+      onLayout: resyncScroll,
       keyboardShouldPersistTaps: 'handled',
       contentContainerStyle: layout.scrollContent,
       tabIndex: 0

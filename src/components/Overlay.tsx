@@ -94,6 +94,7 @@ export function Sheet({ options, ...overlay }: SheetProps) {
         {options.map(option => (
           <ActionRow
             key={option.label}
+            tone="text"
             {...option}
             onPress={() => {
               overlay.onDismiss();

@@ -77,9 +77,18 @@ test('a long tree draws only the rows in sight, and keeps its place', async ({
   const last = app.button('f29999, Left only');
   await expect.poll(() => page.mouse.wheel(0, 1e6).then(() => last.isVisible())).toBe(true);
   expect(await page.getByRole('button').count()).toBeLessThan(100);
-  await last.click();
+  // A tap while the list is still moving.
+  await last.evaluate(row => {
+    row.closest('[tabindex]:not(button)').scrollBy(0, -1);
+    requestAnimationFrame(() => row.click());
+  });
   await expect(app.text('Not on this side.')).toBeVisible();
+  await app.expectAccessible();
   await app.tap('Close');
+  await expect(
+    app.text('all.sha256 and Copy'),
+    'the title, and the top bar of a scrolled page'
+  ).toHaveCount(2);
   await expect(last).toBeInViewport();
 });
 

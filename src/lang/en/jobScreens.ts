@@ -38,7 +38,7 @@ export const jobScreens = {
     pickAgain: 'Pick again',
     startAgain: 'Start again',
     browserLimits:
-      'A browser hides links, unreadable folders and invalid names from Samesum, and turns \\ in a folder’s name into /.'
+      'A browser hides links, unreadable folders and invalid names from Samesum, and reads a backslash in a folder’s name as a slash.'
   },
   hashJob: {
     to: (output: string) => `to ${output}`,

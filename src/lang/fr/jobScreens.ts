@@ -41,7 +41,7 @@ export const jobScreens: typeof english = {
     pickAgain: 'Rechoisir',
     startAgain: 'Recommencer',
     browserLimits:
-      'Un navigateur cache à Samesum les liens, les dossiers illisibles et les noms invalides, et change \\ en / dans un nom de dossier.'
+      'Un navigateur cache à Samesum les liens, les dossiers illisibles et les noms invalides, et lit la barre inverse d’un nom de dossier comme une barre oblique.'
   },
   hashJob: {
     to: output => `vers ${output}`,

@@ -5,6 +5,7 @@ import { Aside } from '@/components/Aside';
 import { IconButton } from '@/components/Button';
 import { Empty } from '@/components/Empty';
 import { layout } from '@/components/layout';
+import { resyncScroll } from '@/components/resyncScroll';
 import { TabPage } from '@/components/TabPage';
 import { useWords } from '@/components/words';
 import { selectJobs, useAppSelector } from '@/store';
@@ -47,6 +48,7 @@ export function Jobs() {
           data={shown}
           renderItem={renderJob}
           windowSize={5}
+          onLayout={resyncScroll}
           ListHeaderComponent={heading}
           ListEmptyComponent={empty}
           ListFooterComponent={shown.length > 0 ? <Aside>{t.jobs.howToDelete}</Aside> : undefined}
