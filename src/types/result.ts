@@ -26,7 +26,7 @@ export interface SkipEntry {
 export type Note =
   | { kind: 'failed'; side: SideName; cause: Cause }
   /** `path` is the related file on the other side. */
-  | { kind: 'letterCase' | 'unicodeForm' | 'moved' | 'duplicate'; path: string };
+  | { kind: 'letterCase' | 'unicodeForm' | 'outerSpace' | 'moved' | 'duplicate'; path: string };
 
 /**
  * One path's row in the result log. A folder that could not be listed ends in `/`.

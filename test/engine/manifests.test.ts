@@ -152,6 +152,7 @@ describe('near misses keep their status and name the cause', () => {
 
   test.each([
     ['unicodeForm', CLEAN.normalize('NFD')],
+    ['outerSpace', CLEAN.replace('.txt', '.txt ')],
     ['letterCase', CLEAN.replace('notes', 'Notes')]
   ])('%s', async (kind, form) => {
     const job = await compare(form);

@@ -4,9 +4,10 @@ import { quoted } from '../paths';
 const NOT_ASCII = /[\u0080-\uffff]/;
 
 const composed = (path: string) => (NOT_ASCII.test(path) ? path.normalize('NFC') : path);
-const folded = (path: string) => composed(path).toLowerCase();
+const caseless = (path: string) => composed(path).toLowerCase();
+const folded = (path: string) => caseless(path).trim();
 
-/** Finds one-sided paths that differ from one on the other side only in case or Unicode form. */
+/** Finds one-sided paths that differ only in case, Unicode form or outer spaces. */
 export class NearMisses {
   private readonly left = new Map<string, string>();
   /** Only the right paths that have a twin. */
@@ -30,7 +31,8 @@ export class NearMisses {
   noteFor({ path, status }: Result): Note | null {
     const twin = (status === 'leftOnly' ? this.right : this.left).get(folded(path));
     if (twin === undefined) return null;
-    const kind = composed(twin) === composed(path) ? 'unicodeForm' : 'letterCase';
+    const alike = (form: (path: string) => string) => form(twin) === form(path);
+    const kind = alike(composed) ? 'unicodeForm' : alike(caseless) ? 'letterCase' : 'outerSpace';
     return { kind, path: quoted(twin) };
   }
 }

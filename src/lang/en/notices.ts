@@ -39,6 +39,7 @@ export const sentences: Sentences = {
     failed: note => `${cause[note.cause]} (${note.side} side)`,
     letterCase: ({ path }) => `the name differs only in letter case from ${path}`,
     unicodeForm: ({ path }) => `the name differs only in Unicode form from ${path}`,
+    outerSpace: ({ path }) => `the name differs only by a space at its start or end from “${path}”`,
     moved: ({ path }) => `same content as ${path}`,
     duplicate: ({ path }) => `no copy of its own on the right; it duplicates ${path}`
   },

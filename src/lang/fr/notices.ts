@@ -41,6 +41,8 @@ export const sentences: Sentences = {
     failed: note => `${cause[note.cause]} (à ${SIDE[note.side]})`,
     letterCase: ({ path }) => `le nom ne diffère de ${path} que par la casse`,
     unicodeForm: ({ path }) => `le nom ne diffère de ${path} que par sa forme Unicode`,
+    outerSpace: ({ path }) =>
+      `le nom ne diffère de ${cite(path)} que par une espace au début ou à la fin`,
     moved: ({ path }) => `même contenu que ${path}`,
     duplicate: ({ path }) => `sans copie propre à droite, mais c’est un doublon de ${path}`
   },
