@@ -1,4 +1,4 @@
-import { manifestOf } from '../support/bytes';
+import { manifestOf, noise } from '../support/bytes';
 import { expect, test } from './fixtures';
 
 test('hostile names stay text in the tree and in the page that is printed', async ({
@@ -34,6 +34,18 @@ test('hostile names stay text in the tree and in the page that is printed', asyn
   for (const shown of [names[0], names[1], 'a\\nVerdict: Identical', '<img src=y>'])
     expect(text).toContain(shown);
   expect(text).not.toContain('Export report');
+});
+
+test('both digests agree with node:crypto at the edges of a chunk', async ({ app, disk }) => {
+  const MIB = 1024 * 1024;
+  const files = Object.fromEntries(
+    [0, 1, MIB - 1, MIB, MIB + 1, 3 * MIB].map(size => [size, noise(size)])
+  );
+  const folder = disk.folder('Card', files);
+  expect((await app.saved(() => app.hash(folder))).text).toBe(manifestOf(files));
+  await app.openTab('Settings');
+  await app.role('switch', 'Accelerated hashing').click();
+  expect((await app.saved(() => app.hash(folder))).text).toBe(manifestOf(files));
 });
 
 test('one folder picked twice is not called identical', async ({ app, disk }) => {
