@@ -189,6 +189,27 @@ test('a full drive fails with its own message, and the job resumes once there is
   expect(phone.usb.text('Shoot.sha256')).toBe(MANIFEST);
 });
 
+describe('an output that cannot be truncated', () => {
+  beforeEach(() => void (phone.external.rejectsTruncate = true));
+
+  test('gets the whole manifest and nothing else', async () => {
+    await startHash();
+    await jobBecomes({ state: 'completed' });
+    expect(phone.usb.text('Shoot.sha256')).toBe(MANIFEST);
+  });
+
+  test('still says that it is incomplete when its drive fills up midway', async () => {
+    const gate = await leaveDuringHash();
+    const marker = phone.usb.text('Shoot.sha256');
+    Object.defineProperty(phone.usb, 'full', {
+      get: () => phone.usb.text('Shoot.sha256') !== marker
+    });
+    gate.release();
+    await jobBecomes({ state: 'failed', failure: { kind: 'diskFull' } });
+    expect(phone.usb.text('Shoot.sha256')).toMatch(/^# incomplete: .*\n./);
+  });
+});
+
 test('a lost grant fails as "Storage no longer available"', async () => {
   const gate = await leaveDuringHash();
   phone.resolver.grants.clear();

@@ -113,13 +113,41 @@ describe('a write', () => {
     await writer.abort();
     await noneLeftOpen();
   });
+});
 
-  test('to a provider that cannot truncate fills an empty file, and spares any other', async () => {
+describe('a provider that cannot truncate', () => {
+  const text = () => phone.remote.text('DCIM/out.sha256');
+  let uri;
+
+  beforeEach(async () => {
     phone.camera.rejectsTruncate = true;
-    const uri = picked(phone.remote.at('DCIM/out.sha256'), phone.camera);
-    await writeText(platform.storage, uri, 'long lines');
-    await expect(writeText(platform.storage, uri, 'short')).rejects.toThrow('Unsupported mode');
-    expect(phone.remote.text('DCIM/out.sha256')).toBe('long lines');
+    uri = picked(phone.remote.at('DCIM/out.sha256'), phone.camera);
+    await writeText(platform.storage, uri, 'marker');
+  });
+
+  test.each([[['123456']], [['123456789']], [['12', '34', '5678', '9']], [['123456', '7']]])(
+    'takes %j in place of text that is no longer',
+    async chunks => {
+      const writer = await platform.storage.write(uri);
+      for (const chunk of chunks) await writer.write(Buffer.from(chunk));
+      await writer.commit();
+      expect(text()).toBe(chunks.join(''));
+      await noneLeftOpen();
+    }
+  );
+
+  test('refuses shorter text, and keeps the old', async () => {
+    const writer = await platform.storage.write(uri);
+    await writer.write(Buffer.from('short'));
+    await expect(writer.commit()).rejects.toThrow('Unsupported mode');
+    await writer.abort();
+    expect(text()).toBe('marker');
+    await noneLeftOpen();
+  });
+
+  test('refuses at once to replace a large file', async () => {
+    const large = picked(phone.remote.at('DCIM/video.mp4'), phone.camera);
+    await expect(platform.storage.write(large)).rejects.toThrow('Unsupported mode');
     await noneLeftOpen();
   });
 });

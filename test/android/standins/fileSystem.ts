@@ -23,6 +23,10 @@ export function fileModules(phone: Phone, app: AppProcess) {
       get offset() {
         return descriptor.pipe ? null : descriptor.position;
       },
+      set offset(position: number) {
+        if (descriptor.pipe) throw new Error('java.io.IOException: Illegal seek');
+        descriptor.position = position;
+      },
       get size() {
         return descriptor.pipe ? 0 : descriptor.entry.bytes.length;
       },
