@@ -24,9 +24,20 @@ test("once Android stops asking, the request opens the app's settings", async ()
   phone.launch();
   const { openSettings } = jest.requireActual('react-native').Linking;
   expect(await platform.permissions.requestMediaLocation()).toBe(false);
+  expect(await platform.permissions.requestMediaLocation()).toBe(false);
+  expect(phone.mediaLocation.dialogs).toBe(2);
   expect(openSettings).not.toHaveBeenCalled();
   expect(await platform.permissions.requestMediaLocation()).toBe(false);
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a dismissed dialog does not send the user to the settings', async () => {
+  phone.mediaLocation.granted = false;
+  jest.spyOn(phone.mediaLocation, 'request').mockReturnValueOnce('never_ask_again');
+  phone.launch();
+  expect(await platform.permissions.requestMediaLocation()).toBe(false);
+  expect(await platform.permissions.requestMediaLocation()).toBe(true);
+  expect(jest.requireActual('react-native').Linking.openSettings).not.toHaveBeenCalled();
 });
 
 test('a fresh install asks for notifications', async () => {

@@ -10,6 +10,7 @@ const ANDROID_10 = 29;
 const hidesLocation = () => Number(Platform.Version) >= ANDROID_10;
 
 let askedForNotifications = false;
+let seemedBlocked = false;
 
 export const permissions: Permissions = {
   hasMediaLocation: async () => !hidesLocation() || PermissionsAndroid.check(MEDIA_LOCATION),
@@ -17,8 +18,11 @@ export const permissions: Permissions = {
   async requestMediaLocation() {
     if (!hidesLocation()) return true;
     const answer = await answerOf(PermissionsAndroid.request(MEDIA_LOCATION));
-    // Android has stopped showing its dialog, so the app's settings are the only way left.
-    if (answer === 'never_ask_again') await Linking.openSettings();
+    // Once Android stops showing its dialog, the app's settings are the only way left. A dialog that
+    // was dismissed, or refused for the last time, gives the same answer, so one is no proof.
+    const seemsBlocked = answer === 'never_ask_again';
+    if (seemsBlocked && seemedBlocked) await Linking.openSettings();
+    seemedBlocked = seemsBlocked;
     return answer === 'granted';
   },
 
