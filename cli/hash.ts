@@ -5,9 +5,9 @@ import { parseArgs } from 'node:util';
 import { JobError } from '@/engine/failure';
 import { newJob } from '@/engine/job';
 import { wholeLog } from '@/engine/log/read';
-import { manifestText, saveManifest } from '@/engine/manifest/write';
+import { protectBase, saveManifest } from '@/engine/manifest/output';
+import { manifestText } from '@/engine/manifest/write';
 import type { Host } from '@/engine/ports';
-import { protectBase } from '@/engine/run';
 import { words } from '@/lang';
 import type { HashJob } from '@/types';
 import { STANDARD_OUTPUT } from './node/storage';
@@ -71,11 +71,13 @@ export async function hash(args: string[]): Promise<number> {
   const job = await runInTerminal(started, host);
   if (job.failure) throw new JobError(job.failure);
 
+  const noFiles = `no files found in ${folder}`;
   const ending = job.state === 'completed' ? 'completed' : 'cancelled';
   if (path === undefined) {
     await print(manifestText(job, ending, host.pages));
-  } else if (ending === 'cancelled' && exists(path)) {
-    throw new Refusal(`cancelled. ${path} is unchanged.`);
+  } else if ((ending === 'cancelled' || job.filesDone === 0) && exists(path)) {
+    // The mount point of a drive that is not there is an empty folder.
+    throw new Refusal(`${ending === 'cancelled' ? ending : noFiles}. ${path} is unchanged.`);
   } else {
     // Again, since the file may have appeared while the folder was read.
     checkOutput(path, values.force);
@@ -86,5 +88,6 @@ export async function hash(args: string[]): Promise<number> {
   if (ending === 'cancelled') throw new Refusal('cancelled. The manifest is partial.');
   if (job.counts.error > 0)
     throw new Refusal(`the manifest is incomplete: ${words.en.verdict.skipped(job.counts.error)}.`);
+  if (job.filesDone === 0) warn(`${noFiles}, so the manifest is empty.`);
   return job.counts.rightOnly > 0 ? EXIT.differences : EXIT.clean;
 }

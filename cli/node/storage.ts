@@ -1,4 +1,5 @@
-import { existsSync, fstatSync, type Dirent } from 'node:fs';
+import { isUtf8 } from 'node:buffer';
+import { fstatSync, type Dirent } from 'node:fs';
 import { open, readdir, realpath, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import {
@@ -24,18 +25,23 @@ function rethrow(error: Error): never {
 }
 
 function childOf(folder: string, entry: Dirent): Child {
-  const { name } = entry;
-  const uri = `${folder}/${name}`;
-  // Node decodes a name that is not UTF-8 into one that no file has.
-  const undecodable = name.includes('\ufffd') && !existsSync(uri);
-  const kind = undecodable
-    ? 'badName'
-    : entry.isFile()
-      ? 'file'
-      : entry.isDirectory()
-        ? 'folder'
-        : 'special';
-  return { name, uri, kind, size: null, modified: null };
+  const kind = entry.isFile() ? 'file' : entry.isDirectory() ? 'folder' : 'special';
+  return { name: entry.name, uri: `${folder}/${entry.name}`, kind, size: null, modified: null };
+}
+
+/** Node turns bytes that are not UTF-8 into U+FFFD, which makes different names equal. */
+async function spellOutBadNames(folder: string, children: Child[]): Promise<Child[]> {
+  if (!children.some(({ name }) => name.includes('\ufffd'))) return children;
+  const entries = await readdir(folder, { withFileTypes: true, encoding: 'latin1' }).catch(rethrow);
+  return entries.map(entry => {
+    const bytes = Buffer.from(entry.name, 'latin1');
+    if (isUtf8(bytes)) return childOf(folder, Object.assign(entry, { name: bytes.toString() }));
+    const name = entry.name.replace(
+      /[\x80-\xff]/g,
+      byte => `\\x${byte.charCodeAt(0).toString(16)}`
+    );
+    return { ...childOf(folder, entry), name, kind: 'badName' };
+  });
 }
 
 async function addStamps(folder: string, files: Child[], threads: Threads): Promise<void> {
@@ -50,7 +56,10 @@ async function addStamps(folder: string, files: Child[], threads: Threads): Prom
 
 async function list(folder: string, threads: Threads): Promise<Child[]> {
   const entries = await readdir(folder, { withFileTypes: true }).catch(rethrow);
-  const children = entries.map(entry => childOf(folder, entry));
+  const children = await spellOutBadNames(
+    folder,
+    entries.map(entry => childOf(folder, entry))
+  );
   const files = children.filter(({ kind }) => kind === 'file');
   const calls = [];
   for (let at = 0; at < files.length; at += STAMPS_PER_CALL) {

@@ -32,15 +32,19 @@ function startAlike(a: Uint8Array, b: Uint8Array, length: number): boolean {
   return true;
 }
 
-async function sameBytes(...streams: AsyncGenerator<Uint8Array>[]): Promise<boolean> {
+/** `cutShort`: the first stream is the start of the second. */
+type Likeness = 'same' | 'cutShort' | 'other';
+
+async function compareBytes(...streams: AsyncGenerator<Uint8Array>[]): Promise<Likeness> {
   let [a, b]: (Uint8Array | undefined)[] = [];
   try {
     for (;;) {
       if (!a?.length) a = (await streams[0].next()).value;
       if (!b?.length) b = (await streams[1].next()).value;
-      if (!a || !b) return a === b;
+      if (!a) return b ? 'cutShort' : 'same';
+      if (!b) return 'other';
       const length = Math.min(a.length, b.length, COMPARE_BYTES);
-      if (!startAlike(a, b, length)) return false;
+      if (!startAlike(a, b, length)) return 'other';
       a = a.subarray(length);
       b = b.subarray(length);
       await breathe();
@@ -50,13 +54,16 @@ async function sameBytes(...streams: AsyncGenerator<Uint8Array>[]): Promise<bool
   }
 }
 
-export const holdsText = (storage: Storage, uri: string, text: TextChunks) =>
-  sameBytes(chunksOf(storage, uri), encoded(text));
+export const compareWithText = (storage: Storage, uri: string, text: TextChunks) =>
+  compareBytes(chunksOf(storage, uri), encoded(text));
+
+export const holdsText = async (storage: Storage, uri: string, text: TextChunks) =>
+  (await compareWithText(storage, uri, text)) === 'same';
 
 /** Tells a file by identity, or by its content where the host cannot. */
 export async function isSameFile(storage: Storage, uri: string, other: string): Promise<boolean> {
   const same = await storage.same(uri, other);
-  return same ?? sameBytes(chunksOf(storage, uri), chunksOf(storage, other));
+  return same ?? (await compareBytes(chunksOf(storage, uri), chunksOf(storage, other))) === 'same';
 }
 
 export const isReachable = (storage: Storage, ref: FileRef) =>

@@ -8,6 +8,7 @@ export class Stopped extends Error {}
 export class JobControl {
   request: 'pause' | 'cancel' | null = null;
   readonly changed = new Signal();
+  private readonly cancelled = new Signal();
   private ended = false;
 
   pause(): void {
@@ -18,6 +19,13 @@ export class JobControl {
   cancel(): void {
     this.request = 'cancel';
     this.changed.fire();
+    this.cancelled.fire();
+  }
+
+  /** Stops waiting at a cancel, since a stalled drive or provider may never answer. */
+  unlessCancelled<Value>(work: Promise<Value>): Promise<Value> {
+    const cancelled = this.request === 'cancel' ? Promise.resolve() : this.cancelled.wait();
+    return Promise.race([work, cancelled.then(() => Promise.reject(new Stopped()))]);
   }
 
   /** Stops whatever the run left going in the background. */

@@ -1,6 +1,21 @@
-import type { FileRef, Job, JobRecord, JobRequest, Progress } from '@/types';
+import type { FileRef, Job, JobRecord, JobRequest, LogRef, Progress } from '@/types';
 import { emptyLog } from './log/ref';
 import { noCounts } from './scan/tally';
+
+const noProgress = (log: LogRef): Progress => ({
+  cursor: '',
+  filesTotal: null,
+  filesDone: 0,
+  bytesTotal: null,
+  bytesDone: 0,
+  fraction: null,
+  elapsedMs: 0,
+  counts: noCounts(),
+  skipped: [],
+  notices: [],
+  log,
+  earlierLogs: []
+});
 
 export function newJob<Request extends JobRequest>(
   id: string,
@@ -17,22 +32,18 @@ export function newJob<Request extends JobRequest>(
     failure: null,
     pausedBy: null,
     mediaLocationDenied: false,
-    hashesReused: false,
+    hashesFrom: null,
     pinned: false,
-    cursor: '',
-    filesTotal: null,
-    filesDone: 0,
-    bytesTotal: null,
-    bytesDone: 0,
-    fraction: null,
-    elapsedMs: 0,
-    counts: noCounts(),
-    skipped: [],
-    notices: [],
-    log: emptyLog(id),
-    earlierLogs: []
+    ...noProgress(emptyLog(id))
   };
 }
+
+/** The job with none of its hashes. Its log keeps its name, from which the next one's follows. */
+export const fromScratch = <Kind extends Job>(job: Kind): Kind => ({
+  ...job,
+  hashesFrom: null,
+  ...noProgress({ ...job.log, pages: 0, tail: 0 })
+});
 
 export const progressOf = (job: Job): Progress => ({
   cursor: job.cursor,
@@ -58,6 +69,8 @@ export function refsOf(request: JobRequest): FileRef[] {
 const LASTING_FAILURES = [
   'sameSource',
   'outputIsBase',
+  'baseMisaligned',
+  'prefixCollision',
   'notAManifest',
   'lineTooLong',
   'tooManyEntries',

@@ -1,17 +1,26 @@
-import type { HashJob, Job } from '@/types';
-import { explain, isReachable, isSameFile } from './content';
+import type { HashJob, Job, Progress } from '@/types';
+import { isReachable } from './content';
 import type { JobControl } from './control';
 import { failureOf, JobError } from './failure';
 import { progressOf } from './job';
 import {
   claimOutput,
-  isOutputClaimed,
-  saveManifest,
-  type Ending,
-  type OutputHost
-} from './manifest/write';
-import type { Host, Storage } from './ports';
+  finishOutput,
+  leavePartialOutput,
+  ownsOutput,
+  protectBase
+} from './manifest/output';
+import type { Host } from './ports';
 import { Scan, type Observer, type Outcome } from './scan/scan';
+import { describePick } from './sides/root';
+
+export interface RunOptions {
+  observe: Observer;
+  /** Stores the final progress before the manifest is written, so that a torn one is known later. */
+  checkpoint(progress: Progress): Promise<void>;
+  /** The user has agreed to lose what the output holds. */
+  mayOverwrite: boolean;
+}
 
 const OUTPUT_PROBE_MS = 2000;
 
@@ -24,51 +33,26 @@ export async function runJob(
   job: Job,
   host: Host,
   control: JobControl,
-  observe: Observer
+  { observe, checkpoint, mayOverwrite }: RunOptions
 ): Promise<Outcome> {
   if (job.type === 'compare') return scanJob(job, host, control, observe);
   let progress = progressOf(job);
   try {
+    await describePick(host.storage, job.source);
     await protectBase(job, host.storage);
+    if (!mayOverwrite && !(await ownsOutput(job, host))) {
+      throw new JobError({ kind: 'outputChanged', name: job.output.displayName });
+    }
     await claimOutput(job, host.storage);
     const outcome = await scanWhileOutputLasts(job, host, control, observe);
     progress = outcome.progress;
-    if (outcome.state === 'completed')
-      await finishOutput({ ...job, ...progress }, 'completed', host);
-    if (outcome.state === 'cancelled') await leavePartialOutput({ ...job, ...progress }, host);
+    await checkpoint(progress);
+    const ended = { ...job, ...progress };
+    if (outcome.state === 'completed') await finishOutput(ended, 'completed', host);
+    if (outcome.state === 'cancelled') await leavePartialOutput(ended, host);
     return outcome;
   } catch (error) {
     return { state: 'failed', progress, failure: failureOf(error) };
-  }
-}
-
-/** The manifest that a job extends is never written to. */
-export async function protectBase({ base, output }: HashJob, storage: Storage): Promise<void> {
-  if (!base) return;
-  try {
-    if (await isSameFile(storage, base.uri, output.uri))
-      throw new JobError({ kind: 'outputIsBase' });
-  } catch (error) {
-    throw await explain(error, storage, base, 'unreadable');
-  }
-}
-
-/** Writes what a cancelled job had hashed. If that fails, the output still says it is incomplete. */
-export async function leavePartialOutput(job: HashJob, host: OutputHost): Promise<boolean> {
-  if (!(await isOutputClaimed(job, host.storage))) return false;
-  return finishOutput(job, 'cancelled', host).then(
-    () => true,
-    () => false
-  );
-}
-
-async function finishOutput(job: HashJob, ending: Ending, host: OutputHost): Promise<void> {
-  try {
-    await saveManifest(job, ending, host);
-  } catch (error) {
-    // A manifest cut off by a full drive would look whole.
-    await claimOutput(job, host.storage).catch(() => {});
-    throw error;
   }
 }
 

@@ -10,18 +10,32 @@ const DOUBTS: Notice['kind'][] = [
   'moreConflicts',
   'incompleteManifest',
   'maybeSameSource',
+  'oldHashesReused',
   'mediaLocationDenied'
 ];
 
 /** Whether a notice alone is reason enough to withhold "Identical". */
 export const raisesDoubt = (notice: Notice) => DOUBTS.includes(notice.kind);
 
+const RECENT_MS = 60 * 60 * 1000;
+
+/** Whether hashes are new enough to speak for a drive as it is at `now`. */
+export const areRecent = (hashedAt: number, now: number) => Math.abs(now - hashedAt) <= RECENT_MS;
+
 /** What the job found, and the terms that it ran on. */
-export const noticesOf = (job: Job): Notice[] => [
-  ...(job.mediaLocationDenied ? [{ kind: 'mediaLocationDenied' } as const] : []),
-  ...job.notices,
-  ...(job.hashesReused ? [{ kind: 'hashesReused' } as const] : [])
-];
+export function noticesOf(job: Job): Notice[] {
+  const notices = job.notices.filter(({ kind }) => kind !== 'mediaLocationDenied');
+  // The doubt may be this job's or either manifest's, and is stated once.
+  if (job.mediaLocationDenied || notices.length < job.notices.length)
+    notices.unshift({ kind: 'mediaLocationDenied' });
+  const time = job.hashesFrom;
+  if (time !== null)
+    notices.push({
+      kind: areRecent(time, job.createdAt) ? 'hashesReused' : 'oldHashesReused',
+      time
+    });
+  return notices;
+}
 
 export const differencesIn = (counts: Counts) => counts.leftOnly + counts.rightOnly + counts.differ;
 

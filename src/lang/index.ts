@@ -1,4 +1,4 @@
-import { differencesIn, leftOutCount, verdictOf } from '@/engine/verdict';
+import { differencesIn, isInDoubt, leftOutCount, verdictOf } from '@/engine/verdict';
 import type { CompareJob, Failure, HashJob, Job, Language, Note, Notice } from '@/types';
 import { sentences as englishSentences } from './en/notices';
 import { results as englishResults } from './en/results';
@@ -38,10 +38,11 @@ function wordsOf(language: Language, results: typeof englishResults, sentences: 
     }
   }
 
-  function hashVerdict({ counts, mediaLocationDenied }: HashJob): string {
+  function hashVerdict(job: HashJob): string {
+    const { counts } = job;
     const gone = counts.rightOnly > 0 && verdict.gone(counts.rightOnly);
     if (counts.error > 0) return list(verdict.incomplete, verdict.skipped(counts.error), gone);
-    return list(mediaLocationDenied ? verdict.unproven : results.state.completed, gone);
+    return list(isInDoubt(job) ? verdict.unproven : results.state.completed, gone);
   }
 
   const failureTitle = (failure: Failure) => sentences.failure[failure.kind];

@@ -1,31 +1,35 @@
-import { writeText } from '@/engine/content';
+import { holdsText, writeText } from '@/engine/content';
 import { describePick } from '@/engine/sides/root';
 import { htmlReport } from '@/report/html';
 import { jsonReport } from '@/report/json';
 import { reportOf, type Report } from '@/report/model';
 import { textReport } from '@/report/text';
 import type { CompareJob, HashJob } from '@/types';
-import { inDialogue } from './dialogue';
+import { agrees, inDialogue } from './dialogue';
 import { fileNameFor } from './picks';
 import type { Platform } from './ports';
 import { selectWords } from './selectors';
+import type { AppDispatch } from './types';
 
 const nameOf = ({ job, words }: Report, extension: string) =>
   fileNameFor(words.report.fileName(words.title(job)), extension);
 
 const withReport = <Value>(
   job: CompareJob,
-  use: (report: Report, platform: Platform) => Promise<Value>
+  use: (report: Report, platform: Platform, dispatch: AppDispatch) => Promise<Value>
 ) =>
-  inDialogue((_, getState, { platform, pages }) =>
-    use(reportOf(job, pages, selectWords(getState())), platform)
+  inDialogue((dispatch, getState, { platform, pages }) =>
+    use(reportOf(job, pages, selectWords(getState())), platform, dispatch)
   );
 
 /** Writes the plain-text report to a file that the user creates, and resolves with that file. */
 export const exportReport = (job: CompareJob) =>
-  withReport(job, async (report, { documents, storage }) => {
+  withReport(job, async (report, { documents, storage }, dispatch) => {
     const file = await documents.create(nameOf(report, 'txt'), 'text');
     if (!file) return null;
+    const empty = await holdsText(storage, file.uri, []).catch(() => false);
+    if (!empty && !(await dispatch(agrees({ kind: 'overwrite', name: file.displayName }))))
+      return null;
     try {
       await writeText(storage, file, textReport(report));
     } catch (error) {

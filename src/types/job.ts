@@ -89,8 +89,8 @@ export interface JobRecord extends Progress {
   pausedBy: 'interruption' | 'timeLimit' | 'mediaLocation' | null;
   /** The user chose to go on without the permission that keeps photos and videos unaltered. */
   mediaLocationDenied: boolean;
-  /** The job refines an earlier comparison, and takes the hashes of unchanged files from it. */
-  hashesReused: boolean;
+  /** For a job that takes hashes from the comparison it refines: when they were computed. */
+  hashesFrom: number | null;
   pinned: boolean;
 }
 

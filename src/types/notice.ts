@@ -25,14 +25,19 @@ export type Notice =
   | { kind: 'maybeSameSource' }
   | { kind: 'mediaLocationDenied' }
   | { kind: 'moved'; pairs: number; duplicates: number; noCopy: number; unchecked: number }
-  | { kind: 'hashesReused' }
+  | { kind: 'hashesReused' | 'oldHashesReused'; time: number }
+  | { kind: 'baseIncomplete' }
   | { kind: 'extended'; added: number; carried: number; gone: number };
 
 /** Why a job failed or was refused. `name` is the display name of the pick at fault. */
 export type Failure =
-  | { kind: 'storageGone' | 'diskFull' | 'writeFailed' | 'unreadable'; name: string }
-  | { kind: 'notAManifest'; name: string; problem: LineProblem | null }
-  | { kind: 'lineTooLong' | 'flawedManifest'; name: string; line: number }
+  | {
+      kind: 'storageGone' | 'diskFull' | 'writeFailed' | 'unreadable' | 'outputChanged';
+      name: string;
+    }
+  | { kind: 'notAManifest'; name: string; problem: LineProblem | 'unfinished' }
+  | { kind: 'lineTooLong' | 'flawedManifest' | 'prefixCollision'; name: string; line: number }
+  | { kind: 'baseMisaligned'; name: string; prefix: string }
   | { kind: 'tooManyEntries' | 'tooDeep'; name: string }
   | { kind: 'sameSource' | 'outputIsBase' | 'historyFull' | 'historyDamaged' }
   | { kind: 'unexpected'; detail: string };

@@ -25,6 +25,11 @@ test.each([
   [['hash', folder, '-o', folder, '--force'], /not a regular file/],
   [['hash', folder, '-o', clean], /already exists/],
   [['hash', folder, '--extend', clean, '-o', clean, '--force'], /never changed/],
+  [['hash', realFolder(), '-o', clean, '--force'], /no files found/],
+  [
+    ['compare', realFile(manifestOf({ a: '', 'sel/a': '' })), folder, '--strip-prefix=sel'],
+    /cannot be stripped/
+  ],
   [['compare', folder], /two folders or manifests/],
   [['compare', folder, `${folder}/DCIM/..`], /same folder/],
   [['compare', join(folder, 'notes.txt'), folder], /Not a checksum manifest\./]
@@ -113,12 +118,13 @@ test('links, pipes and names that are not UTF-8 are reported, never followed or 
   const source = realFolder({ a: 'a', 'real \ufffd': 'b' });
   symlinkSync('.', join(source, 'loop'));
   execFileSync('mkfifo', [join(source, 'pipe\x1b[2J')]);
-  writeFileSync(Buffer.from(`${source}/caf\xe9`, 'latin1'), 'c');
+  for (const name of ['caf\xe8', 'caf\xe9'])
+    writeFileSync(Buffer.from(`${source}/${name}`, 'latin1'), 'c');
   const { status, stdout, stderr } = samesum(['hash', source]);
   expect(status).toBe(2);
-  expect(stdout).toBe(`${manifestOf({ a: 'a', 'real \ufffd': 'b' })}# incomplete: 3 skipped\n`);
+  expect(stdout).toBe(`${manifestOf({ a: 'a', 'real \ufffd': 'b' })}# incomplete: 4 skipped\n`);
   expect(stderr).toMatch(
-    /caf\ufffd: has a name that is not valid UTF-8[^]*loop: is a link[^]*pipe\\u001b\[2J/
+    /caf\\xe9: has a name that is not valid UTF-8[^]*loop: is a link[^]*pipe\\u001b\[2J/
   );
 });
 

@@ -54,8 +54,9 @@ test('old lines under a folder that cannot be listed are kept', async () => {
   expect(job.notices[0]).toMatchObject({ gone: 1 });
 });
 
-test('completes a manifest that a cancelled job left', async () => {
-  await extend({}, `${manifestOf(OLD)}# incomplete: the job was cancelled\n`);
+test('completes a manifest that a cancelled job left, and says so', async () => {
+  const { notices } = await extend({}, `${manifestOf(OLD)}# incomplete: the job was cancelled\n`);
+  expect(notices).toContainEqual({ kind: 'baseIncomplete' });
   expect(storage.text('usb/new.sha256')).toBe(EXTENDED);
 });
 
@@ -74,4 +75,9 @@ test('the old manifest cannot be the output', async () => {
   const job = await extend({ output: { uri: 'usb/old.sha256', displayName: 'old.sha256' } });
   expect(job.failure).toEqual({ kind: 'outputIsBase' });
   expect(storage.text('usb/old.sha256')).toBe(manifestOf(OLD));
+});
+
+test('a manifest whose paths have a leading folder is refused, since every file would count as new', async () => {
+  const { failure } = await extend({}, manifestOf(OLD).replaceAll('  ', '  archive/'));
+  expect(failure).toMatchObject({ kind: 'baseMisaligned', prefix: 'archive/' });
 });

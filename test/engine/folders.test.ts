@@ -70,6 +70,19 @@ describe('not knowing is never a verdict', () => {
     ]);
   });
 
+  test('so are paths under a link, which may lead to a folder', async () => {
+    storage.nodes.get('usb/copy/a').listedAs = { kind: 'special' };
+    storage.nodes.get('usb/copy/a.txt').listedAs = { kind: 'special' };
+    storage.folder('sd/card', { 'a.zip': '', b: '' });
+    const { results } = await run(compareJob(left, right));
+    expect(statusesOf(results)).toMatchObject({
+      'a.zip': 'leftOnly',
+      'a/b': 'error',
+      'a/c/d': 'error',
+      b: 'leftOnly'
+    });
+  });
+
   test('files of unknown size are told apart by content', async () => {
     storage.file('usb/copy/z', 'FOUR');
     for (const uri of ['sd/card/z', 'usb/copy/z', 'usb/copy/a.txt'])

@@ -164,6 +164,7 @@ describe('near misses keep their status and name the cause', () => {
 describe('refusals', () => {
   test.each([
     ['', /No line has/],
+    ['# incomplete: job 1 has not finished\n', /did not finish/],
     ['# only a comment\n', /No line has/],
     [`${HASH}\n`, /no file name/],
     [linesAs((hash, path) => `${hash.slice(32)}  ${path}\n`), /look like MD5/],

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import * as app from '@/store';
-import { delay, launch, until, useVirtualTime, wait } from '../support/app';
+import { delay, forever, launch, until, useVirtualTime, wait } from '../support/app';
 import { SEEDED } from '../support/arbitraries';
 import { manifestOf, manyFiles } from '../support/bytes';
 
@@ -72,6 +72,44 @@ test('cancelling a paused job writes its partial manifest, unless a newer one is
   await act(app.cancelJob(older));
   expect(storage.text('usb/b.sha256')).toBe(manifestOf(FILES));
 });
+
+test('cancelling marks a manifest that a pulled cable cut short', async () => {
+  const { storage, hash, ended, act } = await launch();
+  let appends = 0;
+  storage.before = operation =>
+    void (operation === 'append' && ++appends === 3 && storage.unplugged.add('usb'));
+  const { id } = await ended(
+    hash(storage.folder('sd/card', manyFiles(1200)), storage.file('usb/out'))
+  );
+  expect(storage.text('usb/out')).toBe(manifestOf(manyFiles(500)));
+  storage.unplugged.clear();
+  await act(app.cancelJob(id));
+  expect(storage.text('usb/out')).toMatch(/# incomplete: the job was cancelled\n$/);
+});
+
+test('an output that changed during a pause is replaced only after a yes', async () => {
+  const { start, service, ended, act, storage, prompts } = await slowPhone();
+  const id = await start('a');
+  await service.tap(id, 'pause');
+  await ended(id);
+  storage.file('usb/a.sha256', 'precious');
+  await service.tap(id, 'resume');
+  expect((await ended(id)).failure.kind).toBe('outputChanged');
+  expect(storage.text('usb/a.sha256')).toBe('precious');
+  await act(app.resumeJob(id));
+  expect([prompts[0].kind, (await ended(id)).state]).toEqual(['overwrite', 'completed']);
+});
+
+test.each(['describe', 'next', 'list'])(
+  'a job whose storage stalls in %s can be cancelled',
+  async stalled => {
+    const { storage, compare, ended, act, card } = await slowPhone();
+    storage.before = operation => operation === stalled && forever();
+    const id = await compare(storage.file('usb/a.sha256', manifestOf(FILES)), card);
+    await act(app.cancelJob(id));
+    expect((await ended(id)).state).toBe('cancelled');
+  }
+);
 
 test('deleting and clearing leave running, unfinished and pinned jobs, and every file', async () => {
   const { start, act, ended, jobs, storage } = await slowPhone();

@@ -1,6 +1,6 @@
 import { words } from '@/lang';
 import * as app from '@/store';
-import { launch, useVirtualTime } from '../support/app';
+import { delay, launch, useVirtualTime } from '../support/app';
 import { manifestOf } from '../support/bytes';
 
 useVirtualTime();
@@ -59,6 +59,34 @@ test('without photo locations nothing starts until the user goes on, and then it
   expect(await headline(phone.compare(card, copy, 'yes', 'anyway'))).toBe('Not proven');
 });
 
+test('that doubt goes with a manifest, and with one that extends it', async () => {
+  Object.assign(phone.permissions, { mediaLocation: false, grantsMediaLocation: false });
+  const hashed = await phone.ended(phone.hash(card, output, {}, 'yes', 'anyway'));
+  phone.permissions.mediaLocation = true;
+  const extended = storage.file('usb/new.sha256');
+  phone.documents.picks.push(extended);
+  expect(await headline(phone.act(app.addNewFiles(hashed)))).toBe('Not proven');
+  expect(await headline(phone.compare(extended, copy))).toBe('Not proven');
+});
+
+test('a folder picked again that may be another copy inherits no hashes', async () => {
+  const other = storage.folder('usb2/copy');
+  for (const name of 'ab')
+    storage.nodes.get(storage.file(`usb2/copy/${name}`, 'two').uri).modified = storage.nodes.get(
+      `usb/copy/${name}`
+    ).modified;
+  storage.before = async (operation, uri) => {
+    if (operation === 'read' && uri === 'usb/copy/b')
+      storage.unplugged.add(await delay(100).then(() => 'usb'));
+  };
+  const { id, counts } = await phone.ended(phone.compare(card, copy));
+  expect(counts.match).toBe(1);
+  storage.same = async () => null;
+  phone.documents.picks.push(other);
+  await phone.act(app.resumeJob(id));
+  expect(await headline(id)).toBe('1 difference');
+});
+
 describe('a job whose drive was removed', () => {
   let id;
   beforeEach(async () => {
@@ -107,6 +135,23 @@ describe('after the verdict, with no pick', () => {
     const hashed = await phone.ended(phone.hash(card, storage.file(`${card.uri}/own.sha256`)));
     jest.setSystemTime(new Date(2027, 0, 3));
     expect(await headline(phone.act(app.verify(hashed)))).toBe('Unchanged since 3 Dec 2026');
+  });
+
+  test('Verify gives no date for a manifest that has been replaced', async () => {
+    const hashed = await phone.ended(phone.hash(card, output));
+    storage.folder(card.uri, { a: 'changed' });
+    storage.file(output.uri, manifestOf({ ...FILES, a: 'changed' }));
+    expect(await headline(phone.act(app.verify(hashed)))).toBe('Identical');
+  });
+
+  test('hashes from long ago never make an "Identical"', async () => {
+    storage.file('usb/copy/.DS_Store');
+    const first = await phone.ended(phone.compare(card, copy));
+    jest.setSystemTime(Date.now() + 86_400_000);
+    storage.nodes.get('usb/copy/a').bytes[0] ^= 1;
+    storage.remove('usb/copy/.DS_Store');
+    expect(await headline(phone.act(app.ignoreSystemFiles(first)))).toBe('1 difference');
+    expect(await headline(phone.act(app.findMovedFiles(first)))).toBe('Not proven');
   });
 
   test('Add new files writes a new manifest', async () => {

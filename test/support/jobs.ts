@@ -67,7 +67,11 @@ export function memoryEngine(hasherOptions) {
   const host = { storage, pages, hasher: memoryHasher(storage, hasherOptions) };
 
   async function run(job, control = new JobControl(), observe = () => {}) {
-    const { progress, ...ending } = await runJob(job, host, control, observe);
+    const { progress, ...ending } = await runJob(job, host, control, {
+      observe,
+      checkpoint() {},
+      mayOverwrite: true
+    });
     return { ...job, ...progress, ...ending, results: await resultsOf(progress, pages) };
   }
 

@@ -27,6 +27,7 @@ export const EQUAL_FORMS = {
   'UTF-16LE': utf16(CLEAN),
   'UTF-16BE': utf16(CLEAN).swap16(),
   'files joined with their BOMs': linesAs((hash, path) => `\ufeff${hash}  ${path}\n`),
+  'BSD find': linesAs((hash, path) => `${hash}  .//${path}\n`),
   'one space': linesAs((hash, path) => `${hash} ${path}\n`),
   'a tab': linesAs((hash, path) => `${hash}\t${path}\n`),
   'indented lines': linesAs((hash, path) => `  ${hash}  ${path}\n`),

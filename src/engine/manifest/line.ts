@@ -3,6 +3,9 @@ import type { LineProblem, ManifestEntry, OtherAlgorithm } from '@/types';
 /** Starts the comment that ends a manifest which lacks files. `sha256sum -c` passes over it. */
 export const INCOMPLETE_MARK = '# incomplete:';
 
+/** Goes with a manifest that was hashed while Android could alter photos and videos. */
+export const UNPROVEN_MARK = '# unproven: hashed without access to photo locations';
+
 const NEEDS_ESCAPE = /[\\\n\r]/;
 const ESCAPES: Record<string, string> = { '\\': '\\\\', '\n': '\\n', '\r': '\\r' };
 const UNESCAPES: Record<string, string> = { '\\': '\\', n: '\n', r: '\r' };

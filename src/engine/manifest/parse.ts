@@ -2,7 +2,7 @@ import type { LineProblem } from '@/types';
 import type { JobControl } from '../control';
 import { JobError } from '../failure';
 import { MAX_ENTRIES, MAX_LISTED } from '../limits';
-import { INCOMPLETE_MARK, parseLine } from './line';
+import { INCOMPLETE_MARK, parseLine, UNPROVEN_MARK } from './line';
 import { ManifestTable } from './table';
 import { LineTooLong, textLines, type TextLine } from './textLines';
 
@@ -19,6 +19,7 @@ export class Manifest {
   readonly badLines: { line: number; problem: LineProblem }[] = [];
   badLineCount = 0;
   incomplete = false;
+  unproven = false;
   signed = false;
   lineCount = 0;
   hasEscapedLine = false;
@@ -41,7 +42,7 @@ export class Manifest {
     return new JobError({
       kind: 'notAManifest',
       name: this.name,
-      problem: telling?.problem ?? null
+      problem: telling?.problem ?? (this.incomplete ? 'unfinished' : 'malformed')
     });
   }
 
@@ -76,6 +77,8 @@ export class Manifest {
       this.inArmour = line.includes('BEGIN');
     } else if (line.startsWith(INCOMPLETE_MARK)) {
       this.incomplete = true;
+    } else if (line === UNPROVEN_MARK) {
+      this.unproven = true;
     } else {
       return IGNORED.test(line) || this.inArmour || (this.signed && line.startsWith('Hash: '));
     }
@@ -83,11 +86,8 @@ export class Manifest {
   }
 }
 
-function withoutDots(path: string): string {
-  let start = 0;
-  while (path[start] === '.' && path[start + 1] === '/' && path.length > start + 2) start += 2;
-  return start === 0 ? path : path.slice(start);
-}
+// BSD `find ./` writes `.//name`.
+const withoutDots = (path: string) => (path[0] === '.' && path.replace(/^(\.\/+)+/, '')) || path;
 
 /** A leading folder as people type it, in the form that manifest paths are compared in. */
 export function normalisePrefix(typed: string): string {

@@ -35,19 +35,9 @@ export class LeadingFolders {
     this.votes.set(key, { ...prefixes, count: (this.votes.get(key)?.count ?? 0) + 1 });
   }
 
-  notices(request: CompareRequest): Notice[] {
-    const [best] = [...this.votes.values()]
-      .filter(prefixes => this.leadsEveryPath(prefixes))
-      .sort((a, b) => b.count - a.count);
-    if (!best) return [];
-    const folders = SIDES.filter(side => best[side] && request[side].kind === 'folder');
-    if (folders.length > 0) {
-      return folders.map(side => ({ kind: 'deeperFolder', side, prefix: best[side] }));
-    }
-    const { left, right } = request.stripPrefix;
-    return [
-      { kind: 'leadingFolder', prefixes: { left: left + best.left, right: right + best.right } }
-    ];
+  best(): Prefixes | null {
+    const votes = [...this.votes.values()].filter(prefixes => this.leadsEveryPath(prefixes));
+    return votes.sort((a, b) => b.count - a.count)[0] ?? null;
   }
 
   private leadsEveryPath(prefixes: Prefixes): boolean {
@@ -59,4 +49,14 @@ export class LeadingFolders {
     while (shared !== '' && !path.startsWith(shared)) shared = parentOf(shared);
     this.shared[side] = shared;
   }
+}
+
+export function leadingFolderNotices(found: Prefixes, request: CompareRequest): Notice[] {
+  const folders = SIDES.filter(side => found[side] && request[side].kind === 'folder');
+  if (folders.length > 0)
+    return folders.map(side => ({ kind: 'deeperFolder', side, prefix: found[side] }));
+  const { left, right } = request.stripPrefix;
+  return [
+    { kind: 'leadingFolder', prefixes: { left: left + found.left, right: right + found.right } }
+  ];
 }

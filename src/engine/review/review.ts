@@ -1,9 +1,10 @@
-import type { CompareRequest, Counts, JobRequest, Notice } from '@/types';
+import type { Counts, JobRequest, Notice, Prefixes } from '@/types';
 import type { JobControl } from '../control';
+import { JobError } from '../failure';
 import type { PageStore } from '../ports';
 import type { Pipeline } from '../scan/pipeline';
 import { FinishedLog } from './finishedLog';
-import { LeadingFolders } from './leadingFolder';
+import { leadingFolderNotices, LeadingFolders } from './leadingFolder';
 import { markMoved } from './moved';
 import { NearMisses } from './nearMisses';
 
@@ -15,13 +16,23 @@ export async function review(
   control: JobControl
 ): Promise<Notice[]> {
   const { counts } = tally;
+  const finished = new FinishedLog(log, tally.oneSidedPages, pages, control);
+  const prefixes = await explainOneSided(counts, finished);
   if (request.type === 'hash') {
-    const { leftOnly: added, match: carried, rightOnly: gone } = counts;
-    return request.base ? [{ kind: 'extended', added, carried, gone }] : [];
+    if (!request.base) return [];
+    // Every old file would be listed a second time with a new hash, damaged or not.
+    if (prefixes)
+      throw new JobError({
+        kind: 'baseMisaligned',
+        name: request.base.displayName,
+        prefix: prefixes.right || prefixes.left
+      });
+    return [
+      { kind: 'extended', added: counts.leftOnly, carried: counts.match, gone: counts.rightOnly }
+    ];
   }
 
-  const finished = new FinishedLog(log, tally.oneSidedPages, pages, control);
-  const notices = await explainOneSided(request, counts, finished);
+  const notices = prefixes ? leadingFolderNotices(prefixes, request) : [];
   const badLines = sides.left.source.badLines + sides.right.source.badLines;
   if (request.findMoved) {
     notices.unshift(await markMoved(finished, counts.error + badLines));
@@ -34,12 +45,9 @@ export async function review(
   return notices;
 }
 
-async function explainOneSided(
-  request: CompareRequest,
-  counts: Counts,
-  log: FinishedLog
-): Promise<Notice[]> {
-  if (counts.leftOnly === 0 || counts.rightOnly === 0) return [];
+/** Marks near misses in the log, and resolves with the leading folders, if there are any. */
+async function explainOneSided(counts: Counts, log: FinishedLog): Promise<Prefixes | null> {
+  if (counts.leftOnly === 0 || counts.rightOnly === 0) return null;
   const nearMisses = new NearMisses();
   // A single shared path shows that the sides are lined up already.
   const leading = counts.match + counts.differ === 0 ? new LeadingFolders() : null;
@@ -54,5 +62,5 @@ async function explainOneSided(
     leading?.addRight(path);
   });
   if (nearMisses.found) await log.annotateOneSided(result => nearMisses.noteFor(result));
-  return leading?.notices(request) ?? [];
+  return leading && leading.best();
 }

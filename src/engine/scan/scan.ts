@@ -1,4 +1,4 @@
-import type { Activity, Failure, JobRequest, Notice, Progress } from '@/types';
+import type { Activity, Failure, JobRequest, Progress } from '@/types';
 import { Stopped, type JobControl } from '../control';
 import { failureOf } from '../failure';
 import { precedes } from '../paths';
@@ -60,9 +60,9 @@ export class Scan {
 
   private async complete(): Promise<Progress> {
     const { request, host, control } = this;
-    const sides = await openSides(request, host.storage, control);
+    const sides = await control.unlessCancelled(openSides(request, host.storage, control));
     const plan = this.findsMoved
-      ? await movedPlan(pairsOf(sides, control))
+      ? await control.unlessCancelled(movedPlan(pairsOf(sides, control)))
       : request.type === 'hash'
         ? hashPlan
         : comparePlan;
@@ -73,8 +73,9 @@ export class Scan {
 
     this.phase = 'finishing';
     // A drive on its way out can answer with short listings before anything fails.
-    await sides.left.root?.assertPresent();
-    await sides.right.root?.assertPresent();
+    await control.unlessCancelled(
+      Promise.all([sides.left, sides.right].map(({ root }) => root?.assertPresent()))
+    );
     const findings = await review(request, pipeline, host.pages, control);
     const progress = this.progress();
     return {
@@ -106,8 +107,6 @@ export class Scan {
     const { tally, total, window } = pipeline;
     const { left, right } = pipeline.sides;
     const badLines = left.source.badLines + right.source.badLines;
-    const hashing = this.request.type === 'hash';
-    const notices: Notice[] = hashing ? [] : [...left.source.notices(), ...right.source.notices()];
     return {
       cursor: tally.cursor,
       filesTotal: total && total.paths,
@@ -117,8 +116,8 @@ export class Scan {
       fraction: pipeline.fraction,
       elapsedMs,
       counts: { ...tally.counts, error: tally.counts.error + badLines },
-      skipped: hashing ? [...tally.skipped] : [],
-      notices: [...notices, ...tally.filterNotices()],
+      skipped: this.request.type === 'hash' ? [...tally.skipped] : [],
+      notices: [...left.source.notices(), ...right.source.notices(), ...tally.filterNotices()],
       log: pipeline.log.publish(),
       earlierLogs: pipeline.earlier.reachingPast(tally.cursor)
     };

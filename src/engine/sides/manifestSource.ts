@@ -18,8 +18,8 @@ export interface ManifestRules {
   side: SideName;
   prefix: string;
   filters: Filters;
-  /** Refuse a malformed or conflicting line instead of reporting it. */
-  flawless: boolean;
+  /** The manifest is being extended, so a malformed or conflicting line is refused. */
+  isBase: boolean;
 }
 
 /** The paths that a manifest lists more than once. */
@@ -27,11 +27,17 @@ class Repeats {
   private readonly listed: Notice[] = [];
   private readonly counts = { duplicate: 0, conflict: 0 };
 
-  constructor(private readonly rules: ManifestRules) {}
+  constructor(
+    private readonly rules: ManifestRules,
+    private readonly partlyStripped: boolean
+  ) {}
 
   add(earlier: Row, later: Row): void {
+    // With `a` and `sel/a` made one path, either file could be lost unseen.
+    if (this.partlyStripped) throw refusal('prefixCollision', this.rules, later.line);
     const kind = earlier.hash === later.hash ? 'duplicate' : 'conflict';
-    if (kind === 'conflict' && this.rules.flawless) throw flaw(this.rules, later.line);
+    if (kind === 'conflict' && this.rules.isBase)
+      throw refusal('flawedManifest', this.rules, later.line);
     if (++this.counts[kind] > MAX_LISTED_REPEATS) return;
     const lines: [number, number] = [earlier.line, later.line];
     this.listed.push({ kind, side: this.rules.side, path: quoted(later.path), lines });
@@ -47,8 +53,11 @@ class Repeats {
   }
 }
 
-const flaw = ({ ref }: ManifestRules, line: number) =>
-  new JobError({ kind: 'flawedManifest', name: ref.displayName, line });
+const refusal = (
+  kind: 'flawedManifest' | 'prefixCollision',
+  { ref }: ManifestRules,
+  line: number
+) => new JobError({ kind, name: ref.displayName, line });
 
 class ManifestSource implements Source {
   readonly size: number;
@@ -65,7 +74,8 @@ class ManifestSource implements Source {
   }
 
   entries(): Entries {
-    const repeats = new Repeats(this.rules);
+    const { stripped } = this.parsed;
+    const repeats = new Repeats(this.rules, stripped > 0 && stripped < this.size);
     this.repeats ??= repeats;
     const nextRow = this.parsed.manifest.table.rows();
     const { filters } = this.rules;
@@ -99,12 +109,15 @@ class ManifestSource implements Source {
   }
 
   notices(): Notice[] {
-    const { side, prefix } = this.rules;
+    const { side, prefix, isBase } = this.rules;
     const { manifest, stripped } = this.parsed;
     const notices: Notice[] = manifest.badLines.map(bad => ({ kind: 'badLine', side, ...bad }));
     const count = manifest.badLineCount - manifest.badLines.length;
     if (count > 0) notices.push({ kind: 'moreBadLines', side, count });
-    if (manifest.incomplete) notices.push({ kind: 'incompleteManifest', side });
+    if (manifest.incomplete)
+      notices.push(isBase ? { kind: 'baseIncomplete' } : { kind: 'incompleteManifest', side });
+    if (manifest.unproven) notices.push({ kind: 'mediaLocationDenied' });
+    if (isBase) return notices;
     if (manifest.signed) notices.push({ kind: 'signatureUnchecked', side });
     if (stripped > 0) notices.push({ kind: 'prefixStripped', side, prefix });
     return notices.concat(this.repeats?.notices() ?? []);
@@ -125,7 +138,7 @@ export async function manifestSource(
     const chunks = chunksOf(storage, ref.uri);
     const parsed = await parseManifest(chunks, { name: ref.displayName, prefix }, control);
     const [bad] = parsed.manifest.badLines;
-    if (bad && rules.flawless) throw flaw(rules, bad.line);
+    if (bad && rules.isBase) throw refusal('flawedManifest', rules, bad.line);
     return new ManifestSource(parsed, rules);
   } catch (error) {
     throw error instanceof Stopped ? error : await explain(error, storage, ref, 'unreadable');

@@ -11,8 +11,8 @@ class Feed {
   batch: Entry[] = [];
   at = 0;
   ended = false;
-  /** The last folder of this side that was left out or could not be listed. */
-  private unopened: Entry | null = null;
+  /** The folders of this side that were not opened, the nearest last. A link may be one too. */
+  private readonly unopened: Entry[] = [];
 
   constructor(private readonly entries: Entries) {}
 
@@ -26,14 +26,24 @@ class Feed {
 
   take(): Entry {
     const entry = this.batch[this.at++];
-    if ((entry.cause || entry.leftOut) && entry.path.endsWith('/')) this.unopened = entry;
+    if (entry.cause || entry.leftOut) {
+      if (entry.path.endsWith('/')) this.unopened.push(entry);
+      else if (entry.cause === 'special') this.unopened.push({ ...entry, key: `${entry.key}/` });
+    }
     return entry;
   }
 
   /** What this side has at a path it did not list: nothing, unless it did not look. */
   lacking(other: Entry): Entry | null {
-    if (!this.unopened || !other.path.startsWith(this.unopened.path)) return null;
-    const leftOut = this.unopened.leftOut ?? other.leftOut;
+    const { unopened } = this;
+    if (unopened.length === 0) return null;
+    let folder: Entry | undefined;
+    while ((folder = unopened[unopened.length - 1]) && !other.key.startsWith(folder.key)) {
+      if (other.key < folder.key) return null;
+      unopened.pop();
+    }
+    if (!folder) return null;
+    const leftOut = folder.leftOut ?? other.leftOut;
     return {
       ...newEntry(other.key, other.path),
       leftOut,

@@ -42,7 +42,7 @@ export function openSides(job: JobRequest, storage: Storage, control: JobControl
   async function hashSides({ source, output, base }: HashRequest): Promise<Sides> {
     const left = await folder(source, output);
     // A line that cannot be carried over would have its file hashed anew, and its damage blessed.
-    const rules = { side: 'right', prefix: '', filters: NO_FILTERS, flawless: true } as const;
+    const rules = { side: 'right', prefix: '', filters: NO_FILTERS, isBase: true } as const;
     const old = base ? await manifestSource(storage, { ref: base, ...rules }, control) : NOTHING;
     return { left, right: { source: old, root: null }, maybeSame: false };
   }
@@ -51,7 +51,7 @@ export function openSides(job: JobRequest, storage: Storage, control: JobControl
     const { kind, ref } = request[side];
     const other = request[side === 'left' ? 'right' : 'left'];
     if (kind === 'folder') return folder(ref, other.kind === 'manifest' ? other.ref : null);
-    const rules = { ref, side, prefix: request.stripPrefix[side], filters: job, flawless: false };
+    const rules = { ref, side, prefix: request.stripPrefix[side], filters: job, isBase: false };
     return { root: null, source: await manifestSource(storage, rules, control) };
   }
 

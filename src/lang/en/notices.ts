@@ -2,7 +2,7 @@ import { MAX_DEPTH, MAX_ENTRIES } from '@/engine/limits';
 import { formats } from '../format';
 import { isAlgorithm, type Causes, type LineProblems, type Sentences } from '../sentences';
 
-const { count, number, plural } = formats.en;
+const { count, dateAndTime, number, plural } = formats.en;
 
 const MANIFEST = { left: 'Left manifest', right: 'Right manifest' };
 
@@ -25,7 +25,8 @@ const LINE: LineProblems = {
   carriageReturns: 'holds several lines that end in CR alone. Save the manifest with LF or CRLF'
 };
 
-const FILE: LineProblems = {
+const FILE = {
+  unfinished: 'The job that was writing it did not finish',
   malformed: 'No line has a SHA-256 checksum and a file name',
   encoding: 'It is not UTF-8 text',
   noName: 'The checksum has no file name',
@@ -89,8 +90,12 @@ export const sentences: Sentences = {
       ]
         .filter(Boolean)
         .join(' '),
-    hashesReused: () =>
-      'Files with the same size and time as in the comparison before this one were not read again.',
+    hashesReused: ({ time }) =>
+      `Files with the same size and time as on ${dateAndTime(time)} were not read again.`,
+    oldHashesReused: ({ time }) =>
+      `Matching files were last read on ${dateAndTime(time)}. Run again to check them as they are now.`,
+    baseIncomplete: () =>
+      'The old manifest was incomplete. The files that it lacked were hashed as they are now, and any that this folder lacks too are not listed.',
     extended: ({ added, carried, gone }) =>
       `${count(added, 'new file was', 'new files were')} added. ${count(carried + gone, 'old line was', 'old lines were')} carried over; old files were not rechecked.` +
       (gone > 0
@@ -105,6 +110,9 @@ export const sentences: Sentences = {
     notAManifest: 'Not a checksum manifest.',
     lineTooLong: 'A manifest line is too long',
     flawedManifest: 'This manifest cannot be extended',
+    baseMisaligned: 'This manifest does not line up with the folder',
+    prefixCollision: 'That prefix cannot be stripped',
+    outputChanged: 'The output file has changed',
     tooManyEntries: 'Too many files',
     tooDeep: 'Folders are nested too deeply',
     sameSource: 'Both sides are the same folder or file',
@@ -119,10 +127,16 @@ export const sentences: Sentences = {
     writeFailed: ({ name }) => `Check that “${name}” and its drive are not read-only or faulty.`,
     unreadable: ({ name }) => `Check that “${name}” still opens and that you have access to it.`,
     notAManifest: ({ name, problem }) =>
-      `${problem && isAlgorithm(problem) ? `These look like ${problem} checksums, not SHA-256` : FILE[problem ?? 'malformed']} (${name}).`,
+      `${isAlgorithm(problem) ? `These look like ${problem} checksums, not SHA-256` : FILE[problem]} (${name}).`,
     lineTooLong: ({ name, line }) => `In “${name}”, line ${line} is over the limit of 64 KiB.`,
     flawedManifest: ({ name, line }) =>
       `In “${name}”, line ${line} is malformed or conflicts with another. Correct it first, so that no old checksum is lost.`,
+    baseMisaligned: ({ name, prefix }) =>
+      `The paths in “${name}” and in the folder differ by “${prefix}”. Use the folder that the manifest’s paths start from.`,
+    prefixCollision: ({ name, line }) =>
+      `Only some paths in “${name}” have it, and without it line ${line} would name the same file as another line.`,
+    outputChanged: ({ name }) =>
+      `Something else has written to “${name}”, so it was left as it is. Resume asks before replacing it.`,
     tooManyEntries: ({ name }) =>
       `“${name}” is over the limit of ${number(MAX_ENTRIES)} entries. Work on its folders one at a time.`,
     tooDeep: ({ name }) =>

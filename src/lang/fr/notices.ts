@@ -2,7 +2,7 @@ import { MAX_DEPTH, MAX_ENTRIES } from '@/engine/limits';
 import { formats } from '../format';
 import { isAlgorithm, type Causes, type LineProblems, type Sentences } from '../sentences';
 
-const { count, number, plural } = formats.fr;
+const { count, dateAndTime, number, plural } = formats.fr;
 
 const SIDE = { left: 'gauche', right: 'droite' };
 const MANIFEST = { left: 'Manifeste de gauche\u00a0:', right: 'Manifeste de droite\u00a0:' };
@@ -27,7 +27,8 @@ const LINE: LineProblems = {
   carriageReturns: 'réunit des lignes terminées par CR seul. Enregistrez le manifeste en LF ou CRLF'
 };
 
-const FILE: LineProblems = {
+const FILE = {
+  unfinished: 'La tâche qui l’écrivait n’est pas allée à son terme',
   malformed: 'Aucune ligne ne porte une empreinte SHA-256 et un nom de fichier',
   encoding: 'Ce n’est pas du texte UTF-8',
   noName: 'L’empreinte n’a pas de nom de fichier',
@@ -97,8 +98,12 @@ export const sentences: Sentences = {
       ]
         .filter(Boolean)
         .join(' '),
-    hashesReused: () =>
-      'Les fichiers de mêmes taille et date que lors de la comparaison précédente n’ont pas été relus.',
+    hashesReused: ({ time }) =>
+      `Les fichiers de mêmes taille et date que le ${dateAndTime(time)} n’ont pas été relus.`,
+    oldHashesReused: ({ time }) =>
+      `Les fichiers conformes ont été lus pour la dernière fois le ${dateAndTime(time)}. Relancez pour les vérifier dans leur état actuel.`,
+    baseIncomplete: () =>
+      'L’ancien manifeste était incomplet. Les fichiers qui lui manquaient ont été lus dans leur état actuel, et ceux qui manquent aussi à ce dossier ne sont pas listés.',
     extended: ({ added, carried, gone }) =>
       `${count(added, 'nouveau fichier a été ajouté', 'nouveaux fichiers ont été ajoutés')}. ${count(carried + gone, 'ancienne ligne a été reprise', 'anciennes lignes ont été reprises')}, sans revérifier les anciens fichiers.` +
       (gone > 0
@@ -113,6 +118,9 @@ export const sentences: Sentences = {
     notAManifest: 'Ce n’est pas un manifeste d’empreintes.',
     lineTooLong: 'Une ligne du manifeste est trop longue',
     flawedManifest: 'Ce manifeste ne peut pas être complété',
+    baseMisaligned: 'Ce manifeste ne s’aligne pas sur le dossier',
+    prefixCollision: 'Ce préfixe ne peut pas être retiré',
+    outputChanged: 'Le fichier de sortie a changé',
     tooManyEntries: 'Trop de fichiers',
     tooDeep: 'Les dossiers sont trop imbriqués',
     sameSource: 'Les deux côtés sont le même dossier ou fichier',
@@ -130,11 +138,17 @@ export const sentences: Sentences = {
     unreadable: ({ name }) =>
       `Vérifiez que ${cite(name)} s’ouvre toujours et que vous y avez accès.`,
     notAManifest: ({ name, problem }) =>
-      `${problem && isAlgorithm(problem) ? `Ces empreintes ressemblent à du ${problem}, pas à du SHA-256` : FILE[problem ?? 'malformed']} (${name}).`,
+      `${isAlgorithm(problem) ? `Ces empreintes ressemblent à du ${problem}, pas à du SHA-256` : FILE[problem]} (${name}).`,
     lineTooLong: ({ name, line }) =>
       `Dans ${cite(name)}, la ligne ${line} dépasse la limite de 64 Kio.`,
     flawedManifest: ({ name, line }) =>
       `Dans ${cite(name)}, la ligne ${line} est mal formée ou en contredit une autre. Corrigez-la d’abord, pour ne perdre aucune ancienne empreinte.`,
+    baseMisaligned: ({ name, prefix }) =>
+      `Les chemins de ${cite(name)} et ceux du dossier diffèrent de ${cite(prefix)}. Utilisez le dossier d’où partent les chemins du manifeste.`,
+    prefixCollision: ({ name, line }) =>
+      `Seuls certains chemins de ${cite(name)} le portent, et sans lui la ligne ${line} désignerait le même fichier qu’une autre.`,
+    outputChanged: ({ name }) =>
+      `${cite(name)} a été modifié entre-temps et a donc été laissé tel quel. La reprise demandera avant de le remplacer.`,
     tooManyEntries: ({ name }) =>
       `${cite(name)} dépasse la limite de ${number(MAX_ENTRIES)} d’entrées. Traitez ses dossiers un par un.`,
     tooDeep: ({ name }) =>

@@ -57,13 +57,15 @@ export function createPersistence(rows: KeyValueStore, pages: StoredPages, hooks
     read: () => Promise<object>,
     write: (state: State) => Promise<void>
   ) {
+    let latest: State;
     async function save(state: State): Promise<void> {
+      latest = state;
       try {
         await write(state);
         if (failedSaves.delete(key) && failedSaves.size === 0) hooks.troubled(null);
       } catch (error) {
         console.warn(`Could not store the ${key}`, error);
-        failedSaves.set(key, () => save(state));
+        failedSaves.set(key, () => save(latest));
         hooks.troubled('unsaved');
       }
     }

@@ -25,6 +25,7 @@ function parseJob(key: string, text: string | null): Job | null {
  */
 export class StoredJobs {
   private readonly stored = new Map<string, Job>();
+  private readonly damagedKeys = new Set<string>();
   private readonly turns = new Turns();
   private sweepDue = true;
 
@@ -39,6 +40,7 @@ export class StoredJobs {
     for (const [key, text] of keys.length > 0 ? await this.rows.multiGet(keys) : []) {
       const job = parseJob(key, text);
       if (job) this.stored.set(job.id, job);
+      else this.damagedKeys.add(key);
     }
     return Object.fromEntries(this.stored);
   }
@@ -90,7 +92,7 @@ export class StoredJobs {
     await this.pages.remove(logId => {
       const { jobId, run } = splitLogId(logId);
       const job = this.stored.get(jobId);
-      if (!job) return !this.exists(jobId);
+      if (!job) return !this.exists(jobId) && !this.damagedKeys.has(jobKey(jobId));
       return run < splitLogId(job.log.id).run && !job.earlierLogs.some(log => log.id === logId);
     });
     this.sweepDue = false;

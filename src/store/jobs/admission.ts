@@ -1,8 +1,7 @@
-import { holdsText, isReachable } from '@/engine/content';
-import { JobError } from '@/engine/failure';
-import { isOutputClaimed } from '@/engine/manifest/write';
-import { protectBase } from '@/engine/run';
-import type { FileRef, HashJob, Job, Side } from '@/types';
+import { isReachable } from '@/engine/content';
+import { fromScratch } from '@/engine/job';
+import { ownsOutput, protectBase } from '@/engine/manifest/output';
+import type { FileRef, Job, Side } from '@/types';
 import { agrees, ask } from '../dialogue';
 import { pickOfKind } from '../picks';
 import { selectRunningJob } from '../selectors';
@@ -27,7 +26,6 @@ const regain =
 
     const picked = await pickOfKind(documents, what);
     if (!picked || picked.uri === ref.uri) return picked;
-    // A copy has the same sizes and times, so it would inherit the original's hashes unread.
     const same = await storage.same(picked.uri, ref.uri).catch(() => false);
     if (same ?? picked.displayName === name) return picked;
     await dispatch(ask({ kind: 'wrongPick', name }));
@@ -37,36 +35,26 @@ const regain =
 /** Gets every pick of a job back in reach. `afresh` refuses a listing taken for an older job. */
 export const regainPicks =
   (job: Job, afresh: boolean): Step<Job> =>
-  async dispatch => {
+  async (dispatch, _, { platform: { storage } }) => {
     if (job.type === 'compare') {
-      const left = await dispatch(regain(job.left.ref, job.left.kind, afresh));
-      const right = left && (await dispatch(regain(job.right.ref, job.right.kind, afresh)));
-      return (
-        left &&
-        right && { ...job, left: { ...job.left, ref: left }, right: { ...job.right, ref: right } }
-      );
+      let regained = job;
+      for (const side of ['left', 'right'] as const) {
+        const { kind, ref: old } = job[side];
+        const ref = await dispatch(regain(old, kind, afresh));
+        if (!ref) return null;
+        regained = { ...regained, [side]: { kind, ref } };
+        // Another copy has the same name, sizes and times, and would inherit a verdict unread.
+        const certain =
+          kind === 'manifest' || ref.uri === old.uri || (await storage.same(ref.uri, old.uri));
+        if (!certain) regained = fromScratch(regained);
+      }
+      return regained;
     }
     const source = await dispatch(regain(job.source, 'folder', afresh));
     const output = source && (await dispatch(regain(job.output, 'output', afresh)));
     if (!source || !output) return null;
     const base = job.base && (await dispatch(regain(job.base, 'manifest', afresh)));
     return job.base && !base ? null : { ...job, source, output, base };
-  };
-
-const mayWriteOutput =
-  (job: HashJob): AppThunk<Promise<boolean>> =>
-  async (dispatch, _, { platform }) => {
-    const { storage } = platform;
-    const name = job.output.displayName;
-    if (!(await isReachable(storage, job.output)))
-      throw new JobError({ kind: 'storageGone', name });
-    await protectBase(job, storage);
-    const empty = await holdsText(storage, job.output.uri, []).catch(() => false);
-    return (
-      empty ||
-      (await isOutputClaimed(job, storage)) ||
-      dispatch(agrees({ kind: 'overwrite', name }))
-    );
   };
 
 const settleMediaLocation =
@@ -84,13 +72,20 @@ const settleMediaLocation =
 /** Asks what must be asked before a job starts or resumes, queues it, and resolves with its id. */
 export const admit =
   (job: Job): Step<string> =>
-  async (dispatch, getState, { platform, queue }) => {
-    if (job.type === 'hash' && !(await dispatch(mayWriteOutput(job)))) return null;
+  async (dispatch, getState, { platform, pages, queue }) => {
+    const { storage } = platform;
+    if (job.type === 'hash') await protectBase(job, storage);
+    const overwrites = job.type === 'hash' && !(await ownsOutput(job, { storage, pages }));
+    if (
+      overwrites &&
+      !(await dispatch(agrees({ kind: 'overwrite', name: job.output.displayName })))
+    )
+      return null;
     if (selectRunningJob(getState()) && !(await dispatch(agrees({ kind: 'queue' })))) return null;
     const consent = needsMediaLocation(job) ? await dispatch(settleMediaLocation()) : {};
     if (!consent) return null;
     const notifies = await platform.permissions.requestNotifications().catch(() => false);
     dispatch(sessionChanged({ notificationsDenied: !notifies }));
-    queue.submit({ ...job, ...consent });
+    queue.submit({ ...job, ...consent }, overwrites);
     return job.id;
   };

@@ -2,8 +2,9 @@ import { JobControl } from '@/engine/control';
 import { chooseHasher } from '@/engine/hashing/choose';
 import { portableHasher } from '@/engine/hashing/portable';
 import { isResumable } from '@/engine/job';
+import { leavePartialOutput } from '@/engine/manifest/output';
 import type { Hasher, PageStore } from '@/engine/ports';
-import { leavePartialOutput, runJob } from '@/engine/run';
+import { runJob } from '@/engine/run';
 import { words } from '@/lang';
 import type { Job, JobRecord } from '@/types';
 import type { Platform, ServiceEvent } from '../ports';
@@ -29,6 +30,8 @@ export class JobQueue {
   /** A cancelled job's partial output is written before the next job may claim the same file. */
   private readonly outputs = new Turns();
   private waiting: string[] = [];
+  /** Consent to replace an output holds for one run. */
+  private readonly mayOverwrite = new Set<string>();
   private running: Running | null = null;
   private draining = false;
   private checkedHasher: Promise<Hasher> | undefined;
@@ -43,9 +46,10 @@ export class JobQueue {
   }
 
   /** Queues a new job, or one that can be resumed. */
-  submit(job: Job): void {
+  submit(job: Job, mayOverwrite = false): void {
     const known = this.job(job.id);
     if (known && !isResumable(known)) return;
+    this.mayOverwrite[mayOverwrite ? 'add' : 'delete'](job.id);
     this.store.dispatch(jobSaved({ ...job, ...moveTo('queued') }));
     this.waiting = [...this.waiting.filter(id => id !== job.id), job.id];
     if (!this.draining) void this.drain();
@@ -128,17 +132,19 @@ export class JobQueue {
     }
     const hasher = await this.outputs.take(() => this.hasher());
     const host = { storage, hasher, pages: this.pages };
-    const { state, progress, failure } = await runJob(
-      job,
-      host,
-      running.control,
-      (progress, activity) => {
+    const { state, progress, failure } = await runJob(job, host, running.control, {
+      mayOverwrite: this.mayOverwrite.delete(job.id),
+      observe: (progress, activity) => {
         this.store.dispatch(
           jobProgressed({ id: job.id, progress, activity, updatedAt: Date.now() })
         );
         this.notifier.showProgress(this.current(running));
+      },
+      checkpoint: progress => {
+        this.change(job.id, progress);
+        return this.flush();
       }
-    );
+    });
     const pausedBy = state === 'paused' ? running.pausedBy : null;
     return {
       ...progress,

@@ -1,4 +1,6 @@
 import { newJob } from '@/engine/job';
+import { holdsManifest } from '@/engine/manifest/output';
+import { areRecent } from '@/engine/verdict';
 import type { CompareJob, CompareRequest, Filters, HashJob, Job, Prefixes, Side } from '@/types';
 import { inDialogue } from '../dialogue';
 import { hashDraftChanged, sideChanged, type SideDraft } from '../drafts';
@@ -90,16 +92,17 @@ function compareAgain(earlier: CompareJob, afresh: boolean, changes: Partial<Com
   );
 }
 
-/** Looks at a comparison another way, without reading again the files that it has hashed. */
-const refine = (earlier: CompareJob, changes: Partial<CompareRequest>) => {
-  const hashed = earlier.bytesDone > 0;
-  return compareAgain(earlier, false, {
-    ...changes,
-    earlierLogs: hashed ? [earlier.log] : [],
-    hashesReused: hashed,
-    mediaLocationDenied: hashed && earlier.mediaLocationDenied
-  });
-};
+/**
+ * Looks at a comparison another way, without reading again the files that it has just hashed.
+ * A search for moved files uses older hashes too, as it does not hope for "Identical".
+ */
+function refine(earlier: CompareJob, changes: Partial<CompareRequest>) {
+  const { log, mediaLocationDenied } = earlier;
+  const hashesFrom = earlier.hashesFrom ?? earlier.updatedAt;
+  const reuses = earlier.bytesDone > 0 && (changes.findMoved || areRecent(hashesFrom, Date.now()));
+  const reused = reuses ? { earlierLogs: [log], hashesFrom, mediaLocationDenied } : {};
+  return compareAgain(earlier, false, { ...changes, ...reused });
+}
 
 export const runAgain = (job: CompareJob) => compareAgain(job, true);
 export const findMovedFiles = (job: CompareJob) => refine(job, { findMoved: true });
@@ -112,13 +115,18 @@ export const canFindMoved = ({ state, findMoved, counts }: CompareJob) =>
 
 /** Compares a hash job's manifest with its folder. */
 export const verify = (job: HashJob) =>
-  inDialogue((dispatch, _, { platform }) => {
+  inDialogue(async (dispatch, _, { platform, pages }) => {
+    // The job's date says nothing about a manifest that has been replaced since.
+    const intact = await holdsManifest(job, 'completed', {
+      storage: platform.storage,
+      pages
+    }).catch(() => false);
     const request: CompareRequest = {
       ...PLAIN_COMPARE,
       ...filtersOf(job),
       left: { kind: 'manifest', ref: job.output },
       right: { kind: 'folder', ref: job.source },
-      unchangedSince: job.updatedAt
+      unchangedSince: intact ? job.updatedAt : null
     };
     return dispatch(followUp(newJob(platform.newId(), request), true));
   });
