@@ -18,7 +18,7 @@ export interface Sentences {
   advice: ByKind<Failure>;
 }
 
-export const isAlgorithm = (problem: LineProblem): problem is OtherAlgorithm => /\d/.test(problem);
+export const isAlgorithm = (problem: string): problem is OtherAlgorithm => /\d/.test(problem);
 
 export function say<Union extends { kind: string }>(
   sentences: ByKind<Union>,
