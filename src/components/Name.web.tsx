@@ -1,28 +1,47 @@
-import { StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View, type TextInstance } from 'react-native';
 import type { NameProps } from './Name';
 import { Text } from './Text';
 
-const START_AND_END = /^(.{4,})(.{8})$/su;
+const END_LENGTH = 8;
 
-// CSS can only cut a line's end, so the start and the end of a name are laid out apart.
+// CSS can only cut a line's end, so a name that overflows has its start and end laid out apart.
 export function Name({ name, centred, style, ...text }: NameProps) {
-  const [, start = name, end] = START_AND_END.exec(name) ?? [];
-  return (
-    <View style={[styles.name, centred && styles.centred, style]}>
-      <Text {...text} numberOfLines={1} style={styles.keepSpaces}>
-        {start}
+  const line = useRef<TextInstance & HTMLElement>(null);
+  const [overflowing, setOverflowing] = useState<string>();
+  const { width } = useWindowDimensions();
+  useLayoutEffect(() => {
+    if (line.current && line.current.scrollWidth > line.current.clientWidth) setOverflowing(name);
+  }, [name, width]);
+
+  if (overflowing !== name) {
+    return (
+      <Text
+        {...text}
+        ref={line}
+        centred={centred}
+        numberOfLines={1}
+        style={[styles.keepSpaces, style]}
+      >
+        {name}
       </Text>
-      {end && (
-        <Text {...text} style={styles.keepSpaces}>
-          {end}
-        </Text>
-      )}
+    );
+  }
+  const letters = [...name];
+  return (
+    <View style={[styles.halves, centred && styles.centred, style]}>
+      <Text {...text} numberOfLines={1} style={styles.keepSpaces}>
+        {letters.slice(0, -END_LENGTH).join('')}
+      </Text>
+      <Text {...text} style={styles.keepSpaces}>
+        {letters.slice(-END_LENGTH).join('')}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  name: { flexDirection: 'row', overflow: 'hidden' },
+  halves: { flexDirection: 'row', overflow: 'hidden' },
   keepSpaces: { whiteSpace: 'pre' } as object,
   centred: { justifyContent: 'center' }
 });

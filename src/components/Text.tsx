@@ -1,8 +1,9 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import type { ComponentProps } from 'react';
+import { Text as NativeText, StyleSheet } from 'react-native';
 import { typeScale, type TextVariant, type Tone } from '@/theme';
 import { usePalette } from './palette';
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends ComponentProps<typeof NativeText> {
   variant?: TextVariant;
   tone?: Tone;
   centred?: boolean;

@@ -117,6 +117,7 @@ test.describe('on a French device', () => {
       await expect(app.role('heading', title)).toBeVisible();
       await app.expectAccessible();
       await app.tap('Back');
+      await expect(page).toHaveURL('/settings');
     }
     await page.reload();
     await expect(app.role('radio', 'Dark')).toBeChecked();

@@ -1,7 +1,9 @@
+import { utimesSync } from 'node:fs';
 import { manifestOf } from '../support/bytes';
 import { expect, test } from './fixtures';
 import { clips, stallDrive } from './slowDrive';
 
+const SOME_TIME = 1_700_000_000;
 const EMPTY = 'No jobs yet — start on Hash or Compare.';
 const row = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}, `) });
 
@@ -41,12 +43,13 @@ test('a paused job outlives a reload, and resumes to the same manifest', async (
   expect(text).toBe(manifestOf({ ...files, 'added.txt': 'during the pause' }));
 });
 
-test('leaving during a job asks first, and the job comes back paused', async ({
+test('leaving during a comparison asks first, and Resume then reads every file again', async ({
   app,
   disk,
   page
 }) => {
   const sides = [disk.folder('Card', clips()), disk.folder('Copy', clips())];
+  utimesSync(`${sides[1]}/clip10.mov`, SOME_TIME, SOME_TIME);
   await stallDrive(page);
   await app.compare(...sides);
   await app.expectResult('Comparing', { Matching: 4 });
@@ -58,9 +61,11 @@ test('leaving during a job asks first, and the job comes back paused', async ({
   expect(await asked).toBe('beforeunload');
 
   await expect(app.status).toContainText('Paused');
+  const damaged = disk.file('Copy/clip10.mov', clips()['clip11.mov']);
+  utimesSync(damaged, SOME_TIME, SOME_TIME);
   await app.tap('Resume');
   await app.pickAgain(...sides);
-  await app.expectResult('Identical', { Matching: 24 });
+  await app.expectResult('1 difference', { Matching: 23, Different: 1 });
 });
 
 test('a second job queues, and a cancelled one leaves a partial output', async ({

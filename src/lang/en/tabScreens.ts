@@ -105,6 +105,8 @@ export const tabScreens = {
       },
       body: (name: string) =>
         `Samesum can no longer reach “${name}”. Connect its drive if you removed it, then choose it again.`,
+      forgotten: (name: string) =>
+        `A browser forgets its folders when the page closes. Pick “${name}” again. A comparison then starts over, as this could be another copy.`,
       stale: (name: string) =>
         `A browser sees a folder only as it was when you picked it. Pick “${name}” again to check it as it is now.`
     },

@@ -106,6 +106,8 @@ export const tabScreens: typeof english = {
       },
       body: name =>
         `Samesum n’a plus accès à «\u00a0${name}\u00a0». Rebranchez son disque si vous l’avez retiré, puis choisissez-le à nouveau.`,
+      forgotten: name =>
+        `Un navigateur oublie ses dossiers quand la page se ferme. Choisissez à nouveau «\u00a0${name}\u00a0». Une comparaison repart alors du début, car ce pourrait être une autre copie.`,
       stale: name =>
         `Un navigateur ne voit un dossier que tel qu’il était quand vous l’avez choisi. Choisissez à nouveau «\u00a0${name}\u00a0» pour le vérifier tel qu’il est.`
     },

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { Dialog, type DialogProps } from '@/components/Overlay';
 import { useWords } from '@/components/words';
 import { printable } from '@/lang';
@@ -29,10 +30,11 @@ export function Prompts() {
         return { title, body: body(prompt.name), actions: [offer(yes)], destructive: true };
       }
       case 'pickAgain': {
-        const { title, body, stale } = t.prompts.pickAgain;
+        const { title, body, stale, forgotten } = t.prompts.pickAgain;
+        const outOfReach = Platform.OS === 'web' && prompt.what === 'folder' ? forgotten : body;
         return {
           title: title[prompt.what],
-          body: (prompt.stale ? stale : body)(prompt.name),
+          body: (prompt.stale ? stale : outOfReach)(prompt.name),
           actions: [offer(prompt.what === 'output' ? t.picks.create : t.picks.pick)]
         };
       }
