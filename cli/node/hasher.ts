@@ -1,6 +1,6 @@
 import type { AcceleratedHasher, Digest, FileToHash, HashRun } from '@/engine/ports';
 import type { SkipReason } from '@/types';
-import { SEPARATOR } from './tasks';
+import { SEPARATOR, sha256 } from './tasks';
 import type { Threads } from './threads';
 
 const digestOf = (outcome: string, bytes: number): Digest =>
@@ -42,6 +42,7 @@ export function nodeHasher(threads: Threads): AcceleratedHasher {
     maxLanes: threads.all.length,
     filesPerRun: 256,
     start,
-    digestSample: bytes => threads.all[0].call('digestSample', bytes)
+    // On this thread, so that listing and parsing can begin while the workers start.
+    digestSample: async bytes => sha256(bytes)
   };
 }

@@ -19,6 +19,8 @@ interface Run {
   file: { descriptor: number; sha: Hash | null; bytes: number } | null;
 }
 
+export const sha256 = (bytes: Uint8Array) => hash('sha256', bytes);
+
 const runs = new Map<number, Run>();
 const chunk = new Uint8Array(CHUNK_BYTES);
 
@@ -44,14 +46,12 @@ function readChunk(run: Run): [length: number, hash: string | null] {
   file.bytes += length;
   // A short read that stops at the listed size is the end, which saves a call for every file.
   const ended = length === 0 || (length < CHUNK_BYTES && file.bytes === run.sizes[run.next]);
-  if (ended && !file.sha) return [length, hash('sha256', bytes)];
+  if (ended && !file.sha) return [length, sha256(bytes)];
   file.sha = (file.sha ?? createHash('sha256')).update(bytes);
   return [length, ended ? file.sha.digest('hex') : null];
 }
 
 export const tasks = {
-  digestSample: (bytes: Uint8Array) => hash('sha256', bytes),
-
   /** Each file's size, then time; NaN where they cannot be had. */
   stamps(folder: string, joinedNames: string): Float64Array {
     const names = joinedNames.split(SEPARATOR);

@@ -1,11 +1,13 @@
+import { nextTask } from './nextTask';
+
 // On Android a timer waits for the next frame, so shorter slices would spend half the time idle.
 const SLICE_MS = 25;
 
 let sliceStart = 0;
 
-/** Lets taps and frames through during long work. Only a timer does; a promise alone does not. */
+/** Lets taps and frames through during long work. */
 export async function breathe(): Promise<void> {
   if (Math.abs(performance.now() - sliceStart) < SLICE_MS) return;
-  await new Promise(resolve => setTimeout(resolve, 0));
+  await nextTask();
   sliceStart = performance.now();
 }

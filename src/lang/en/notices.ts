@@ -82,7 +82,9 @@ export const sentences: Sentences = {
       'Photo and video hashes may be wrong: without access to photo locations, Android can alter these files as they are read.',
     moved: ({ pairs, duplicates, noCopy, unchecked }) =>
       [
-        `${count(noCopy, 'left-only file has', 'left-only files have')} no copy anywhere on the right.`,
+        noCopy + unchecked === 0
+          ? 'Every left-only file has a copy on the right.'
+          : `${count(noCopy, 'left-only file has', 'left-only files have')} no copy anywhere on the right.`,
         `${count(pairs, 'file was', 'files were')} moved or renamed.`,
         duplicates > 0 &&
           `${count(duplicates, 'has no copy of its own, but duplicates', 'have no copy of their own, but duplicate')} another file on the right.`,

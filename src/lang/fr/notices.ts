@@ -89,7 +89,9 @@ export const sentences: Sentences = {
       'Les empreintes des photos et vidéos peuvent être fausses. Sans accès à la position des photos, Android peut altérer ces fichiers à la lecture.',
     moved: ({ pairs, duplicates, noCopy, unchecked }) =>
       [
-        `${count(noCopy, 'fichier présent seulement à gauche est', 'fichiers présents seulement à gauche sont')} sans aucune copie à droite.`,
+        noCopy + unchecked === 0
+          ? 'Chaque fichier présent seulement à gauche a une copie à droite.'
+          : `${count(noCopy, 'fichier présent seulement à gauche est', 'fichiers présents seulement à gauche sont')} sans aucune copie à droite.`,
         `${count(pairs, 'fichier a été déplacé ou renommé', 'fichiers ont été déplacés ou renommés')}.`,
         duplicates > 0 &&
           `${count(duplicates, 'est sans copie propre, mais fait', 'sont sans copie propre, mais font')} doublon avec un autre fichier de droite.`,

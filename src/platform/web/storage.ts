@@ -1,3 +1,4 @@
+import { nextTask } from '@/engine/nextTask';
 import { CHUNK_BYTES, StorageError, type Child, type Storage } from '@/engine/ports';
 import { faultOf } from './fault';
 import { fileAt, fileUri, folderAt, pickAt, pickedFolderName, replaceFile, rootOf } from './picks';
@@ -6,14 +7,6 @@ const LISTING_SLICE_MS = 8;
 const NO_STAMP = { size: null, modified: null };
 
 const stampOf = (file: File) => ({ size: file.size, modified: file.lastModified });
-
-// A message, as timers slow to one a second in a background tab.
-const letTapsThrough = () =>
-  new Promise(resume => {
-    const { port1, port2 } = new MessageChannel();
-    port1.onmessage = resume;
-    port2.postMessage(null);
-  });
 
 async function readRange(file: File, start: number, length: number) {
   // A slice of an empty file reads without a look at the drive, even once the file has grown.
@@ -50,7 +43,7 @@ export const storage: Storage = {
         ...stampOf(file)
       });
       if (performance.now() - sliceStart > LISTING_SLICE_MS) {
-        await letTapsThrough();
+        await nextTask();
         sliceStart = performance.now();
       }
     }

@@ -1,6 +1,7 @@
 import { readPage } from '@/engine/log/read';
 import { PAGE_SIZE } from '@/engine/log/ref';
 import type { PageStore } from '@/engine/ports';
+import { STATUSES_BY_GRAVITY } from '@/engine/verdict';
 import type { Job, LogRef, Result } from '@/types';
 import { selectJob } from '../selectors';
 import type { AppThunk, StoreAccess } from '../types';
@@ -19,7 +20,8 @@ function outlineOf(results: Result[], final: boolean): Outline {
     return path;
   });
   const statuses = results.map(result => result.status);
-  return { paths, statuses, partners, final };
+  const distinct = STATUSES_BY_GRAVITY.filter(status => statuses.includes(status));
+  return { paths, statuses, distinct, partners, final };
 }
 
 /** Keeps the `results` slice in step with the open job's log, which grows every 250 ms. */

@@ -1,5 +1,5 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import type { Filter, Outline } from './tree';
+import { hasRowsFor, type Filter, type Outline } from './tree';
 
 /** What the open job shows. */
 export interface Results {
@@ -31,8 +31,14 @@ const initialState: Results = {
 };
 
 function changeView(state: Results, changes: Partial<Results['view']>): void {
-  state.view = { ...state.view, ...changes };
-  state.shownPages = Math.min(PAGES_PER_STEP, state.pages.length);
+  const view = { ...state.view, ...changes };
+  const { pages } = original(state) ?? state;
+  let useful = 0;
+  const stepEnd = pages.findIndex(
+    page => hasRowsFor(view.filter, page) && ++useful > PAGES_PER_STEP
+  );
+  state.view = view;
+  state.shownPages = stepEnd < 0 ? pages.length : stepEnd;
 }
 
 export const resultsSlice = createSlice({
@@ -57,8 +63,13 @@ export const resultsSlice = createSlice({
       state.opened[payload.path] = payload.open;
     },
     logReplaced(state, { payload: logId }: PayloadAction<string>) {
-      Object.assign(state, { logId, pages: [], damaged: false });
-      changeView(state, {});
+      Object.assign(state, {
+        logId,
+        pages: [],
+        damaged: false,
+        view: { ...state.view },
+        shownPages: 0
+      });
     },
     pagesLoaded(
       draft,

@@ -8,6 +8,8 @@ import type { Counts, Status } from '@/types';
 export interface Outline {
   paths: string[];
   statuses: Status[];
+  /** Each of those once, so that a filter can pass over the page. */
+  distinct: Status[];
   /** By row: the path on the other side that has the same content. */
   partners: Record<number, string>;
   /** False for the last page of a log, which may grow. */
@@ -15,6 +17,12 @@ export interface Outline {
 }
 
 export type Filter = 'differences' | 'all' | Status;
+
+const passes = (filter: Filter, status: Status) =>
+  filter === 'differences' ? status !== 'match' : filter === 'all' || filter === status;
+
+export const hasRowsFor = (filter: Filter, page: Outline) =>
+  page.distinct.some(status => passes(filter, status));
 
 interface RowBase {
   /** Unique among the rows, and the same for as long as the row exists. */
@@ -94,7 +102,7 @@ export class ResultTree {
   /** Takes in the results that are new since the last call, up to `pageCount` pages. */
   extend(pages: Outline[], pageCount: number): void {
     while (this.page < pageCount) {
-      this.addRows(pages[this.page]);
+      if (hasRowsFor(this.filter, pages[this.page])) this.addRows(pages[this.page]);
       // The last page may still grow.
       if (this.page === pageCount - 1) return;
       this.page++;
@@ -131,13 +139,11 @@ export class ResultTree {
   }
 
   private addRows({ paths, statuses }: Outline): void {
-    const { filter } = this;
     let added = noCounts();
     let count = 0;
     for (; this.row < paths.length; this.row++) {
       const status = statuses[this.row];
-      if (filter === 'differences' ? status === 'match' : filter !== 'all' && filter !== status)
-        continue;
+      if (!passes(this.filter, status)) continue;
       const path = paths[this.row];
       if (this.needles.length > 0 && !this.isFound(path.toLowerCase())) continue;
       const parent = parentOf(path);
