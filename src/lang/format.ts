@@ -76,4 +76,3 @@ function formatsFor(language: Language) {
 }
 
 export const formats = { en: formatsFor('en'), fr: formatsFor('fr') };
-export type Formats = ReturnType<typeof formatsFor>;

@@ -5,7 +5,7 @@ export const SEEDED = { seed: 20270107, numRuns: 150 };
 // Around `/` in byte order, the escapes, and the pair that UTF-16 orders the other way round.
 const LETTERS = [...'ab.-0 *#\\\n\ré\ufffd\ufeffＡ📷'];
 
-export const name = fc
+const name = fc
   .string({ unit: fc.constantFrom(...LETTERS), minLength: 1, maxLength: 3 })
   .filter(text => text !== '.' && text !== '..');
 

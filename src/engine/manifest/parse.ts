@@ -14,7 +14,7 @@ const LINE_COST = 16;
 
 const IGNORED = /^\s*([#;]|$)/;
 
-export class Manifest {
+class Manifest {
   readonly table = new ManifestTable();
   readonly badLines: { line: number; problem: LineProblem }[] = [];
   badLineCount = 0;

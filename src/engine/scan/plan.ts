@@ -10,7 +10,7 @@ export interface Plan {
   judge(left: Entry, right: Entry): Status;
 }
 
-export const sizesDiffer = (left: Entry, right: Entry) =>
+const sizesDiffer = (left: Entry, right: Entry) =>
   left.size !== null && right.size !== null && left.size !== right.size;
 
 export const comparePlan: Plan = {

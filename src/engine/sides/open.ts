@@ -7,7 +7,7 @@ import { Root } from './root';
 import { refuseSameSource } from './sameSource';
 import { folderSource } from './walk';
 
-export interface OpenSide {
+interface OpenSide {
   source: Source;
   /** Null for a manifest. */
   root: Root | null;
