@@ -1,7 +1,7 @@
 import type { Cause, Failure, LineProblem, Note, Notice, OtherAlgorithm } from '@/types';
 
 /** A sentence for each kind of a union, so that a new kind cannot go unworded. */
-export type ByKind<Union extends { kind: string }> = {
+type ByKind<Union extends { kind: string }> = {
   [Kind in Union['kind']]: (value: Union & { kind: Kind }) => string;
 };
 

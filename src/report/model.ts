@@ -2,10 +2,13 @@ import { wholeLog } from '@/engine/log/read';
 import type { PageStore } from '@/engine/ports';
 import { noticesOf, verdictOf } from '@/engine/verdict';
 import { printable, type Words } from '@/lang';
-import type { CompareItem, CompareJob, Result, SideName, Status } from '@/types';
+import type { CompareItem, CompareJob, Job, Result, SideName, Status } from '@/types';
 
 const SIDES: SideName[] = ['left', 'right'];
-const STATUSES: Status[] = ['match', 'leftOnly', 'rightOnly', 'differ', 'error'];
+export const STATUSES: Status[] = ['match', 'leftOnly', 'rightOnly', 'differ', 'error'];
+
+export const readsFolder = (job: Job) =>
+  job.type === 'hash' || SIDES.some(side => job[side].kind === 'folder');
 
 /** What every form of report says about a comparison. */
 export function reportOf(job: CompareJob, pages: PageStore, words: Words, withMatches = false) {
@@ -31,6 +34,11 @@ export function reportOf(job: CompareJob, pages: PageStore, words: Words, withMa
     );
   };
 
+  const notices: { kind: string; message: string }[] = [
+    ...(job.failure ? [{ ...job.failure, message: words.failure(job.failure) }] : []),
+    ...noticesOf(job).map(notice => ({ ...notice, message: words.notice(notice) }))
+  ];
+
   return {
     job,
     words,
@@ -43,10 +51,7 @@ export function reportOf(job: CompareJob, pages: PageStore, words: Words, withMa
       [text.verdict, words.headline(job)]
     ],
     totals: STATUSES.map(status => [words.total[status], words.format.number(job.counts[status])]),
-    notices: [
-      ...(job.failure ? [{ ...job.failure, message: words.failure(job.failure) }] : []),
-      ...noticesOf(job).map(notice => ({ ...notice, message: words.notice(notice) }))
-    ],
+    notices,
     itemsHeading: withMatches ? text.allFiles : text.differences,
     itemCount,
     /** Stands in for the items when there are none. */
@@ -64,6 +69,13 @@ export function reportOf(job: CompareJob, pages: PageStore, words: Words, withMa
 }
 
 export type Report = ReturnType<typeof reportOf>;
+
+/** For a comparison made in a browser, whose reader must know what it could not see. */
+export function withBrowserLimits(report: Report): Report {
+  if (!readsFolder(report.job)) return report;
+  const limits = { kind: 'browserLimits', message: report.words.report.browserLimits };
+  return { ...report, notices: [...report.notices, limits] };
+}
 
 /** The lines that go under an item's path. */
 export function detailsOf(item: CompareItem, { words }: Report): string[] {

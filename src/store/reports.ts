@@ -2,7 +2,7 @@ import { holdsText, writeText } from '@/engine/content';
 import { describePick } from '@/engine/sides/root';
 import { htmlReport } from '@/report/html';
 import { jsonReport } from '@/report/json';
-import { reportOf, type Report } from '@/report/model';
+import { reportOf, withBrowserLimits, type Report } from '@/report/model';
 import { textReport } from '@/report/text';
 import type { CompareJob, HashJob } from '@/types';
 import { agrees, inDialogue } from './dialogue';
@@ -18,9 +18,11 @@ const withReport = <Value>(
   job: CompareJob,
   use: (report: Report, platform: Platform, dispatch: AppDispatch) => Promise<Value>
 ) =>
-  inDialogue((dispatch, getState, { platform, pages }) =>
-    use(reportOf(job, pages, selectWords(getState())), platform, dispatch)
-  );
+  inDialogue((dispatch, getState, { platform, pages }) => {
+    const report = reportOf(job, pages, selectWords(getState()));
+    const inBrowser = platform.documents.foldersAreSnapshots;
+    return use(inBrowser ? withBrowserLimits(report) : report, platform, dispatch);
+  });
 
 /** Writes the plain-text report to a file that the user creates, and resolves with that file. */
 export const exportReport = (job: CompareJob) =>

@@ -36,9 +36,7 @@ export const jobScreens = {
       compare: 'This comparison did not reach its end, so it proves nothing about the other files.'
     },
     pickAgain: 'Pick again',
-    startAgain: 'Start again',
-    browserLimits:
-      'A browser hides links, unreadable folders and invalid names from Samesum, and reads a backslash in a folder’s name as a slash.'
+    startAgain: 'Start again'
   },
   hashJob: {
     to: (output: string) => `to ${output}`,

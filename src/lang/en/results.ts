@@ -7,6 +7,7 @@ export const results = {
   type: { hash: 'Hash', compare: 'Compare' },
   side: { left: 'Left', right: 'Right' },
   kind: { folder: 'Folder', manifest: 'Manifest' },
+  emptyFolder: 'Empty folder',
   status: {
     match: 'Matching',
     leftOnly: 'Left only',
@@ -55,7 +56,7 @@ export const results = {
         : `${number(done)} of ${count(total, 'file', 'files')}`
   },
   pausedBy: {
-    interruption: 'Samesum was closed before this job finished. Resume carries on from here.',
+    interruption: 'Samesum was closed before this job finished. Tap Resume to finish it.',
     timeLimit: 'Android limits how long an app may work in the background. Open Samesum to resume.',
     mediaLocation:
       'Samesum needs access to photo locations to read files unaltered. Open it to resume.'
@@ -70,6 +71,8 @@ export const results = {
     time: 'Time',
     verdict: 'Verdict',
     warnings: 'Warnings',
+    browserLimits:
+      'A browser hides links, unreadable folders and invalid names from Samesum, and reads a backslash in a folder’s name as a slash.',
     differences: 'Differences',
     allFiles: 'Files',
     noDifferences: 'No differences.',

@@ -39,9 +39,7 @@ export const jobScreens: typeof english = {
         'Cette comparaison n’est pas allée à son terme et ne prouve rien pour les autres fichiers.'
     },
     pickAgain: 'Rechoisir',
-    startAgain: 'Recommencer',
-    browserLimits:
-      'Un navigateur cache à Samesum les liens, les dossiers illisibles et les noms invalides, et lit la barre inverse d’un nom de dossier comme une barre oblique.'
+    startAgain: 'Recommencer'
   },
   hashJob: {
     to: output => `vers ${output}`,

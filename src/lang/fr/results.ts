@@ -7,6 +7,7 @@ export const results: typeof english = {
   type: { hash: 'Empreintes', compare: 'Comparaison' },
   side: { left: 'Gauche', right: 'Droite' },
   kind: { folder: 'Dossier', manifest: 'Manifeste' },
+  emptyFolder: 'Dossier vide',
   status: {
     match: 'Conforme',
     leftOnly: 'À gauche seul',
@@ -53,7 +54,7 @@ export const results: typeof english = {
   },
   pausedBy: {
     interruption:
-      'Samesum a été fermé avant la fin de cette tâche. Elle reprendra où elle en était.',
+      'Samesum a été fermé avant la fin de cette tâche. Touchez Reprendre pour la terminer.',
     timeLimit: 'Android limite la durée du travail en arrière-plan. Ouvrez Samesum pour reprendre.',
     mediaLocation:
       'Samesum doit accéder à la position des photos pour les lire sans altération. Ouvrez-le pour reprendre.'
@@ -68,6 +69,8 @@ export const results: typeof english = {
     time: 'Date',
     verdict: 'Verdict',
     warnings: 'Avertissements',
+    browserLimits:
+      'Un navigateur cache à Samesum les liens, les dossiers illisibles et les noms invalides, et lit la barre inverse d’un nom de dossier comme une barre oblique.',
     differences: 'Différences',
     allFiles: 'Fichiers',
     noDifferences: 'Aucune différence.',

@@ -1,31 +1,44 @@
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions } from 'react-native';
 import { Aside } from '@/components/Aside';
 import { Banner, type BannerKind } from '@/components/Banner';
 import type { Action } from '@/components/Button';
+import { layout } from '@/components/layout';
 import { useJobStarter } from '@/components/navigation';
 import { Text } from '@/components/Text';
 import { useWords } from '@/components/words';
+import { readsFolder } from '@/report/model';
 import { compareWithoutPrefix, ignoreSystemFiles, noticesOf, raisesDoubt } from '@/store';
 import type { Job, Notice } from '@/types';
 
 const FOLDED_LINES = 3;
+/** Of the window's height, so that large text leaves room for the rows. */
+const CONCLUSIONS_SHARE = 0.25;
 
-/** Kinds that come by the hundred share a banner. Footnotes go below the rows, which then stay put. */
-const PLACES: Partial<Record<Notice['kind'], 'badLines' | 'duplicates' | 'footnote'>> = {
+type Place = 'badLines' | 'duplicates' | 'conclusion' | 'footnote';
+
+/**
+ * Kinds that come by the hundred share a banner. Conclusions and footnotes arrive late, so they go
+ * below the rows, which then stay put.
+ */
+const PLACES: Partial<Record<Notice['kind'], Place>> = {
   badLine: 'badLines',
   moreBadLines: 'badLines',
   duplicate: 'duplicates',
   conflict: 'duplicates',
   moreDuplicates: 'duplicates',
   moreConflicts: 'duplicates',
+  moved: 'conclusion',
+  leadingFolder: 'conclusion',
+  deeperFolder: 'conclusion',
+  onlySystemFilesDiffer: 'conclusion',
   hiddenLeftOut: 'footnote',
   systemLeftOut: 'footnote',
   prefixStripped: 'footnote',
   hashesReused: 'footnote'
 };
 
-const noticesAt = (job: Job, place: (typeof PLACES)[Notice['kind']]) =>
+const noticesAt = (job: Job, place?: Place) =>
   noticesOf(job).filter(({ kind }) => PLACES[kind] === place);
 
 function Lines({ kind, notices }: { kind: BannerKind; notices: Notice[] }) {
@@ -45,7 +58,7 @@ function Lines({ kind, notices }: { kind: BannerKind; notices: Notice[] }) {
   );
 }
 
-export function Notices({ job }: { job: Job }) {
+function Banners({ job, place }: { job: Job; place?: Place }) {
   const t = useWords();
   const start = useJobStarter('replace');
 
@@ -65,19 +78,34 @@ export function Notices({ job }: { job: Job }) {
   const warns = (notice: Notice) =>
     raisesDoubt(notice) || (notice.kind === 'moved' && notice.noCopy + notice.unchecked > 0);
 
+  return noticesAt(job, place).map((notice, index) => (
+    <Banner
+      key={index}
+      kind={warns(notice) ? 'warning' : 'info'}
+      text={t.notice(notice)}
+      action={remedyFor(notice)}
+    />
+  ));
+}
+
+export function Notices({ job }: { job: Job }) {
   return (
     <>
       <Lines kind="error" notices={noticesAt(job, 'badLines')} />
       <Lines kind="warning" notices={noticesAt(job, 'duplicates')} />
-      {noticesAt(job, undefined).map((notice, index) => (
-        <Banner
-          key={index}
-          kind={warns(notice) ? 'warning' : 'info'}
-          text={t.notice(notice)}
-          action={remedyFor(notice)}
-        />
-      ))}
+      <Banners job={job} />
     </>
+  );
+}
+
+/** What the differences come to, once all are known. */
+export function Conclusions({ job }: { job: Job }) {
+  const maxHeight = useWindowDimensions().height * CONCLUSIONS_SHARE;
+  if (noticesAt(job, 'conclusion').length === 0) return null;
+  return (
+    <ScrollView tabIndex={0} style={{ maxHeight }} contentContainerStyle={layout.stack}>
+      <Banners job={job} place="conclusion" />
+    </ScrollView>
   );
 }
 
@@ -85,13 +113,10 @@ export function Footnotes({ job }: { job: Job }) {
   const t = useWords();
   const lines = noticesAt(job, 'footnote').map(t.notice);
   if (Platform.OS === 'web' && job.state === 'completed' && readsFolder(job))
-    lines.push(t.job.browserLimits);
+    lines.push(t.report.browserLimits);
   return lines.map(line => (
     <Aside key={line} variant="label">
       {line}
     </Aside>
   ));
 }
-
-export const readsFolder = (job: Job) =>
-  job.type === 'hash' || [job.left.kind, job.right.kind].includes('folder');

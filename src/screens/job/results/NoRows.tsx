@@ -1,9 +1,9 @@
 import { Aside } from '@/components/Aside';
 import { Empty } from '@/components/Empty';
 import { useWords } from '@/components/words';
+import { readsFolder } from '@/report/model';
 import { isFinished, useAppSelector, verdictOf } from '@/store';
 import type { CompareJob } from '@/types';
-import { readsFolder } from '../Notices';
 
 /** Says why the tree is empty. Only a proven verdict gets "No differences." */
 export function NoRows({ job }: { job: CompareJob }) {

@@ -20,6 +20,7 @@ import {
 import { space } from '@/theme';
 import type { CompareJob, FileRef } from '@/types';
 import { ButtonPair, JobControls, StartAgain } from '../JobControls';
+import { Conclusions } from '../Notices';
 import { usePace } from '../pace';
 
 function Pace({ job }: { job: CompareJob }) {
@@ -46,7 +47,7 @@ function Pace({ job }: { job: CompareJob }) {
   );
 }
 
-/** Progress lives here, below the tree, so that no row moves when it goes away. */
+/** Progress and conclusions live here, below the tree, so that no row moves at the verdict. */
 export function ResultActions({ job }: { job: CompareJob }) {
   const t = useWords();
   const dispatch = useAppDispatch();
@@ -64,6 +65,7 @@ export function ResultActions({ job }: { job: CompareJob }) {
   if (job.state === 'failed') return <StartAgain job={job} />;
   return (
     <>
+      <Conclusions job={job} />
       {canFindMoved(job) && (
         <Button
           label={t.results.findMoved}

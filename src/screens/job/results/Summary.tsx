@@ -6,11 +6,10 @@ import { usePalette } from '@/components/palette';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { useWords } from '@/components/words';
+import { STATUSES } from '@/report/model';
 import { filterChanged, useAppDispatch, useAppSelector } from '@/store';
 import { radius, space, typeScale } from '@/theme';
 import type { Counts, Status } from '@/types';
-
-const STATUSES = Object.keys(statusLooks) as Status[];
 
 interface TotalProps {
   status: Status;
