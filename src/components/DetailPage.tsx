@@ -1,3 +1,4 @@
+import { router, type Href } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -10,7 +11,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/theme';
 import { IconButton, type Action } from './Button';
 import { layout, useScreenStyle } from './layout';
-import { closePage } from './navigation';
 import { usePalette } from './palette';
 import { resyncScroll } from './resyncScroll';
 import { Text } from './Text';
@@ -30,6 +30,8 @@ interface Props {
   /** Shown in the top bar once the hero has scrolled away. */
   title: string;
   withoutHero?: boolean;
+  /** Where Close leads, even if a reload has emptied the stack below this page. */
+  parent?: Href;
   action?: Required<Action>;
   footer?: ReactNode;
   /** A function, where the content is a list that does its own scrolling. */
@@ -37,7 +39,7 @@ interface Props {
 }
 
 /** A page over the tabs, with floating buttons at the top and its actions at the bottom. */
-export function DetailPage({ title, withoutHero, action, footer, children }: Props) {
+export function DetailPage({ title, withoutHero, parent, action, footer, children }: Props) {
   const t = useWords();
   const { screen } = usePalette();
   const { bottom } = useSafeAreaInsets();
@@ -54,6 +56,12 @@ export function DetailPage({ title, withoutHero, action, footer, children }: Pro
     []
   );
 
+  function close() {
+    if (parent) router.dismissTo(parent);
+    else if (router.canGoBack()) router.back();
+    else router.replace('/jobs');
+  }
+
   return (
     <View style={[useScreenStyle(), { paddingBottom: bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
@@ -64,7 +72,7 @@ export function DetailPage({ title, withoutHero, action, footer, children }: Pro
           ]}
         >
           <View style={[layout.column, layout.line, styles.buttons, styles.seeThrough]}>
-            <IconButton icon="close" label={t.common.close} onPress={closePage} />
+            <IconButton icon="close" label={t.common.close} onPress={close} />
             <View style={layout.fill} aria-hidden>
               {(scrolled || withoutHero) && (
                 <Text variant="value" numberOfLines={1} centred>

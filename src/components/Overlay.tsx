@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/theme';
@@ -9,6 +9,8 @@ import { usePalette } from './palette';
 import { ActionRow } from './Row';
 import { Text } from './Text';
 import { useWords } from './words';
+
+const DOUBLE_TAP_MS = 400;
 
 interface OverlayProps {
   title: string;
@@ -23,6 +25,9 @@ function Overlay({
 }: OverlayProps & { shape: 'dialog' | 'sheet'; children: ReactNode }) {
   const { scrim, screen, hairline } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
+  const [openedAt] = useState(Date.now);
+  // The second half of a double tap lands on the scrim, and would close what the first opened.
+  const tapOutside = () => Date.now() - openedAt > DOUBLE_TAP_MS && onDismiss();
   return (
     <Modal
       transparent
@@ -48,7 +53,7 @@ function Overlay({
             {children}
           </ScrollView>
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={tapOutside} style={StyleSheet.absoluteFill} />
       </View>
     </Modal>
   );
@@ -83,7 +88,7 @@ export function Dialog({ body, actions = [], destructive, dismissLabel, ...overl
 }
 
 interface SheetProps extends OverlayProps {
-  options: (Required<Action> & { hint?: string; tone?: 'differ' })[];
+  options: (Required<Action> & { tone?: 'differ' })[];
 }
 
 export function Sheet({ options, ...overlay }: SheetProps) {

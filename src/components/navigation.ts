@@ -3,8 +3,6 @@ import { useAppDispatch, type AppThunk } from '@/store';
 
 export const openJob = (id: string) => router.navigate(`/job/${id}`);
 
-export const closePage = () => (router.canGoBack() ? router.back() : router.replace('/jobs'));
-
 /** Starts a job and shows it, unless the user backs out of a question on the way. */
 export function useJobStarter(how: 'push' | 'replace') {
   const dispatch = useAppDispatch();

@@ -1,5 +1,6 @@
+import { words } from '@/lang';
 import type { Documents } from '@/store/ports';
-import type { FileRef } from '@/types';
+import type { FileRef, Language } from '@/types';
 import { addFile, addFolder, createFile, fileAt, keepOnly } from './picks';
 
 // A file input, because directory handles leave out files whose names they distrust.
@@ -10,14 +11,20 @@ function choose(what: 'folder' | 'file') {
     hidden: true
   });
   document.body.append(input);
-  return new Promise<File[]>(resolve => {
-    input.onchange = input.oncancel = () => {
-      resolve(Array.from(input.files ?? []));
+  return new Promise<File[] | null>(resolve => {
+    input.onchange = input.oncancel = ({ type }) => {
+      resolve(type === 'cancel' ? null : Array.from(input.files ?? []));
       input.remove();
     };
     input.click();
   });
 }
+
+/** A browser names a folder only through the paths of its files. */
+const folderNameOf = (files: File[]) =>
+  files.length > 0
+    ? files[0].webkitRelativePath.split('/', 1)[0]
+    : words[document.documentElement.lang as Language].emptyFolder;
 
 async function download({ uri, displayName }: FileRef) {
   const href = URL.createObjectURL(await fileAt(uri));
@@ -47,10 +54,10 @@ export const documents: Documents = {
   foldersAreSnapshots: true,
   async pickFolder() {
     const files = await choose('folder');
-    return files.length > 0 ? addFolder(files) : null;
+    return files && addFolder(folderNameOf(files), files);
   },
   async pickManifest() {
-    const [file] = await choose('file');
+    const [file] = (await choose('file')) ?? [];
     return file ? addFile(file) : null;
   },
   create: createFile,

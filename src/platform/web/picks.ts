@@ -11,6 +11,7 @@ export interface Folder {
 }
 
 interface Pick {
+  displayName: string;
   files: File[];
   folders: Map<string, Folder>;
 }
@@ -39,13 +40,11 @@ export async function fileAt(uri: string): Promise<File> {
 
 export function addFile(file: File): FileRef {
   const uri = `picked:${crypto.randomUUID()}`;
-  picks.set(uri, { files: [file], folders: new Map() });
+  picks.set(uri, { displayName: file.name, files: [file], folders: new Map() });
   return { uri, displayName: file.name };
 }
 
-export const pickedFolderName = (files: File[]) => files[0].webkitRelativePath.split('/', 1)[0];
-
-export function addFolder(files: File[]): FolderRef {
+export function addFolder(displayName: string, files: File[]): FolderRef {
   const uri = `picked:${crypto.randomUUID()}`;
   const root: Folder = { uri, folders: new Map(), files: [] };
   const folders = new Map([[uri, root]]);
@@ -65,8 +64,8 @@ export function addFolder(files: File[]): FolderRef {
     const parents = file.webkitRelativePath.slice(0, -file.name.length).split('/').slice(1, -1);
     parents.reduce(enter, root).files.push(position);
   });
-  picks.set(uri, { files, folders });
-  return { uri, displayName: pickedFolderName(files) };
+  picks.set(uri, { displayName, files, folders });
+  return { uri, displayName };
 }
 
 export async function createFile(name: string): Promise<FileRef> {

@@ -1,7 +1,7 @@
 import { nextTask } from '@/engine/nextTask';
 import { CHUNK_BYTES, StorageError, type Child, type Storage } from '@/engine/ports';
 import { faultOf } from './fault';
-import { fileAt, fileUri, folderAt, pickAt, pickedFolderName, replaceFile, rootOf } from './picks';
+import { fileAt, fileUri, folderAt, pickAt, replaceFile, rootOf } from './picks';
 
 const LISTING_SLICE_MS = 8;
 const NO_STAMP = { size: null, modified: null };
@@ -19,7 +19,7 @@ async function readRange(file: File, start: number, length: number) {
 }
 
 const nameOf = async (uri: string) =>
-  folderAt(uri) ? pickedFolderName(pickAt(uri).files) : (await fileAt(uri)).name;
+  folderAt(uri) ? pickAt(uri).displayName : (await fileAt(uri)).name;
 
 export const storage: Storage = {
   async list(uri) {

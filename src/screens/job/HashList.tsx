@@ -20,7 +20,7 @@ export function HashList({ id, status }: { id: string; status: 'error' | 'rightO
     </Hero>
   );
   return (
-    <DetailPage title={title}>
+    <DetailPage title={title} parent={`/job/${id}`}>
       {scroll => <Tree job={job} firstFilter={status} header={header} scroll={scroll} />}
     </DetailPage>
   );

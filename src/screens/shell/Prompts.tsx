@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { Dialog, type DialogProps } from '@/components/Overlay';
+import { shortened } from '@/components/shortened';
 import { useWords } from '@/components/words';
 import { printable } from '@/lang';
 import { answerPrompt, useAppDispatch, useAppSelector, type Answer, type Prompt } from '@/store';
@@ -13,6 +15,14 @@ export function Prompts() {
     label,
     onPress: () => dispatch(answerPrompt(answer))
   });
+
+  // Android's Back closes a dialog. A browser's would leave it over another screen.
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !current) return;
+    const decline = () => dispatch(answerPrompt('no'));
+    window.addEventListener('popstate', decline);
+    return () => window.removeEventListener('popstate', decline);
+  }, [dispatch, current]);
 
   function dialogFor(prompt: Prompt): Omit<DialogProps, 'onDismiss'> {
     switch (prompt.kind) {
@@ -46,7 +56,9 @@ export function Prompts() {
   }
 
   if (!current) return null;
-  const dialog = dialogFor(current);
+  const dialog = dialogFor(
+    'name' in current ? { ...current, name: shortened(current.name, 48) } : current
+  );
   return (
     <Dialog
       {...dialog}

@@ -44,13 +44,15 @@ function Detail({ job, address }: { job: Job; address: number }) {
   const { path, status } = result;
   const name = printable(shortened(nameOf(path), 48));
   return (
-    <DetailPage title={name}>
+    <DetailPage title={name} parent={job.type === 'compare' ? `/job/${job.id}` : undefined}>
       <Hero
         icon={path.endsWith('/') ? 'folder' : 'document-text'}
         title={name}
         standing={{ ...statusLooks[status], text: statusWord(status, job.type, t) }}
       >
-        <PathText variant="caption" tone="quiet" centred path={printable(path)} />
+        {path !== nameOf(path) && (
+          <PathText variant="caption" tone="quiet" centred path={printable(path)} />
+        )}
       </Hero>
       <Aside>{meaningOf(result, job, t)}</Aside>
       {job.type === 'compare' && (
