@@ -24,7 +24,7 @@ const light = {
   scrim: 'rgba(0, 0, 0, 0.45)'
 };
 
-export type Palette = typeof light;
+type Palette = typeof light;
 export type Tone = keyof Palette;
 
 const dark: Palette = {

@@ -6,7 +6,7 @@ import { layout } from './layout';
 import { usePalette } from './palette';
 import { Text } from './Text';
 
-export interface Standing {
+interface Standing {
   icon: IconName;
   tone: Tone;
   text: string;

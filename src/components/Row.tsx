@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     columnGap: space.s
   },
   words: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
-  wrapping: { flexBasis: '50%' },
+  wrapping: { flexBasis: '50%', paddingVertical: space.s },
   withEnd: { flexDirection: 'row', alignItems: 'center', paddingRight: space.l },
   track: { width: 46, marginLeft: -space.s, padding: 3, borderRadius: radius.pill },
   on: { alignItems: 'flex-end' },

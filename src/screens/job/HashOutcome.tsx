@@ -66,6 +66,7 @@ export function HashOutcome({ job }: { job: HashJob }) {
         />
       </Card>
       <Notices job={job} />
+      {counts.error > 0 && <Skipped job={job} />}
       {job.state === 'completed' && (
         <Group>
           {counts.rightOnly > 0 && (
@@ -83,7 +84,6 @@ export function HashOutcome({ job }: { job: HashJob }) {
           />
         </Group>
       )}
-      {counts.error > 0 && <Skipped job={job} />}
       <Footnotes job={job} />
     </>
   );

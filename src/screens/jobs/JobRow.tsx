@@ -4,6 +4,7 @@ import { IconButton } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
 import { jobIcons, lookOf } from '@/components/looks';
+import { Name } from '@/components/Name';
 import { openJob } from '@/components/navigation';
 import { Sheet } from '@/components/Overlay';
 import { usePalette } from '@/components/palette';
@@ -12,6 +13,7 @@ import { titleOf } from '@/components/shortened';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { useWords } from '@/components/words';
+import { printable } from '@/lang';
 import type { ScreenWords } from '@/lang/screens';
 import { deleteJob, isClearable, pinJob, useAppDispatch } from '@/store';
 import { space } from '@/theme';
@@ -29,6 +31,12 @@ function dayOf(time: number, t: ScreenWords) {
     : t.format.date(time);
 }
 
+/** Every card's folder is named DCIM, so the drives are what tells two jobs apart. */
+const drivesOf = (job: Job) =>
+  (job.type === 'hash' ? [job.source] : [job.left.ref, job.right.ref])
+    .flatMap(({ location }) => (location ? [printable(location)] : []))
+    .join(' · ');
+
 export const JobRow = memo(function JobRow({ job }: { job: Job }) {
   const t = useWords();
   const dispatch = useAppDispatch();
@@ -40,6 +48,7 @@ export const JobRow = memo(function JobRow({ job }: { job: Job }) {
   const running = job.state === 'running';
   const paused = job.state === 'paused';
   const title = titleOf(job, t);
+  const drives = drivesOf(job);
   const when = `${t.type[job.type]} · ${dayOf(job.createdAt, t)}, ${t.format.time(job.createdAt)}`;
   const outcome =
     paused && job.fraction !== null
@@ -80,6 +89,7 @@ export const JobRow = memo(function JobRow({ job }: { job: Job }) {
             <Icon name={jobIcons[job.type]} tone="primary" />
             <View style={styles.words}>
               <Text variant="value">{title}</Text>
+              {drives !== '' && <Name variant="caption" tone="quiet" name={drives} />}
               <Text variant="caption" tone="quiet">
                 {when}
               </Text>

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { printable } from '@/lang';
-import { size, space } from '@/theme';
-import type { FileRef } from '@/types';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
 import { Name } from '@/components/Name';
 import { Text } from '@/components/Text';
 import { useWords } from '@/components/words';
+import { printable } from '@/lang';
+import { size, space } from '@/theme';
+import type { FileRef } from '@/types';
 
 interface Props {
   what: 'folder' | 'manifest' | 'output';
