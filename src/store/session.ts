@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Activity, Failure, Language } from '@/types';
+import type { Activity, Failure, Language, SideName } from '@/types';
 import type { HistoryTrouble } from './history/persistence';
 import { jobProgressed } from './jobs/slice';
 
@@ -14,7 +14,13 @@ export type Prompt =
   /** `yes` asks again; `anyway` goes on without it. */
   | { kind: 'mediaLocationRefused' }
   /** `stale`: the pick is in reach but is a snapshot. Otherwise it is out of reach. */
-  | { kind: 'pickAgain'; name: string; what: 'folder' | 'manifest' | 'output'; stale: boolean }
+  | {
+      kind: 'pickAgain';
+      name: string;
+      what: 'folder' | 'manifest' | 'output';
+      stale: boolean;
+      side?: SideName;
+    }
   /** Only informs: the new pick is not `name`. */
   | { kind: 'wrongPick'; name: string }
   /** Only informs. */

@@ -1,4 +1,4 @@
-import { utimesSync } from 'node:fs';
+import { renameSync, utimesSync } from 'node:fs';
 import { manifestOf } from '../support/bytes';
 import { expect, test } from './fixtures';
 import { clips, stallDrive } from './slowDrive';
@@ -41,6 +41,25 @@ test('a paused job outlives a reload, and resumes to the same manifest', async (
   await app.tap('Resume');
   const { text } = await app.saved(() => app.pick('Pick', card));
   expect(text).toBe(manifestOf({ ...files, 'added.txt': 'during the pause' }));
+});
+
+test('a removed drive fails the job, which resumes once it is back', async ({
+  app,
+  disk,
+  page
+}) => {
+  const files = clips();
+  const card = disk.folder('Card', files);
+  const release = await stallDrive(page);
+  await app.hash(card);
+  await expect(app.text('4 of 24')).toBeVisible();
+  renameSync(card, `${card} unplugged`);
+  await release();
+  await expect(app.status).toContainText('Storage no longer available');
+  await app.expectAccessible();
+  renameSync(`${card} unplugged`, card);
+  const { text } = await app.saved(() => app.tap('Resume'));
+  expect(text).toBe(manifestOf(files));
 });
 
 test('leaving during a comparison asks first, and Resume then reads every file again', async ({

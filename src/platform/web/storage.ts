@@ -4,6 +4,7 @@ import { faultOf } from './fault';
 import { fileAt, fileUri, folderAt, pickAt, replaceFile, rootOf } from './picks';
 
 const LISTING_SLICE_MS = 8;
+const PROBED_FILES = 16;
 const NO_STAMP = { size: null, modified: null };
 
 const stampOf = (file: File) => ({ size: file.size, modified: file.lastModified });
@@ -16,6 +17,19 @@ async function readRange(file: File, start: number, length: number) {
   } catch (error) {
     throw new StorageError(faultOf(error));
   }
+}
+
+/** A pick is only a list of files. Its drive has gone if a sample from across it is all missing. */
+async function assertPresent(files: File[]) {
+  const step = Math.ceil(files.length / PROBED_FILES);
+  for (let at = 0; at < files.length; at += step) {
+    const fault = await readRange(files[at], 0, 1).then(
+      () => null,
+      (error: StorageError) => error.fault
+    );
+    if (fault !== 'vanished') return;
+  }
+  if (files.length > 0) throw new StorageError('vanished');
 }
 
 const nameOf = async (uri: string) =>
@@ -52,7 +66,10 @@ export const storage: Storage = {
 
   async describe(uri) {
     const drive = rootOf(uri);
-    if (folderAt(uri)) return { drive, ...NO_STAMP };
+    if (folderAt(uri)) {
+      await assertPresent(pickAt(uri).files);
+      return { drive, ...NO_STAMP };
+    }
     const file = await fileAt(uri);
     const stamp = stampOf(file);
     await readRange(file, 0, 1);

@@ -43,7 +43,9 @@ export function Prompts() {
         const { title, body, stale, forgotten } = t.prompts.pickAgain;
         const outOfReach = Platform.OS === 'web' && prompt.what === 'folder' ? forgotten : body;
         return {
-          title: title[prompt.what],
+          title: prompt.side
+            ? t.report.field(t.side[prompt.side], title[prompt.what])
+            : title[prompt.what],
           body: (prompt.stale ? stale : outOfReach)(prompt.name),
           actions: [offer(prompt.what === 'output' ? t.picks.create : t.picks.pick)]
         };

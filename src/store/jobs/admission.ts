@@ -1,7 +1,7 @@
 import { isReachable } from '@/engine/content';
 import { fromScratch } from '@/engine/job';
 import { ownsOutput, protectBase } from '@/engine/manifest/output';
-import type { FileRef, Job, Side } from '@/types';
+import type { FileRef, Job, Side, SideName } from '@/types';
 import { agrees, ask } from '../dialogue';
 import { pickOfKind } from '../picks';
 import { selectRunningJob } from '../selectors';
@@ -14,14 +14,14 @@ type Step<Value> = AppThunk<Promise<Value | null>>;
 
 /** The pick itself while it is in reach, and otherwise the same one picked again. */
 const regain =
-  (ref: FileRef, what: Side['kind'] | 'output', afresh: boolean): Step<FileRef> =>
+  (ref: FileRef, what: Side['kind'] | 'output', afresh: boolean, side?: SideName): Step<FileRef> =>
   async (dispatch, _, { platform: { documents, storage } }) => {
     const name = ref.displayName;
     const reachable = await isReachable(storage, ref);
     const stale =
       reachable && afresh && what === 'folder' && documents.foldersAreSnapshots === true;
     if (reachable && !stale) return ref;
-    if (!(await dispatch(agrees({ kind: 'pickAgain', name, what, stale })))) return null;
+    if (!(await dispatch(agrees({ kind: 'pickAgain', name, what, stale, side })))) return null;
     if (what === 'output') return documents.create(name, 'manifest');
 
     const picked = await pickOfKind(documents, what);
@@ -40,7 +40,7 @@ export const regainPicks =
       let regained = job;
       for (const side of ['left', 'right'] as const) {
         const { kind, ref: old } = job[side];
-        const ref = await dispatch(regain(old, kind, afresh));
+        const ref = await dispatch(regain(old, kind, afresh, side));
         if (!ref) return null;
         regained = { ...regained, [side]: { kind, ref } };
         // Another copy has the same name, sizes and times, and would inherit a verdict unread.
