@@ -6,11 +6,14 @@ export const workOf = (bytes: number, files: number) => bytes + files * FILE_COS
 /** 200 MB/s, in work a millisecond: a disk that seeks between several files stays below it. */
 const SEEKLESS_RATE = 200_000;
 const SEEKLESS_PROOF = 2 * 1024 * 1024;
+const FIRST_SAMPLE_WORK = 8 * 1024 * 1024;
 const SAMPLE_MS = 250;
 const FIRST_STEP_MS = 2;
 const LONGEST_STEP_MS = 200;
 /** More lanes must gain this much to stay. */
 const GAIN = 1.05;
+const SHIFT = 1.5;
+/** Samples between trials. */
 const FIRST_REST = 8;
 const LONGEST_REST = 128;
 
@@ -42,7 +45,9 @@ export class LaneTuner {
     sample.ms += ms;
     const rate = (sample.work / sample.ms) * lanes;
     const seekless = rate >= SEEKLESS_RATE && sample.work >= SEEKLESS_PROOF;
-    if (++sample.steps < lanes || (!seekless && sample.ms < SAMPLE_MS * lanes)) return;
+    // The first sample is cut short too, or a job of a few seconds spends too long on one lane.
+    const enough = seekless || (round === 0 && sample.work >= FIRST_SAMPLE_WORK);
+    if (++sample.steps < lanes || (!enough && sample.ms < SAMPLE_MS * lanes)) return;
     this.sample = { work: 0, ms: 0, steps: 0 };
     if (lanes === this.best.lanes) this.hold(rate);
     else this.judge(rate);
@@ -57,7 +62,7 @@ export class LaneTuner {
   private hold(rate: number): void {
     this.best.rate = rate;
     // Another kind of file has begun, such as videos after thumbnails, so the last trial is stale.
-    const shifted = rate > this.rateAtLastTrial * 2 || rate < this.rateAtLastTrial / 2;
+    const shifted = rate > this.rateAtLastTrial * SHIFT || rate < this.rateAtLastTrial / SHIFT;
     this.samplesUntilTrial -= shifted ? this.rest / FIRST_REST : 1;
     if (this.samplesUntilTrial > 0) return;
     if (this.trialLanes() === this.lanes) this.climbing = !this.climbing;

@@ -1,6 +1,7 @@
 import { words } from '@/lang';
 import type { Documents } from '@/store/ports';
 import type { FileRef, Language } from '@/types';
+import { warmUp } from './hasher';
 import { addFile, addFolder, createFile, fileAt, keepOnly } from './picks';
 
 // A file input, because directory handles leave out files whose names they distrust.
@@ -53,6 +54,7 @@ function print(name: string, html: string) {
 export const documents: Documents = {
   foldersAreSnapshots: true,
   async pickFolder() {
+    warmUp();
     const files = await choose('folder');
     return files && addFolder(folderNameOf(files), files);
   },

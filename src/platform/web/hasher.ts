@@ -3,12 +3,19 @@ import type { Answer, Question } from './hashWorker';
 import { fileAt } from './picks';
 
 const LANES = Math.min(navigator.hardwareConcurrency, 8);
+/** Enough for two drives. */
+const WORKERS = 2 * LANES;
 
 /** A run has a worker to itself, so a run that the engine rests never holds up another. */
 const idle: Worker[] = [];
 
 const newWorker = () => new Worker(new URL('./hashWorker', window.location.href));
 const hire = () => idle.pop() ?? newWorker();
+
+/** Workers take a moment to start, which is better spent while the user picks a folder. */
+export function warmUp() {
+  while (idle.length < WORKERS) idle.push(newWorker());
+}
 
 function ask<Value extends HashStep | string>(worker: Worker, question: Question) {
   return new Promise<Value>((resolve, reject) => {
@@ -53,9 +60,9 @@ export const accelerated: AcceleratedHasher = {
     };
   },
 
-  // Starts the workers for two drives, or their start-up would make more lanes look slower.
+  // Waits for every worker, or their start-up would make more lanes look slower.
   async digestSample(sample) {
-    const workers = Array.from({ length: 2 * LANES }, hire);
+    const workers = Array.from({ length: WORKERS }, hire);
     const [hash] = await Promise.all(workers.map(worker => ask<string>(worker, { sample })));
     idle.push(...workers);
     return hash;
