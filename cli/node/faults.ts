@@ -1,3 +1,4 @@
+import { StorageError } from '@/engine/ports';
 import type { SkipReason } from '@/types';
 
 export const codeOf = (error: unknown) => (error as NodeJS.ErrnoException).code;
@@ -6,4 +7,9 @@ export function reasonOf(error: unknown): SkipReason {
   const code = codeOf(error);
   if (code === 'ENOENT' || code === 'ENOTDIR') return 'vanished';
   return code === 'EACCES' || code === 'EPERM' ? 'permission' : 'unreadable';
+}
+
+export function rethrow(error: Error): never {
+  const full = codeOf(error) === 'ENOSPC' || codeOf(error) === 'EDQUOT';
+  throw new StorageError(full ? 'full' : reasonOf(error), error.message);
 }

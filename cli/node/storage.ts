@@ -1,73 +1,13 @@
-import { isUtf8 } from 'node:buffer';
-import { fstatSync, type Dirent } from 'node:fs';
-import { open, readdir, realpath, rename, rm, stat } from 'node:fs/promises';
+import { fstatSync } from 'node:fs';
+import { open, realpath, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import {
-  CHUNK_BYTES,
-  StorageError,
-  type Child,
-  type Reader,
-  type Storage,
-  type Writer
-} from '@/engine/ports';
-import { codeOf, reasonOf } from './faults';
-import { SEPARATOR } from './tasks';
+import { CHUNK_BYTES, type Reader, type Storage, type Writer } from '@/engine/ports';
+import { codeOf, rethrow } from './faults';
+import { list } from './listing';
 import type { Threads } from './threads';
 
 /** A URI for standard output, which the shell may have pointed into the folder being hashed. */
 export const STANDARD_OUTPUT = '\0stdout';
-
-const STAMPS_PER_CALL = 1000;
-
-function rethrow(error: Error): never {
-  const full = codeOf(error) === 'ENOSPC' || codeOf(error) === 'EDQUOT';
-  throw new StorageError(full ? 'full' : reasonOf(error), error.message);
-}
-
-function childOf(folder: string, entry: Dirent): Child {
-  const kind = entry.isFile() ? 'file' : entry.isDirectory() ? 'folder' : 'special';
-  return { name: entry.name, uri: `${folder}/${entry.name}`, kind, size: null, modified: null };
-}
-
-/** Node turns bytes that are not UTF-8 into U+FFFD, which makes different names equal. */
-async function spellOutBadNames(folder: string, children: Child[]): Promise<Child[]> {
-  if (!children.some(({ name }) => name.includes('\ufffd'))) return children;
-  const entries = await readdir(folder, { withFileTypes: true, encoding: 'latin1' }).catch(rethrow);
-  return entries.map(entry => {
-    const bytes = Buffer.from(entry.name, 'latin1');
-    if (isUtf8(bytes)) return childOf(folder, Object.assign(entry, { name: bytes.toString() }));
-    const name = entry.name.replace(
-      /[\x80-\xff]/g,
-      byte => `\\x${byte.charCodeAt(0).toString(16)}`
-    );
-    return { ...childOf(folder, entry), name, kind: 'badName' };
-  });
-}
-
-async function addStamps(folder: string, files: Child[], threads: Threads): Promise<void> {
-  const names = files.map(({ name }) => name).join(SEPARATOR);
-  const stamps = await threads.least(({ load }) => load).call('stamps', folder, names);
-  files.forEach((file, at) => {
-    if (Number.isNaN(stamps[at * 2])) return;
-    file.size = stamps[at * 2];
-    file.modified = stamps[at * 2 + 1];
-  });
-}
-
-async function list(folder: string, threads: Threads): Promise<Child[]> {
-  const entries = await readdir(folder, { withFileTypes: true }).catch(rethrow);
-  const children = await spellOutBadNames(
-    folder,
-    entries.map(entry => childOf(folder, entry))
-  );
-  const files = children.filter(({ kind }) => kind === 'file');
-  const calls = [];
-  for (let at = 0; at < files.length; at += STAMPS_PER_CALL) {
-    calls.push(addStamps(folder, files.slice(at, at + STAMPS_PER_CALL), threads));
-  }
-  await Promise.all(calls);
-  return children;
-}
 
 async function read(path: string): Promise<Reader> {
   const file = await open(path).catch(rethrow);
@@ -121,7 +61,7 @@ async function identityOf(path: string): Promise<string | null> {
 
 /** Files by path. */
 export const nodeStorage = (threads: Threads): Storage => ({
-  list: folder => list(folder, threads),
+  list: folder => list(folder, threads).catch(rethrow),
   read,
   write,
   async describe(path) {

@@ -22,7 +22,9 @@ interface Run {
 export const sha256 = (bytes: Uint8Array) => hash('sha256', bytes);
 
 const runs = new Map<number, Run>();
-const chunk = new Uint8Array(CHUNK_BYTES);
+// A large buffer starts 16 bytes into a page, and on some AMD processors the kernel copies to such
+// an address four times slower. Skipping 48 more bytes aligns it with a cache line.
+const chunk = new Uint8Array(CHUNK_BYTES + 48).subarray(48);
 
 function closeFile(run: Run): void {
   const { file } = run;

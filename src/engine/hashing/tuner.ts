@@ -30,6 +30,7 @@ export class LaneTuner {
 
   private best = { lanes: 1, rate: 0 };
   private rateAtLastTrial = 0;
+  private stepsSeen = 0;
   private climbing = true;
   private rest = FIRST_REST;
   private samplesUntilTrial = 0;
@@ -39,7 +40,8 @@ export class LaneTuner {
 
   /** Takes one step of one lane, made while every lane had work. */
   record(round: number, work: number, ms: number): void {
-    if (round !== this.round) return;
+    // The very first step waits for a disk to spin up or a worker to start.
+    if (this.stepsSeen++ === 0 || round !== this.round) return;
     const { sample, lanes } = this;
     sample.work += work;
     sample.ms += ms;
