@@ -15,16 +15,21 @@ async function swipe(page, title, distance) {
   await page.mouse.up();
 }
 
-test('a paused job outlives a reload, and resumes to the same manifest', async ({
-  app,
-  disk,
-  page
-}) => {
+async function stalledHash(app, disk, page) {
   const files = clips();
   const card = disk.folder('Card', files);
   const release = await stallDrive(page);
   await app.hash(card);
   await expect(app.text('4 of 24')).toBeVisible();
+  return { files, card, release };
+}
+
+test('a paused job outlives a reload, and resumes to the same manifest', async ({
+  app,
+  disk,
+  page
+}) => {
+  const { files, card, release } = await stalledHash(app, disk, page);
   await app.expectAccessible();
   await app.tap('Pause');
   await expect(app.status).toContainText('Pausing…');
@@ -48,11 +53,7 @@ test('a removed drive fails the job, which resumes once it is back', async ({
   disk,
   page
 }) => {
-  const files = clips();
-  const card = disk.folder('Card', files);
-  const release = await stallDrive(page);
-  await app.hash(card);
-  await expect(app.text('4 of 24')).toBeVisible();
+  const { files, card, release } = await stalledHash(app, disk, page);
   renameSync(card, `${card} unplugged`);
   await release();
   await expect(app.status).toContainText('Storage no longer available');
