@@ -9,6 +9,7 @@ import { jsonReport } from '@/report/json';
 import { reportOf } from '@/report/model';
 import { textReport } from '@/report/text';
 import type { CompareJob, Notice, Side } from '@/types';
+import { FILTER_OPTIONS, filtersFrom } from './filters';
 import { inspect, openHost, refTo, runInTerminal } from './session';
 import { EXIT, print, Refusal, warn } from './terminal';
 
@@ -16,8 +17,7 @@ const OPTIONS = {
   all: { type: 'boolean', default: false },
   json: { type: 'boolean', default: false },
   moved: { type: 'boolean', default: false },
-  'no-hidden': { type: 'boolean', default: false },
-  'ignore-system': { type: 'boolean', default: false },
+  ...FILTER_OPTIONS,
   'strip-prefix': { type: 'string', multiple: true }
 } as const;
 
@@ -58,8 +58,7 @@ export async function compare(args: string[]): Promise<number> {
     stripPrefix: { left: prefixes[0] ?? '', right: prefixes[1] ?? prefixes[0] ?? '' },
     findMoved: values.moved,
     unchangedSince: null,
-    includeHidden: !values['no-hidden'],
-    ignoreSystem: values['ignore-system']
+    ...filtersFrom(values)
   });
   const job = await runInTerminal(started, host);
 

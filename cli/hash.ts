@@ -10,6 +10,7 @@ import { manifestText } from '@/engine/manifest/write';
 import type { Host } from '@/engine/ports';
 import { words } from '@/lang';
 import type { HashJob } from '@/types';
+import { FILTER_OPTIONS, filtersFrom } from './filters';
 import { STANDARD_OUTPUT } from './node/storage';
 import { atPath, inspect, openHost, refTo, runInTerminal } from './session';
 import { EXIT, print, Refusal, warn } from './terminal';
@@ -19,8 +20,7 @@ const OPTIONS = {
   extend: { type: 'string' },
   force: { type: 'boolean', default: false },
   crlf: { type: 'boolean', default: false },
-  'no-hidden': { type: 'boolean', default: false },
-  'ignore-system': { type: 'boolean', default: false }
+  ...FILTER_OPTIONS
 } as const;
 
 const exists = (path: string) =>
@@ -64,8 +64,7 @@ export async function hash(args: string[]): Promise<number> {
     output: refTo(path ?? STANDARD_OUTPUT),
     base: values.extend === undefined ? null : refTo(values.extend),
     lineEnding: values.crlf ? 'CRLF' : 'LF',
-    includeHidden: !values['no-hidden'],
-    ignoreSystem: values['ignore-system']
+    ...filtersFrom(values)
   });
   await protectBase(started, host.storage);
   const job = await runInTerminal(started, host);

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { parentOf } from '@/engine/paths';
 import { Name, type NameProps } from './Name';
 import { Text } from './Text';
 
 /** A path on one line. Its folders give way first, so the file's name stays in sight. */
 export function PathText({ path, ...text }: { path: string } & Omit<NameProps, 'name' | 'style'>) {
-  const nameStart = path.lastIndexOf('/', path.length - 2);
+  const nameStart = parentOf(path).length - 1;
   if (nameStart <= 0) return <Name {...text} name={path} />;
   return (
     <View accessible style={[styles.path, text.centred && styles.centred]}>

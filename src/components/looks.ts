@@ -1,4 +1,4 @@
-import { noticesOf, raisesDoubt, verdictOf } from '@/store';
+import { isInDoubt, verdictOf } from '@/store';
 import type { Tone } from '@/theme';
 import type { Job, JobState, Status, Verdict } from '@/types';
 import type { IconName } from './Icon';
@@ -40,6 +40,6 @@ export function lookOf(job: Job): Look {
   const verdict = verdictOf(job);
   if (verdict === 'unfinished') return stateLooks[job.state];
   if (job.type === 'compare') return verdictLooks[verdict];
-  const flawed = job.counts.error + job.counts.rightOnly > 0 || noticesOf(job).some(raisesDoubt);
+  const flawed = job.counts.rightOnly > 0 || isInDoubt(job);
   return flawed ? verdictLooks.inconclusive : stateLooks.completed;
 }

@@ -1,4 +1,4 @@
-import type { FileRef, Job, JobRecord, JobRequest, LogRef, Progress } from '@/types';
+import type { FileRef, Job, JobRecord, JobRequest, LogRef, Progress, SideName } from '@/types';
 import { emptyLog } from './log/ref';
 import { noCounts } from './scan/tally';
 
@@ -59,6 +59,11 @@ export const progressOf = (job: Job): Progress => ({
   log: job.log,
   earlierLogs: job.earlierLogs
 });
+
+export const SIDES: SideName[] = ['left', 'right'];
+
+export const readsFolder = (request: JobRequest) =>
+  request.type === 'hash' || SIDES.some(side => request[side].kind === 'folder');
 
 /** The folders and files that a job needs access to. */
 export function refsOf(request: JobRequest): FileRef[] {

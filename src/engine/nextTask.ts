@@ -1,2 +1,2 @@
-/** Resolves after waiting taps and frames, which a promise alone would not let through. */
+/** Lets waiting taps and frames through, which a promise alone would not. */
 export const nextTask = () => new Promise<void>(resolve => setTimeout(resolve, 0));

@@ -1,14 +1,11 @@
+import { readsFolder, SIDES } from '@/engine/job';
 import { wholeLog } from '@/engine/log/read';
 import type { PageStore } from '@/engine/ports';
 import { noticesOf, verdictOf } from '@/engine/verdict';
 import { printable, type Words } from '@/lang';
-import type { CompareItem, CompareJob, Job, Result, SideName, Status } from '@/types';
+import type { CompareItem, CompareJob, Result, SideName, Status } from '@/types';
 
-const SIDES: SideName[] = ['left', 'right'];
 export const STATUSES: Status[] = ['match', 'leftOnly', 'rightOnly', 'differ', 'error'];
-
-export const readsFolder = (job: Job) =>
-  job.type === 'hash' || SIDES.some(side => job[side].kind === 'folder');
 
 /** What every form of report says about a comparison. */
 export function reportOf(job: CompareJob, pages: PageStore, words: Words, withMatches = false) {

@@ -1,5 +1,5 @@
 export { isFinished, isResumable, isUnderWay } from '@/engine/job';
-export { differencesIn, noticesOf, raisesDoubt, verdictOf } from '@/engine/verdict';
+export { isInDoubt, noticesOf, raisesDoubt, verdictOf } from '@/engine/verdict';
 export { createAppStore, type AppStore } from './create';
 export { answerPrompt } from './dialogue';
 export { hashDraftChanged, includeHiddenChanged, sideChanged, sidesSwapped } from './drafts';

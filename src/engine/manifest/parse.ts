@@ -23,7 +23,7 @@ class Manifest {
   signed = false;
   lineCount = 0;
   hasEscapedLine = false;
-  /** Inside the header or the signature of a clearsigned message. */
+  /** Inside the signature of a clearsigned message. */
   private inArmour = false;
   private openingCost = 0;
   private openingBinaryLines = 0;

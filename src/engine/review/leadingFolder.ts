@@ -1,8 +1,8 @@
 import type { CompareRequest, Notice, Prefixes, SideName } from '@/types';
+import { SIDES } from '../job';
 import { nameOf, parentOf } from '../paths';
 
 const SAMPLE_SIZE = 1000;
-const SIDES: SideName[] = ['left', 'right'];
 
 /** What is left of two paths once the folders and the name that they end in are taken away. */
 function differingStarts(leftPath: string, rightPath: string): Prefixes {

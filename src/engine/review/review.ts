@@ -11,7 +11,7 @@ import { NearMisses } from './nearMisses';
 /** What can be said only once every path is logged. */
 export async function review(
   request: JobRequest,
-  { tally, log, sides }: Pipeline,
+  { tally, log, sides, badLines }: Pipeline,
   pages: PageStore,
   control: JobControl
 ): Promise<Notice[]> {
@@ -33,7 +33,6 @@ export async function review(
   }
 
   const notices = prefixes ? leadingFolderNotices(prefixes, request) : [];
-  const badLines = sides.left.source.badLines + sides.right.source.badLines;
   if (request.findMoved) {
     notices.unshift(await markMoved(finished, counts.error + badLines));
   }

@@ -59,6 +59,11 @@ export class Pipeline {
     });
   }
 
+  /** Malformed lines on both sides. They count as errors, but have no result in the log. */
+  get badLines(): number {
+    return this.sides.left.source.badLines + this.sides.right.source.badLines;
+  }
+
   get fraction(): number | null {
     const left = this.sides.left.source.size;
     const right = this.sides.right.source.size;

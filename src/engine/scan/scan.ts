@@ -11,7 +11,7 @@ import { pairsOf, Pipeline } from './pipeline';
 import { comparePlan, hashPlan } from './plan';
 
 const REPORT_MS = 250;
-/** A job that logs more paths a millisecond than this ends before a survey would pay off. */
+/** A job that reads more files a millisecond than this ends before a survey would pay off. */
 const UNSURVEYED_PACE = 10;
 const UNSURVEYED_MS = 1000;
 
@@ -104,9 +104,8 @@ export class Scan {
     // Until the new log has caught up with the old one, the old one is the better record.
     if (!pipeline || this.isRechecking(pipeline)) return { ...before, elapsedMs };
 
-    const { tally, total, window } = pipeline;
+    const { tally, total, window, badLines } = pipeline;
     const { left, right } = pipeline.sides;
-    const badLines = left.source.badLines + right.source.badLines;
     return {
       cursor: tally.cursor,
       filesTotal: total && total.paths,

@@ -1,3 +1,4 @@
+import { SIDES } from '@/engine/job';
 import { MAX_DEPTH, MAX_ENTRIES } from '@/engine/limits';
 import { formats } from '../format';
 import { isAlgorithm, type Causes, type LineProblems, type Sentences } from '../sentences';
@@ -65,8 +66,7 @@ export const sentences: Sentences = {
     signatureUnchecked: ({ side }) =>
       `Le manifeste de ${SIDE[side]} est signé. Sa signature n’a pas été vérifiée.`,
     leadingFolder: ({ prefixes }) =>
-      (['left', 'right'] as const)
-        .filter(side => prefixes[side])
+      SIDES.filter(side => prefixes[side])
         .map(
           side =>
             `Chaque chemin du manifeste de ${SIDE[side]} commence par ${cite(prefixes[side])}.`

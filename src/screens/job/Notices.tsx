@@ -7,7 +7,7 @@ import { layout } from '@/components/layout';
 import { useJobStarter } from '@/components/navigation';
 import { Text } from '@/components/Text';
 import { useWords } from '@/components/words';
-import { readsFolder } from '@/report/model';
+import { readsFolder } from '@/engine/job';
 import { compareWithoutPrefix, ignoreSystemFiles, noticesOf, raisesDoubt } from '@/store';
 import type { Job, Notice } from '@/types';
 

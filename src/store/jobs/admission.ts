@@ -1,5 +1,5 @@
 import { isReachable } from '@/engine/content';
-import { fromScratch } from '@/engine/job';
+import { fromScratch, SIDES } from '@/engine/job';
 import { ownsOutput, protectBase } from '@/engine/manifest/output';
 import type { FileRef, Job, Side, SideName } from '@/types';
 import { agrees, ask } from '../dialogue';
@@ -38,7 +38,7 @@ export const regainPicks =
   async (dispatch, _, { platform: { storage } }) => {
     if (job.type === 'compare') {
       let regained = job;
-      for (const side of ['left', 'right'] as const) {
+      for (const side of SIDES) {
         const { kind, ref: old } = job[side];
         const ref = await dispatch(regain(old, kind, afresh, side));
         if (!ref) return null;

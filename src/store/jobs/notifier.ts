@@ -21,13 +21,8 @@ export class Notifier {
     const words = selectWords(state);
     const { stopping } = state.session;
     const working = job.state === 'running';
-    const toggle: JobAction[] = working
-      ? stopping
-        ? []
-        : ['pause']
-      : needsApp(job)
-        ? []
-        : ['resume'];
+    const canToggle = working ? !stopping : !needsApp(job);
+    const toggle: JobAction[] = canToggle ? [working ? 'pause' : 'resume'] : [];
     const body = [
       words.headline(job, stopping),
       job.fraction !== null && words.format.percent(job.fraction),

@@ -1,7 +1,7 @@
 import { JobControl } from '@/engine/control';
 import { chooseHasher } from '@/engine/hashing/choose';
 import { portableHasher } from '@/engine/hashing/portable';
-import { isResumable } from '@/engine/job';
+import { isResumable, readsFolder } from '@/engine/job';
 import { leavePartialOutput } from '@/engine/manifest/output';
 import type { Hasher, PageStore } from '@/engine/ports';
 import { runJob } from '@/engine/run';
@@ -204,6 +204,4 @@ const moveTo = (state: Job['state']) => ({
 });
 
 /** Two manifests involve no photo, and a user who went on without the permission is not asked twice. */
-export const needsMediaLocation = (job: Job) =>
-  !job.mediaLocationDenied &&
-  (job.type === 'hash' || job.left.kind === 'folder' || job.right.kind === 'folder');
+export const needsMediaLocation = (job: Job) => !job.mediaLocationDenied && readsFolder(job);

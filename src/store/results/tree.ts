@@ -25,8 +25,6 @@ export const hasRowsFor = (filter: Filter, page: Outline) =>
   page.distinct.some(status => passes(filter, status));
 
 interface RowBase {
-  /** Unique among the rows, and the same for as long as the row exists. */
-  key: string;
   path: string;
   name: string;
   depth: number;
@@ -203,7 +201,7 @@ function folderRow({ path, depth, counts, count }: Folder, open: boolean): Folde
   const status = STATUSES_BY_GRAVITY.find(candidate => counts[candidate] > 0) ?? 'match';
   // An absolute path's first folder has no name.
   const name = nameOf(path).slice(0, -1) || '/';
-  return { kind: 'folder', key: path, path, name, depth, status, open, count };
+  return { kind: 'folder', path, name, depth, status, open, count };
 }
 
 function fileRow(pages: Outline[], address: number, folder: Folder): FileRow {
@@ -211,7 +209,6 @@ function fileRow(pages: Outline[], address: number, folder: Folder): FileRow {
   const row = address % PAGE_SIZE;
   return {
     kind: 'file',
-    key: String(address),
     path: paths[row],
     name: nameOf(paths[row]),
     depth: folder.depth + 1,

@@ -1,7 +1,7 @@
 import { Aside } from '@/components/Aside';
 import { Empty } from '@/components/Empty';
 import { useWords } from '@/components/words';
-import { readsFolder } from '@/report/model';
+import { readsFolder } from '@/engine/job';
 import { isFinished, useAppSelector, verdictOf } from '@/store';
 import type { CompareJob } from '@/types';
 
