@@ -12,7 +12,7 @@ const layers = (...names) => ({
 });
 
 const hostPackages = {
-  regex: '^(?!\\.|@/|crypto-es|@exodus/bytes)',
+  regex: '^(?!\\.|@/|crypto-es|@exodus/bytes|escape-html)',
   message: 'This code runs on every host, so it imports no React, Redux, Expo or Node.'
 };
 
@@ -21,14 +21,14 @@ const forbid = (files, ...patterns) => ({
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] }
 });
 
-const views = ['app', 'screens', 'components'];
+const views = ['app', 'screens', 'components', 'hooks'];
 
 module.exports = defineConfig(
   globalIgnores(['dist', 'android', '.expo', '.cache', 'samples', 'test-results', 'coverage']),
   js.configs.recommended,
   typescript.configs.recommended,
   {
-    files: ['**/*.tsx', 'src/{app,screens,components}/**'],
+    files: ['**/*.tsx', 'src/{app,screens,components,hooks}/**'],
     extends: [
       react.configs.flat.recommended,
       react.configs.flat['jsx-runtime'],
@@ -62,7 +62,7 @@ module.exports = defineConfig(
     ...layers('store'),
     allowTypeImports: true
   }),
-  forbid(['src/components/**'], layers('app', 'screens', 'platform', 'cli')),
+  forbid(['src/{components,hooks}/**'], layers('app', 'screens', 'platform', 'cli')),
   forbid(['src/screens/**'], layers('app', 'platform', 'cli')),
   forbid(['cli/**'], layers(...views, 'store', 'platform')),
   prettier

@@ -1,25 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { parseArgs } from 'node:util';
-import { JobError } from '@/engine/failure';
-import { newJob } from '@/engine/job';
-import { normalisePrefix } from '@/engine/manifest/parse';
-import { isInDoubt } from '@/engine/verdict';
+import { hasProblems, JobError, newJob, normalisePrefix } from '@/engine';
 import { words } from '@/lang';
 import { jsonReport } from '@/report/json';
 import { reportOf } from '@/report/model';
 import { textReport } from '@/report/text';
 import type { CompareJob, Notice, Side } from '@/types';
-import { FILTER_OPTIONS, filtersFrom } from './filters';
-import { inspect, openHost, refTo, runInTerminal } from './session';
+import { filtersFrom, withFilterOptions, type FilterOptions } from './filters';
+import { inspect, openHost, refTo, runInTerminal } from './host';
+import type { Subcommand } from './subcommand';
 import { EXIT, print, Refusal, warn } from './terminal';
 
-const OPTIONS = {
-  all: { type: 'boolean', default: false },
-  json: { type: 'boolean', default: false },
-  moved: { type: 'boolean', default: false },
-  ...FILTER_OPTIONS,
-  'strip-prefix': { type: 'string', multiple: true }
-} as const;
+interface Options extends FilterOptions {
+  all?: boolean;
+  json?: boolean;
+  moved?: boolean;
+  stripPrefix?: string[];
+}
 
 const sideAt = (path: string): Side => ({
   kind: inspect(path).isDirectory() ? 'folder' : 'manifest',
@@ -36,12 +32,9 @@ function suggestOption(notice: Notice): void {
   warn(`try ${prefixes.map(prefix => `--strip-prefix=${shellQuoted(prefix)}`).join(' ')}`);
 }
 
-export async function compare(args: string[]): Promise<number> {
-  const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
-  if (positionals.length !== 2)
-    throw new Refusal('compare takes two folders or manifests. See samesum --help.');
-  const [left, right] = positionals.map(sideAt);
-  const prefixes = (values['strip-prefix'] ?? []).map(normalisePrefix);
+async function compare(paths: string[], values: Options): Promise<number> {
+  const [left, right] = paths.map(sideAt);
+  const prefixes = (values.stripPrefix ?? []).map(normalisePrefix);
   if (prefixes.length > 2)
     throw new Refusal('--strip-prefix can be given at most twice: left, then right.');
   if (prefixes.length > 0 && left.kind === 'folder' && right.kind === 'folder') {
@@ -56,7 +49,7 @@ export async function compare(args: string[]): Promise<number> {
     left,
     right,
     stripPrefix: { left: prefixes[0] ?? '', right: prefixes[1] ?? prefixes[0] ?? '' },
-    findMoved: values.moved,
+    findMoved: values.moved ?? false,
     unchangedSince: null,
     ...filtersFrom(values)
   });
@@ -69,5 +62,23 @@ export async function compare(args: string[]): Promise<number> {
   if (!values.json) job.notices.forEach(suggestOption);
 
   if (report.verdict === 'identical') return EXIT.clean;
-  return report.verdict === 'different' && !isInDoubt(job) ? EXIT.differences : EXIT.trouble;
+  return report.verdict === 'different' && !hasProblems(job) ? EXIT.differences : EXIT.error;
 }
+
+export const compareCommand: Subcommand = {
+  takes: 'two folders or manifests',
+  declare: (program, end) =>
+    withFilterOptions(program.command('compare <left> <right>'))
+      .description('Compare folders and manifests, in any combination')
+      .option('--all', 'List matching files too')
+      .option('--json', 'Print JSON instead of the text report')
+      .option('--moved', 'Pair one-sided files that have the same content')
+      .option(
+        '--strip-prefix <prefix>',
+        'Take a leading folder off manifest paths (twice: left, then right)',
+        (prefix, earlier: string[] = []) => [...earlier, prefix]
+      )
+      .action((left: string, right: string, options: Options) =>
+        compare([left, right], options).then(end)
+      )
+};

@@ -1,12 +1,17 @@
+import type { Command } from 'commander';
 import type { Filters } from '@/types';
 
-/** The options that both commands take. */
-export const FILTER_OPTIONS = {
-  'no-hidden': { type: 'boolean', default: false },
-  'ignore-system': { type: 'boolean', default: false }
-} as const;
+export interface FilterOptions {
+  hidden: boolean;
+  ignoreSystem?: boolean;
+}
 
-export const filtersFrom = (values: Record<keyof typeof FILTER_OPTIONS, boolean>): Filters => ({
-  includeHidden: !values['no-hidden'],
-  ignoreSystem: values['ignore-system']
+export const withFilterOptions = (command: Command) =>
+  command
+    .option('--no-hidden', 'Leave out names that start with a dot')
+    .option('--ignore-system', 'Leave out .DS_Store, Thumbs.db and the like');
+
+export const filtersFrom = ({ hidden, ignoreSystem = false }: FilterOptions): Filters => ({
+  includeHidden: hidden,
+  ignoreSystem
 });

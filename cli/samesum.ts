@@ -1,63 +1,62 @@
 #!/usr/bin/env node
-import { JobError } from '@/engine/failure';
+import { Command, CommanderError } from 'commander';
+import { JobError } from '@/engine';
 import { words } from '@/lang';
 import { version } from '../package.json';
-import { compare } from './compare';
-import { hash } from './hash';
+import { compareCommand } from './compare';
+import { hashCommand } from './hash';
 import { codeOf } from './node/faults';
 import { EXIT, print, Refusal, warn } from './terminal';
 
-const USAGE = `Usage:
-  samesum hash <folder> [options]           Write a SHA-256 manifest of a folder
-  samesum compare <left> <right> [options]  Compare folders and manifests, in any combination
-
-hash:
-  -o, --output <file>      Write to a file instead of standard output
-  --force                  Replace that file if it exists
-  --crlf                   End lines with CRLF, which some tools reject
-  --extend <manifest>      Carry over its lines, and hash only the files that it lacks
-
-compare:
-  --all                    List matching files too
-  --json                   Print JSON instead of the text report
-  --moved                  Pair one-sided files that have the same content
-  --strip-prefix <prefix>  Take a leading folder off manifest paths (twice: left, then right)
-
-both:
-  --no-hidden              Leave out names that start with a dot
-  --ignore-system          Leave out .DS_Store, Thumbs.db and the like
-
+const EXIT_STATUS = `
 Exit status:
   0  Identical, or every file hashed
   1  Differences, or files gone from an extended manifest
-  2  Anything unread, malformed, conflicting, incomplete or refused
-`;
+  2  Anything unread, malformed, conflicting, incomplete or refused`;
 
 async function main(args: string[]): Promise<number> {
-  const [command, ...rest] = args;
-  const options = args.includes('--') ? args.slice(0, args.indexOf('--')) : args;
-  const wantsHelp = command === 'help' || options.includes('--help') || options.includes('-h');
-  if (wantsHelp || command === '--version') {
-    await print([wantsHelp ? USAGE : `${version}\n`]);
-    return EXIT.clean;
+  let status = EXIT.clean;
+  const help: string[] = [];
+  const program = new Command('samesum')
+    .version(version, '--version', 'Print the version')
+    .helpOption('-h, --help', 'Print this help')
+    .helpCommand('help [command]', 'Print a command’s options')
+    .addHelpText('afterAll', EXIT_STATUS)
+    .showSuggestionAfterError(false)
+    .exitOverride()
+    .configureOutput({ writeOut: text => help.push(text), writeErr: () => {} });
+  for (const { declare, takes } of [hashCommand, compareCommand]) {
+    const command = declare(program, ended => (status = ended));
+    command.exitOverride(error => {
+      const miscounted = /\.(missing|excess)Argument/.test(error.code);
+      throw miscounted ? usageError(`${command.name()} takes ${takes}`) : error;
+    });
   }
-  if (command === 'hash') return hash(rest);
-  if (command === 'compare') return compare(rest);
-  const problem = command === undefined ? 'no command given' : `unknown command '${command}'`;
-  throw new Refusal(`${problem}. Use hash or compare, or see samesum --help.`);
+
+  if (args.length === 0) throw usageError('no command given');
+  try {
+    await program.parseAsync(args, { from: 'user' });
+  } catch (error) {
+    if (!(error instanceof CommanderError)) throw error;
+    if (error.exitCode !== 0) throw usageError(problemOf(error));
+    await print(help);
+  }
+  return status;
 }
 
-function report(error: Error): number {
+const usageError = (problem: string) => new Refusal(`${problem}. See samesum --help.`);
+
+const problemOf = ({ message }: CommanderError) =>
+  message.replace(/^error: /, '').replace(/^unknown option/, 'Unknown option');
+
+function reportError(error: Error): number {
   // A reader that has had enough, such as `head`, needs no message.
-  if (codeOf(error) === 'EPIPE') return EXIT.trouble;
-  if (error instanceof JobError) warn(words.en.failure(error.failure));
-  else if (codeOf(error)?.startsWith('ERR_PARSE_ARGS'))
-    warn(`${error.message.split(/\.\s/)[0]}. See samesum --help.`);
-  else warn(error.message);
-  return EXIT.trouble;
+  if (codeOf(error) !== 'EPIPE')
+    warn(error instanceof JobError ? words.en.failure(error.failure) : error.message);
+  return EXIT.error;
 }
 
 void main(process.argv.slice(2))
-  .catch(report)
+  .catch(reportError)
   // The worker threads would keep the process alive. The empty write waits for earlier ones.
   .then(status => process.stderr.write('', () => process.exit(status)));

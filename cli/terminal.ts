@@ -1,11 +1,11 @@
 import { isatty } from 'node:tty';
-import type { TextChunks } from '@/engine/content';
+import type { TextChunks } from '@/engine';
 import { printable, words } from '@/lang';
 import type { Activity, Progress } from '@/types';
 
-export const EXIT = { clean: 0, differences: 1, trouble: 2 };
+export const EXIT = { clean: 0, differences: 1, error: 2 };
 
-/** Ends the command with one line and `EXIT.trouble`. */
+/** Ends the command with one line and `EXIT.error`. */
 export class Refusal extends Error {}
 
 export const warn = (message: string) =>

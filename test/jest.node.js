@@ -14,5 +14,7 @@ module.exports = {
       }
     ]
   },
-  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes|crypto-es)']
+  transformIgnorePatterns: [
+    '/node_modules/(?!@exodus/bytes|crypto-es|p-limit|yocto-queue|quick-lru)'
+  ]
 };

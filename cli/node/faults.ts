@@ -1,4 +1,4 @@
-import { StorageError } from '@/engine/ports';
+import { StorageError } from '@/engine';
 import type { SkipReason } from '@/types';
 
 export const codeOf = (error: unknown) => (error as NodeJS.ErrnoException).code;

@@ -1,4 +1,4 @@
-import type { AcceleratedHasher, Digest, FileToHash, HashRun } from '@/engine/ports';
+import type { AcceleratedHasher, Digest, FileToHash, HashBatch } from '@/engine';
 import type { SkipReason } from '@/types';
 import { SEPARATOR, sha256 } from './tasks';
 import type { Threads } from './threads';
@@ -10,11 +10,11 @@ const digestOf = (outcome: string, bytes: number): Digest =>
 export function nodeHasher(threads: Threads): AcceleratedHasher {
   let lastId = 0;
 
-  function start(files: FileToHash[]): HashRun {
+  function start(files: FileToHash[]): HashBatch {
     const id = ++lastId;
-    // A run may last minutes, so two never share a thread while another has none.
-    const thread = threads.least(({ runs }) => runs);
-    thread.runs++;
+    // A batch may last minutes, so two never share a thread while another has none.
+    const thread = threads.least(({ batches }) => batches);
+    thread.batches++;
     let unsent: { paths: string; sizes: Float64Array } | null = {
       paths: files.map(({ uri }) => uri).join(SEPARATOR),
       sizes: new Float64Array(files.map(({ size }) => size ?? NaN))
@@ -32,7 +32,7 @@ export function nodeHasher(threads: Threads): AcceleratedHasher {
         };
       },
       close() {
-        thread.runs--;
+        thread.batches--;
         if (unfinished > 0) thread.call('abandon', id).catch(() => {});
       }
     };
@@ -40,7 +40,7 @@ export function nodeHasher(threads: Threads): AcceleratedHasher {
 
   return {
     maxLanes: threads.all.length,
-    filesPerRun: 256,
+    filesPerBatch: 256,
     start,
     // On this thread, so that listing and parsing can begin while the workers start.
     digestSample: async bytes => sha256(bytes)

@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { readdirSync, type Dirent } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
-import type { Child } from '@/engine/ports';
+import type { Child } from '@/engine';
 import { SEPARATOR, tasks } from './tasks';
 import type { Threads } from './threads';
 

@@ -1,5 +1,5 @@
 import { deserialize, serialize } from 'node:v8';
-import type { PageStore } from '@/engine/ports';
+import type { PageStore } from '@/engine';
 import type { Result } from '@/types';
 
 /** Later pages are packed outside the JavaScript heap, which a million results would fill. */

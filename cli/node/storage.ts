@@ -1,7 +1,7 @@
 import { fstatSync } from 'node:fs';
 import { open, realpath, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { CHUNK_BYTES, type Reader, type Storage, type Writer } from '@/engine/ports';
+import { CHUNK_BYTES, type Reader, type Storage, type Writer } from '@/engine';
 import { codeOf, rethrow } from './faults';
 import { list } from './listing';
 import type { Threads } from './threads';

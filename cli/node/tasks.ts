@@ -1,6 +1,6 @@
 import { createHash, hash, type Hash } from 'node:crypto';
 import { closeSync, constants, lstatSync, openSync, readSync } from 'node:fs';
-import { CHUNK_BYTES } from '@/engine/ports';
+import { CHUNK_BYTES } from '@/engine';
 import { reasonOf } from './faults';
 
 // What a worker thread does. Lists cross as joined strings and typed arrays, because cloning an
@@ -12,7 +12,7 @@ export const SEPARATOR = '\0';
 // A file that became a link or a pipe since it was listed is neither followed nor waited for.
 const OPEN_FLAGS = constants.O_RDONLY | constants.O_NOFOLLOW | constants.O_NONBLOCK;
 
-interface Run {
+interface Batch {
   paths: string[];
   sizes: Float64Array;
   next: number;
@@ -21,14 +21,14 @@ interface Run {
 
 export const sha256 = (bytes: Uint8Array) => hash('sha256', bytes);
 
-const runs = new Map<number, Run>();
+const batches = new Map<number, Batch>();
 // A large buffer starts 16 bytes into a page, and on some AMD processors the kernel copies to such
 // an address four times slower. Skipping 48 more bytes aligns it with a cache line.
 const chunk = new Uint8Array(CHUNK_BYTES + 48).subarray(48);
 
-function closeFile(run: Run): void {
-  const { file } = run;
-  run.file = null;
+function closeFile(batch: Batch): void {
+  const { file } = batch;
+  batch.file = null;
   try {
     if (file) closeSync(file.descriptor);
   } catch {
@@ -36,10 +36,10 @@ function closeFile(run: Run): void {
   }
 }
 
-/** Reads the next chunk of the run's current file. Gives its length, and the hash after the last. */
-function readChunk(run: Run): [length: number, hash: string | null] {
-  const file = (run.file ??= {
-    descriptor: openSync(run.paths[run.next], OPEN_FLAGS),
+/** Reads the next chunk of the batch's current file. Gives its length, and the hash after the last. */
+function readChunk(batch: Batch): [length: number, hash: string | null] {
+  const file = (batch.file ??= {
+    descriptor: openSync(batch.paths[batch.next], OPEN_FLAGS),
     sha: null,
     bytes: 0
   });
@@ -47,7 +47,7 @@ function readChunk(run: Run): [length: number, hash: string | null] {
   const bytes = chunk.subarray(0, length);
   file.bytes += length;
   // A short read that stops at the listed size is the end, which saves a call for every file.
-  const ended = length === 0 || (length < CHUNK_BYTES && file.bytes === run.sizes[run.next]);
+  const ended = length === 0 || (length < CHUNK_BYTES && file.bytes === batch.sizes[batch.next]);
   if (ended && !file.sha) return [length, sha256(bytes)];
   file.sha = (file.sha ?? createHash('sha256')).update(bytes);
   return [length, ended ? file.sha.digest('hex') : null];
@@ -70,25 +70,25 @@ export const tasks = {
     return stamps;
   },
 
-  /** The first call for a run brings its files. An outcome is a hash or a reason to skip. */
+  /** The first call for a batch brings its files. An outcome is a hash or a reason to skip. */
   advance(id: number, ms: number, files: { paths: string; sizes: Float64Array } | null) {
     if (files)
-      runs.set(id, {
+      batches.set(id, {
         paths: files.paths.split(SEPARATOR),
         sizes: files.sizes,
         next: 0,
         file: null
       });
-    const run = runs.get(id);
-    if (!run) throw new Error('The run is closed');
+    const batch = batches.get(id);
+    if (!batch) throw new Error('The batch is closed');
     const end = performance.now() + ms;
     const outcomes: string[] = [];
     const sizes: number[] = [];
     let bytes = 0;
-    while (run.next < run.paths.length) {
+    while (batch.next < batch.paths.length) {
       let outcome: string | null;
       try {
-        const [length, digest] = readChunk(run);
+        const [length, digest] = readChunk(batch);
         bytes += length;
         outcome = digest;
       } catch (error) {
@@ -96,20 +96,20 @@ export const tasks = {
       }
       if (outcome !== null) {
         outcomes.push(outcome);
-        sizes.push(run.file?.bytes ?? 0);
-        closeFile(run);
-        run.next++;
+        sizes.push(batch.file?.bytes ?? 0);
+        closeFile(batch);
+        batch.next++;
       }
       if (performance.now() >= end) break;
     }
-    if (run.next === run.paths.length) runs.delete(id);
+    if (batch.next === batch.paths.length) batches.delete(id);
     return { bytes, outcomes: outcomes.join(SEPARATOR), sizes: new Float64Array(sizes) };
   },
 
   abandon(id: number): void {
-    const run = runs.get(id);
-    if (run) closeFile(run);
-    runs.delete(id);
+    const batch = batches.get(id);
+    if (batch) closeFile(batch);
+    batches.delete(id);
   }
 };
 

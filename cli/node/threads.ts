@@ -6,8 +6,8 @@ import type { Tasks } from './tasks';
 const MAX_THREADS = 16;
 
 export class Thread {
-  /** Hash runs that have a file open here, and so will call again. */
-  runs = 0;
+  /** Hash batches that have a file open here, and so will call again. */
+  batches = 0;
   private readonly worker: Worker;
   /** A worker answers in the order it was asked. */
   private readonly calls: { resolve(value: never): void; reject(error: Error): void }[] = [];
@@ -23,7 +23,7 @@ export class Thread {
   }
 
   get load(): number {
-    return this.calls.length + this.runs;
+    return this.calls.length + this.batches;
   }
 
   call<Name extends keyof Tasks>(name: Name, ...values: Parameters<Tasks[Name]>) {

@@ -1,1 +1,1 @@
-export { NotFound as default } from '@/screens/shell/Trouble';
+export { NotFound as default } from '@/screens/shell/FallbackScreens';

@@ -1,10 +1,10 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Provider } from 'react-redux';
-import { store } from '@/instance';
+import { store } from '@/appStore';
 import { Appearance } from '@/screens/shell/Appearance';
+import { Crashed } from '@/screens/shell/FallbackScreens';
 import { Shell } from '@/screens/shell/Shell';
-import { Crashed } from '@/screens/shell/Trouble';
 
 export const unstable_settings = { anchor: '(tabs)' };
 

@@ -1,1 +1,1 @@
-export { Extend as default } from '@/screens/start/Extend';
+export { Extend as default } from '@/screens/hash/Extend';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
 import { radius, size, space, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
-import { usePalette } from './palette';
 import { Text } from './Text';
 import { Touch, type TouchProps } from './Touch';
 

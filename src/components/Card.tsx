@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
 import { radius, size, space } from '@/theme';
-import { usePalette } from './palette';
 
 export function Card({ style, ...rest }: ViewProps) {
   return <View {...rest} style={[styles.card, { backgroundColor: usePalette().card }, style]} />;

@@ -8,13 +8,14 @@ import {
   type ScrollViewProps
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '@/hooks/usePalette';
+import { useScreenStyle } from '@/hooks/useScreenStyle';
+import { useWords } from '@/hooks/useWords';
 import { size, space } from '@/theme';
 import { IconButton, type Action } from './Button';
-import { layout, useScreenStyle } from './layout';
-import { usePalette } from './palette';
+import { layout } from './layout';
 import { resyncScroll } from './resyncScroll';
 import { Text } from './Text';
-import { useWords } from './words';
 
 export type ScrollProps = Pick<
   ScrollViewProps,

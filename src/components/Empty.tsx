@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/theme';
-import { Aside } from './Aside';
+import { Caption } from './Caption';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -19,7 +19,7 @@ export function Empty({ icon, title, body, children }: Props) {
       <Text variant="value" centred>
         {title}
       </Text>
-      {body !== undefined && <Aside>{body}</Aside>}
+      {body !== undefined && <Caption>{body}</Caption>}
       {children}
     </View>
   );

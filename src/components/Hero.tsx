@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
 import { radius, size, space, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
-import { usePalette } from './palette';
 import { Text } from './Text';
 
 interface Standing {

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
+import { usePalette } from '@/hooks/usePalette';
 import { size as sizes, type Tone } from '@/theme';
-import { usePalette } from './palette';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '@/hooks/usePalette';
+import { useWords } from '@/hooks/useWords';
 import { radius, size, space } from '@/theme';
 import { Button, type Action } from './Button';
 import { Group } from './Card';
 import { layout } from './layout';
-import { usePalette } from './palette';
 import { ActionRow } from './Row';
 import { Text } from './Text';
-import { useWords } from './words';
 
 const DOUBLE_TAP_MS = 400;
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { parentOf } from '@/engine/paths';
+import { parentOf } from '@/engine';
 import { Name, type NameProps } from './Name';
 import { Text } from './Text';
 

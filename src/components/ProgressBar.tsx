@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
 import { radius, size, type Tone } from '@/theme';
-import { usePalette } from './palette';
 
 interface Props {
   fraction: number | null;

@@ -1,18 +1,19 @@
 import { useIsFocused } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { selectRunningJob, useAppSelector } from '@/store';
+import { openJob } from '@/hooks/useJobStarter';
+import { usePalette } from '@/hooks/usePalette';
+import { useAppSelector } from '@/hooks/useStore';
+import { useWords } from '@/hooks/useWords';
+import { selectRunningJob } from '@/store';
 import { space } from '@/theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { layout } from './layout';
-import { jobIcons } from './looks';
-import { openJob } from './navigation';
-import { usePalette } from './palette';
 import { ProgressBar } from './ProgressBar';
 import { titleOf } from './shortened';
+import { jobIcons } from './statusStyles';
 import { Text } from './Text';
 import { Touch } from './Touch';
-import { useWords } from './words';
 
 /** Keeps the running job in sight, above the tab bar. */
 export function RunningJob() {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
 import { radius, space } from '@/theme';
-import { usePalette } from './palette';
 import { Text } from './Text';
 import { Touch } from './Touch';
 

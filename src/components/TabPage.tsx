@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useScreenStyle } from '@/hooks/useScreenStyle';
 import { size, space } from '@/theme';
-import { layout, useScreenStyle } from './layout';
+import { layout } from './layout';
 import { RunningJob } from './RunningJob';
 import { Text } from './Text';
 import { UnsavedBanner } from './UnsavedBanner';

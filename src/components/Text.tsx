@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
 import { typeScale, type TextVariant, type Tone } from '@/theme';
-import { usePalette } from './palette';
 
 export interface TextProps extends ComponentProps<typeof NativeText> {
   variant?: TextVariant;

@@ -1,6 +1,7 @@
-import { retryHistory, useAppDispatch, useAppSelector } from '@/store';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useWords } from '@/hooks/useWords';
+import { retryHistory } from '@/store';
 import { Banner } from './Banner';
-import { useWords } from './words';
 
 export function UnsavedBanner() {
   const t = useWords();
@@ -8,5 +9,5 @@ export function UnsavedBanner() {
   const unsaved = useAppSelector(state => state.session.historyTrouble === 'unsaved');
   if (!unsaved) return null;
   const retry = { label: t.common.tryAgain, onPress: () => dispatch(retryHistory()) };
-  return <Banner kind="failure" text={t.trouble.unsaved} action={retry} />;
+  return <Banner kind="failure" text={t.fallback.unsaved} action={retry} />;
 }

@@ -1,7 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/theme';
-import { usePalette } from './palette';
 
 const column = {
   width: '100%',
@@ -21,10 +19,3 @@ export const layout = StyleSheet.create({
   afterList: { paddingTop: space.l, paddingHorizontal: space.l, gap: space.s },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.s }
 });
-
-/** A screen's ground, clear of the status bar and of a cut-out at either side. */
-export function useScreenStyle() {
-  const { top, left, right } = useSafeAreaInsets();
-  const backgroundColor = usePalette().screen;
-  return { flex: 1, backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right };
-}

@@ -10,7 +10,4 @@ export function shortened(name: string, most = 32) {
 
 export const shortNameOf = (ref: FileRef) => printable(shortened(ref.displayName));
 
-export const titleOf = (job: Job, words: Words) =>
-  job.type === 'hash'
-    ? shortNameOf(job.source)
-    : words.both(shortNameOf(job.left.ref), shortNameOf(job.right.ref));
+export const titleOf = (job: Job, words: Words) => words.title(job, shortNameOf);

@@ -1,50 +1,17 @@
-import { differencesIn, isInDoubt, leftOutCount, verdictOf } from '@/engine/verdict';
-import type { CompareJob, Failure, HashJob, Job, Language, Note, Notice } from '@/types';
+import type { Failure, FileRef, Job, Language, Note, Notice } from '@/types';
+import { formats } from './common/format';
+import { printable } from './common/printable';
+import { say, type Sentences } from './common/sentences';
 import { sentences as englishSentences } from './en/notices';
 import { results as englishResults } from './en/results';
-import { formats } from './format';
 import { sentences as frenchSentences } from './fr/notices';
 import { results as frenchResults } from './fr/results';
-import { printable } from './printable';
-import { say, type Sentences } from './sentences';
+import { subjectsOf, wordingOf } from './kinds';
 
-export { printable };
+export { printable, subjectsOf };
 
 function wordsOf(language: Language, results: typeof englishResults, sentences: Sentences) {
   const format = formats[language];
-  const { verdict } = results;
-  const list = (...parts: (string | false)[]) => parts.filter(Boolean).join(', ');
-
-  function compareVerdict(job: CompareJob): string {
-    const { counts, unchangedSince } = job;
-    const errors = counts.error > 0 && verdict.errors(counts.error);
-    const leftOut = leftOutCount(job) > 0 && verdict.leftOut(leftOutCount(job));
-    switch (verdictOf(job)) {
-      case 'identical':
-        return list(
-          unchangedSince === null
-            ? verdict.identical
-            : verdict.unchangedSince(format.date(unchangedSince)),
-          leftOut
-        );
-      case 'different':
-        return list(verdict.differences(differencesIn(counts)), errors, leftOut);
-      default:
-        return list(
-          errors || counts.match > 0 ? verdict.unproven : verdict.nothingCompared,
-          errors,
-          leftOut
-        );
-    }
-  }
-
-  function hashVerdict(job: HashJob): string {
-    const { counts } = job;
-    const gone = counts.rightOnly > 0 && verdict.gone(counts.rightOnly);
-    if (counts.error > 0) return list(verdict.incomplete, verdict.skipped(counts.error), gone);
-    return list(isInDoubt(job) ? verdict.unproven : results.state.completed, gone);
-  }
-
   const failureTitle = (failure: Failure) => sentences.failure[failure.kind];
   const failureAdvice = (failure: Failure) => printable(say(sentences.advice, failure));
 
@@ -61,17 +28,20 @@ function wordsOf(language: Language, results: typeof englishResults, sentences: 
     failure: (failure: Failure) =>
       `${failureTitle(failure).replace(/\.?$/, '.')} ${failureAdvice(failure)}`,
 
-    title: (job: Job) =>
+    title: (job: Job, nameOf = (ref: FileRef) => ref.displayName) =>
       printable(
-        job.type === 'hash'
-          ? job.source.displayName
-          : results.both(job.left.ref.displayName, job.right.ref.displayName)
+        subjectsOf(job)
+          .map(ref => nameOf(ref))
+          .reduce((all, name) => results.both(all, name))
       ),
 
     /** The verdict of a completed job, the failure of a failed one, and otherwise the state. */
     headline(job: Job, stopping: 'pause' | 'cancel' | null = null): string {
       if (job.state === 'completed')
-        return job.type === 'hash' ? hashVerdict(job) : compareVerdict(job);
+        return wordingOf(job)
+          .verdict(job, { ...results, format })
+          .filter(Boolean)
+          .join(', ');
       if (job.failure) return failureTitle(job.failure);
       if (job.state !== 'running') return results.state[job.state];
       if (stopping) return results.state[stopping === 'pause' ? 'pausing' : 'cancelling'];

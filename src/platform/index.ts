@@ -14,5 +14,6 @@ export const platform: Platform = {
   documents,
   permissions,
   service,
+  notices: [],
   newId: () => uuid.v4()
 };

@@ -18,5 +18,6 @@ export const platform: Platform = {
     requestNotifications: notNeeded
   },
   service,
+  notices: [{ kind: 'browserLimits' }],
   newId: () => crypto.randomUUID()
 };

@@ -1,3 +1,4 @@
+import escapeHtml from 'escape-html';
 import { printable } from '@/lang';
 import type { CompareItem } from '@/types';
 import { detailsOf, type Report } from './model';
@@ -18,12 +19,11 @@ code { white-space: pre-wrap; unicode-bidi: isolate }
 small { display: block }
 .unfinished { border: 2pt solid; padding: 8pt; font-weight: bold }`;
 
-const escaped = (text: string) => text.replace(/[&<>"']/g, mark => `&#${mark.charCodeAt(0)};`);
-const element = (tag: string, text: string) => `<${tag}>${escaped(text)}</${tag}>`;
+const element = (tag: string, text: string) => `<${tag}>${escapeHtml(text)}</${tag}>`;
 const row = (label: string, markup: string) => `<tr>${element('th', label)}<td>${markup}</td></tr>`;
 const table = (rows: string[]) => `<table>${rows.join('\n')}</table>`;
 const fields = (pairs: string[][]) =>
-  table(pairs.map(([label, value]) => row(label, escaped(value))));
+  table(pairs.map(([label, value]) => row(label, escapeHtml(value))));
 
 function itemRow(item: CompareItem, report: Report): string {
   const details = detailsOf(item, report).map(detail => element('small', detail));
@@ -48,7 +48,7 @@ export async function htmlReport(report: Report): Promise<string> {
     `<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">`,
     element('title', text.title),
     `<style>${STYLE}</style>`,
-    report.unfinished && `<p class="unfinished">${escaped(report.unfinished)}</p>`,
+    report.unfinished && `<p class="unfinished">${escapeHtml(report.unfinished)}</p>`,
     element('h1', text.title),
     fields(report.facts),
     fields(report.totals),

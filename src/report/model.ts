@@ -1,7 +1,4 @@
-import { readsFolder, SIDES } from '@/engine/job';
-import { wholeLog } from '@/engine/log/read';
-import type { PageStore } from '@/engine/ports';
-import { noticesOf, verdictOf } from '@/engine/verdict';
+import { noticesOf, SIDES, verdictOf, wholeLog, type PageStore } from '@/engine';
 import { printable, type Words } from '@/lang';
 import type { CompareItem, CompareJob, Result, SideName, Status } from '@/types';
 
@@ -66,13 +63,6 @@ export function reportOf(job: CompareJob, pages: PageStore, words: Words, withMa
 }
 
 export type Report = ReturnType<typeof reportOf>;
-
-/** For a comparison made in a browser, whose reader must know what it could not see. */
-export function withBrowserLimits(report: Report): Report {
-  if (!readsFolder(report.job)) return report;
-  const limits = { kind: 'browserLimits', message: report.words.report.browserLimits };
-  return { ...report, notices: [...report.notices, limits] };
-}
 
 /** The lines that go under an item's path. */
 export function detailsOf(item: CompareItem, { words }: Report): string[] {

@@ -1,17 +1,18 @@
 import { configureStore, isAnyOf, type Middleware } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
-import { releaseUnusedPicks } from './dialogue';
-import { draftsSlice } from './drafts';
+import { releaseUnusedPicks } from './actions/prompts';
+import type { Services } from './actions/thunk';
 import { createPersistence } from './history/persistence';
 import { StoredPages } from './history/storedPages';
-import { JobQueue } from './jobs/queue';
-import { jobChanged, jobSaved, jobsRemoved } from './jobs/slice';
 import type { StoreOptions } from './ports';
-import { ResultsLoader } from './results/loader';
-import { resultsSlice } from './results/slice';
-import { selectJob } from './selectors';
-import { sessionChanged, sessionSlice } from './session';
-import type { RootState, Services, StoreAccess } from './types';
+import { JobQueue } from './queue/jobQueue';
+import { OpenResults } from './results/openResults';
+import { draftsSlice } from './state/drafts';
+import { jobChanged, jobSaved, jobsRemoved } from './state/jobs';
+import { resultsSlice } from './state/results';
+import type { RootState, StoreAccess } from './state/root';
+import { selectJob } from './state/selectors';
+import { sessionChanged, sessionSlice } from './state/session';
 
 const needsFlush = isAnyOf(jobSaved, jobChanged, jobsRemoved);
 
@@ -25,7 +26,7 @@ export function createAppStore({ platform, deviceLanguage }: StoreOptions) {
   const flush = (): Promise<void> => persistor.flush();
 
   const pages = new StoredPages(platform.history);
-  const persistence = createPersistence(platform.history, pages, {
+  const persistence = createPersistence(platform, pages, {
     troubled: historyTrouble => void access.dispatch(sessionChanged({ historyTrouble })),
     jobExists: id => selectJob(access.getState(), id) !== undefined
   });
@@ -35,7 +36,7 @@ export function createAppStore({ platform, deviceLanguage }: StoreOptions) {
     pages,
     queue,
     retryHistory: persistence.retry,
-    dialogue: { busy: false }
+    interaction: { busy: false }
   };
 
   const flushJobChanges: Middleware = () => next => action => {
@@ -63,14 +64,14 @@ export function createAppStore({ platform, deviceLanguage }: StoreOptions) {
   });
   store.dispatch(sessionChanged({ deviceLanguage }));
 
-  const loader = new ResultsLoader(access, pages);
-  store.subscribe(() => void loader.catchUp());
+  const results = new OpenResults(access, pages);
+  store.subscribe(() => results.update());
 
   let markReady = () => {};
   const ready = new Promise<void>(resolve => (markReady = resolve));
   const persistor = persistStore(store, null, () => {
     markReady();
-    void access.dispatch(releaseUnusedPicks());
+    void store.dispatch(releaseUnusedPicks());
   });
   platform.service.listen(event => ready.then(() => queue.handle(event)));
 

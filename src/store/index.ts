@@ -1,24 +1,23 @@
-export { isFinished, isResumable, isUnderWay } from '@/engine/job';
-export { isInDoubt, noticesOf, raisesDoubt, verdictOf } from '@/engine/verdict';
+export * from './actions/manage';
+export { createOutput, pickBase, pickSide, pickSource } from './actions/picks';
+export { answerPrompt } from './actions/prompts';
+export * from './actions/reports';
+export * from './actions/results';
+export type { AppDispatch, AppThunk } from './actions/thunk';
 export { createAppStore, type AppStore } from './create';
-export { answerPrompt } from './dialogue';
-export { hashDraftChanged, includeHiddenChanged, sideChanged, sidesSwapped } from './drafts';
-export { useAppDispatch, useAppSelector } from './hooks';
-export * from './jobs/manage';
-export * from './jobs/start';
-export { createOutput, pickBase, pickSide, pickSource } from './picks';
-export * from './reports';
-export { loadResult } from './results/loader';
-export { selectRows, selectRowsLoading } from './results/selectors';
+export * from './kinds/compare';
+export * from './kinds/hash';
+export * from './state/drafts';
 export {
   filterChanged,
   folderToggled,
   queryChanged,
   resultsClosed,
-  resultsOpened
-} from './results/slice';
-export type { FileRow, Filter, FolderRow, Row, Rows } from './results/tree';
-export * from './selectors';
-export { requestedJobOpened, type Answer, type Prompt } from './session';
-export { settingsChanged } from './settings';
-export type { AppDispatch, AppThunk, RootState } from './types';
+  resultsOpened,
+  type Filter
+} from './state/results';
+export type { RootState } from './state/root';
+export type { FileRow, FolderRow, Row } from './state/rows';
+export * from './state/selectors';
+export { requestedJobOpened, type Answer, type Prompt } from './state/session';
+export { settingsChanged } from './state/settings';

@@ -1,4 +1,9 @@
+export type * from './compare';
+export type * from './hash';
 export type * from './job';
+export type * from './manifest';
 export type * from './notice';
+export type * from './picks';
+export type * from './record';
 export type * from './result';
 export type * from './settings';

@@ -2,15 +2,6 @@ export type SideName = 'left' | 'right';
 export type Status = 'match' | 'leftOnly' | 'rightOnly' | 'differ' | 'error';
 export type Counts = Record<Status, number>;
 
-/** `inconclusive`: no difference was found, yet something stands in the way of `identical`. */
-export type Verdict = 'identical' | 'different' | 'inconclusive' | 'unfinished';
-
-export interface ManifestEntry {
-  hash: string;
-  path: string;
-  binaryFlag: boolean;
-}
-
 export type SkipReason = 'unreadable' | 'vanished' | 'permission';
 
 /** Why a path has no hash. */
@@ -28,12 +19,7 @@ export type Note =
   /** `path` is the related file on the other side. */
   | { kind: 'letterCase' | 'unicodeForm' | 'outerSpace' | 'moved' | 'duplicate'; path: string };
 
-/**
- * One path's row in the result log. A folder that could not be listed ends in `/`.
- *
- * A hash job logs its folder as the left side and the manifest it extends, if any, as the right:
- * `leftOnly` is newly hashed, `match` carried over, `rightOnly` gone and `error` skipped.
- */
+/** One path's row in the result log. A folder that could not be listed ends in `/`. */
 export interface Result {
   path: string;
   status: Status;

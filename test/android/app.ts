@@ -26,7 +26,7 @@ function mountScreens(app: AppProcess) {
 
 export function withApp() {
   withPhone(app => {
-    jest.requireActual('@/instance');
+    jest.requireActual('@/appStore');
     if (app.inFront) mountScreens(app);
   });
   // A job changes the screen at its own pace, not within `act`.

@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import type { Storage } from '@/engine/ports';
+import type { Storage } from '@/engine';
 import type { Platform } from '@/store/ports';
 import { Phone } from './standins/phone';
 import type { AppProcess } from './standins/process';

@@ -1,3 +1,4 @@
+import { verdictOf } from '@/engine';
 import { manifestOf, noise } from '../support/bytes';
 import { eventually, phone, pressInShade, withPhone } from './harness';
 
@@ -7,7 +8,7 @@ let store;
 let actions;
 
 withPhone(() => {
-  ({ store } = jest.requireActual('@/instance'));
+  ({ store } = jest.requireActual('@/appStore'));
   actions = jest.requireActual('@/store');
 });
 
@@ -110,7 +111,7 @@ describe('verdicts', () => {
     const folder = phone.internal.at('Download/Shoot');
     await startCompare(folder, folder.children.get('Shoot.sha256'), phone.downloads);
     await jobBecomes({ state: 'completed' });
-    expect(actions.verdictOf(jobs()[0])).toBe('identical');
+    expect(verdictOf(jobs()[0])).toBe('identical');
   });
 
   test('one folder, picked directly and through Downloads, is refused', async () => {
@@ -128,7 +129,7 @@ describe('verdicts', () => {
     phone.fileManager.stamp = stamp;
     await startCompare(phone.card.at('Shoot'), phone.card.at('Shoot'), phone.fileManager);
     await jobBecomes({ state: 'completed' });
-    expect(actions.verdictOf(jobs()[0])).toBe('inconclusive');
+    expect(verdictOf(jobs()[0])).toBe('inconclusive');
   });
 });
 

@@ -1,4 +1,4 @@
-import { CHUNK_BYTES } from '@/engine/ports';
+import { CHUNK_BYTES } from '@/engine';
 import { eventually, phone, picked, platform, withPhone, writeText } from './harness';
 
 withPhone();

@@ -1,6 +1,5 @@
-import { chunksOf } from '@/engine/content';
-import { portableHasher } from '@/engine/hashing/portable';
-import { CHUNK_BYTES } from '@/engine/ports';
+import { readChunks } from '@/engine/files/read';
+import { CHUNK_BYTES, portableHasher } from '@/engine';
 import { noise, sha256 } from '../support/bytes';
 
 const EDGE_SIZES = [
@@ -34,7 +33,7 @@ async function childrenOf(storage, uri) {
 
 async function contentOf(storage, uri) {
   const chunks = [];
-  for await (const chunk of chunksOf(storage, uri)) {
+  for await (const chunk of readChunks(storage, uri)) {
     expect(chunk.length).toBeGreaterThan(0);
     expect(chunk.length).toBeLessThanOrEqual(CHUNK_BYTES);
     chunks.push(chunk);
@@ -44,8 +43,8 @@ async function contentOf(storage, uri) {
 
 async function hashAll(hasher, files, ms = 0) {
   const result = { digests: [], steps: [] };
-  for (let at = 0; at < files.length; at += hasher.filesPerRun) {
-    const batch = files.slice(at, at + hasher.filesPerRun);
+  for (let at = 0; at < files.length; at += hasher.filesPerBatch) {
+    const batch = files.slice(at, at + hasher.filesPerBatch);
     const run = hasher.start(batch);
     while (result.digests.length < at + batch.length) {
       const { bytes, digests } = await run.advance(ms);

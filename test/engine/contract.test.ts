@@ -6,7 +6,7 @@ storageContract('in memory', files => {
   const storage = new MemoryStorage();
   return {
     storage,
-    hasher: memoryHasher(storage, { filesPerRun: 3 }),
+    hasher: memoryHasher(storage, { filesPerBatch: 3 }),
     root: storage.folder('usb/card', files).uri,
     createFile: name => storage.file(`usb/card/${name}`).uri,
     remove: path => storage.remove(`usb/card/${path}`),

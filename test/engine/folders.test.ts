@@ -1,7 +1,5 @@
-import { chooseHasher } from '@/engine/hashing/choose';
+import { chooseHasher, CHUNK_BYTES, verdictOf } from '@/engine';
 import { portableDigest } from '@/engine/hashing/portable';
-import { CHUNK_BYTES } from '@/engine/ports';
-import { verdictOf } from '@/engine/verdict';
 import { words } from '@/lang';
 import { manifestOf, manyFiles, noise } from '../support/bytes';
 import { compareJob, counts, hashJob, memoryEngine, statusesOf } from '../support/jobs';

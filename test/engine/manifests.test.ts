@@ -1,5 +1,5 @@
-import { MAX_ENTRIES, MAX_LINE_BYTES } from '@/engine/limits';
-import { verdictOf } from '@/engine/verdict';
+import { MAX_ENTRIES, MAX_LINE_BYTES } from '@/engine/core/limits';
+import { verdictOf } from '@/engine';
 import { words } from '@/lang';
 import { manifestOf, manyFiles, noise, sha256 } from '../support/bytes';
 import { compareJob, counts, memoryEngine, statusesOf } from '../support/jobs';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { JobControl } from '@/engine/control';
+import { JobControl } from '@/engine';
 import { formatLine, parseLine } from '@/engine/manifest/line';
-import { precedes } from '@/engine/paths';
+import { precedes } from '@/engine/util/paths';
 import { naiveCompare, path, SEEDED, tree, treePair } from '../support/arbitraries';
 import { byteOrder, manifestOf, sha256 } from '../support/bytes';
 import { compareJob, hashJob, memoryEngine, statusesOf } from '../support/jobs';
@@ -10,7 +10,7 @@ import { CLEAN, EQUAL_FORMS } from '../support/manifestForms';
 const holds = (...parts) => fc.assert(fc.asyncProperty(...parts), SEEDED);
 const lanes = fc.record({
   maxLanes: fc.integer({ min: 1, max: 4 }),
-  filesPerRun: fc.integer({ min: 1, max: 4 })
+  filesPerBatch: fc.integer({ min: 1, max: 4 })
 });
 const anyText = fc.string({ unit: 'binary', minLength: 1 });
 

@@ -1,5 +1,4 @@
-import { JobControl } from '@/engine/control';
-import { verdictOf } from '@/engine/verdict';
+import { JobControl, verdictOf } from '@/engine';
 import { manifestOf, manyFiles } from '../support/bytes';
 import { compareJob, counts, hashJob, memoryEngine, statusesOf } from '../support/jobs';
 

@@ -1,3 +1,4 @@
+import { isUnderWay } from '@/engine';
 import * as app from '@/store';
 import { delay, forever, launch, until, useVirtualTime, wait } from '../support/app';
 import { outcomeOf, SCENARIOS } from './scenarios';
@@ -24,7 +25,7 @@ async function runUntilCrash(phone, action, crashAt, torn) {
   };
   phone.storage.before = phone.history.before = before;
   await phone.act(dispatch => Promise.race([dispatch(action), death]));
-  await until(() => writes > crashAt || !phone.jobs().some(app.isUnderWay));
+  await until(() => writes > crashAt || !phone.jobs().some(isUnderWay));
   await wait(100);
   jest.clearAllTimers();
   phone.storage.before = phone.history.before = () => {};

@@ -1,4 +1,4 @@
-import { StorageError } from '@/engine/ports';
+import { StorageError, verdictOf } from '@/engine';
 import * as app from '@/store';
 import { launch, useVirtualTime } from '../support/app';
 import { outcomeOf, SCENARIOS } from './scenarios';
@@ -78,7 +78,7 @@ describe.each(SCENARIOS)('%s', (_, scenario) => {
         const reported = first?.counts.error > 0 || first?.notices[0]?.unchecked > 0;
         if (first?.state === 'completed' && reported) {
           expectEveryLossReported(last, truth);
-          expect(app.verdictOf(job)).not.toBe('identical');
+          expect(verdictOf(job)).not.toBe('identical');
         } else {
           expect({ faultAt, ...last }).toEqual({ faultAt, ...truth });
         }

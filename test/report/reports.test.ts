@@ -71,7 +71,9 @@ test('without access to photo locations, no report says "Identical"', async () =
     storage.folder('sd/a', { x: 'x' }),
     storage.folder('usb/b', { x: 'x' })
   ];
-  for (const report of Object.values(await reports(equal, { mediaLocationDenied: true }))) {
+  for (const report of Object.values(
+    await reports(equal, { hostNotices: [{ kind: 'mediaLocationDenied' }] })
+  )) {
     expect(report).not.toMatch(/identical/i);
     expect(report).toMatch(/Photo and video hashes may be wrong/);
   }

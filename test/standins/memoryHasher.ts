@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
-import { faultOf } from '@/engine/failure';
+import { faultOf } from '@/engine';
 
 /** An accelerated digest over any storage: several lanes, several files a run, a chunk a step. */
-export function memoryHasher(storage, { maxLanes = 4, filesPerRun = 1 } = {}) {
+export function memoryHasher(storage, { maxLanes = 4, filesPerBatch = 1 } = {}) {
   function start(files) {
     let next = 0;
     let current = null;
@@ -44,5 +44,5 @@ export function memoryHasher(storage, { maxLanes = 4, filesPerRun = 1 } = {}) {
   }
 
   const digestSample = async bytes => createHash('sha256').update(bytes).digest('hex');
-  return { maxLanes, filesPerRun, start, digestSample };
+  return { maxLanes, filesPerBatch, start, digestSample };
 }

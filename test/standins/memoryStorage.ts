@@ -1,4 +1,4 @@
-import { CHUNK_BYTES, StorageError } from '@/engine/ports';
+import { CHUNK_BYTES, StorageError } from '@/engine';
 
 const driveOf = uri => uri.split('/')[0];
 const parentOf = uri => uri.slice(0, Math.max(0, uri.lastIndexOf('/')));

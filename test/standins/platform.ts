@@ -53,6 +53,7 @@ export function memoryPlatform({
     permissions,
     service,
     accelerated: memoryHasher(storage),
+    notices: [],
     newId: randomUUID
   };
 }

@@ -1,5 +1,5 @@
 import * as app from '@/store';
-import { jobSaved } from '@/store/jobs/slice';
+import { jobSaved } from '@/store/state/jobs';
 import { AsyncStorageStandIn } from '../standins/asyncStorage';
 import { boot, delay, launch, until, useVirtualTime, wait } from '../support/app';
 import { manifestOf, manyFiles, sha256 } from '../support/bytes';

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { isFinished, isUnderWay } from '@/engine';
 import * as app from '@/store';
 import { delay, forever, launch, until, useVirtualTime, wait } from '../support/app';
 import { SEEDED } from '../support/arbitraries';
@@ -158,9 +159,9 @@ test('no storm of taps runs two jobs, leaves one stuck or spoils an output', () 
         if (gap !== null) await wait(gap);
       }
       await wait(500);
-      await until(() => !jobs().some(app.isUnderWay));
+      await until(() => !jobs().some(isUnderWay));
       for (const { id } of jobs()) void service.tap(id, 'resume');
-      await until(() => jobs().every(app.isFinished));
+      await until(() => jobs().every(isFinished));
       await wait(2000);
 
       expect({ mostRunning, strays, shown: service.shown }).toEqual({

@@ -1,3 +1,4 @@
+import { isUnderWay } from '@/engine';
 import * as app from '@/store';
 import { StoredPages } from '@/store/history/storedPages';
 import { memoryPlatform } from '../standins/platform';
@@ -62,7 +63,7 @@ export function boot(device) {
 
   async function ended(started) {
     const id = await started;
-    await until(() => !app.isUnderWay(job(id)));
+    await until(() => !isUnderWay(job(id)));
     await wait(50);
     return job(id);
   }

@@ -1,7 +1,4 @@
-import { JobControl } from '@/engine/control';
-import { newJob } from '@/engine/job';
-import { wholeLog } from '@/engine/log/read';
-import { runJob } from '@/engine/run';
+import { JobControl, newJob, runJob, wholeLog } from '@/engine';
 import { memoryHasher } from '../standins/memoryHasher';
 import { MemoryStorage } from '../standins/memoryStorage';
 

@@ -1,1 +1,1 @@
-export { Compare as default } from '@/screens/start/Compare';
+export { Compare as default } from '@/screens/compare/Compare';

@@ -1,1 +1,1 @@
-export { Hash as default } from '@/screens/start/Hash';
+export { Hash as default } from '@/screens/hash/Hash';

@@ -1,1 +1,1 @@
-export { Jobs as default } from '@/screens/jobs/Jobs';
+export { Jobs as default } from '@/screens/jobList/Jobs';

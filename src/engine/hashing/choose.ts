@@ -1,4 +1,4 @@
-import type { AcceleratedHasher, Hasher, Storage } from '../ports';
+import type { AcceleratedHasher, Hasher, Storage } from '../core/ports';
 import { portableDigest, portableHasher } from './portable';
 
 // Every byte value, over several blocks, ending inside one.

@@ -1,5 +1,11 @@
-import { CHUNK_BYTES, type Digest, type FileToHash, type Hasher, type HashRun } from '../ports';
-import { Queue } from '../queue';
+import {
+  CHUNK_BYTES,
+  type Digest,
+  type FileToHash,
+  type HashBatch,
+  type Hasher
+} from '../core/ports';
+import { Queue } from '../util/queue';
 import { LaneTuner, workOf } from './tuner';
 
 export interface Read extends FileToHash {
@@ -13,8 +19,8 @@ export interface LaneListener<R> {
   failed(error: unknown): void;
 }
 
-interface OpenRun<R> {
-  handle: HashRun;
+interface OpenBatch<R> {
+  handle: HashBatch;
   reads: R[];
   finished: number;
   advancing: boolean;
@@ -24,7 +30,7 @@ interface OpenRun<R> {
 export class DriveLanes<R extends Read> {
   private readonly waiting = new Queue<R>();
   private readonly tuner: LaneTuner;
-  private open: OpenRun<R>[] = [];
+  private open: OpenBatch<R>[] = [];
   private advancing = 0;
   private lastStarted = -1;
   private lastWanted = Infinity;
@@ -41,31 +47,32 @@ export class DriveLanes<R extends Read> {
     return this.waiting.length > 0 ? this.lastStarted : Infinity;
   }
 
-  /** Takes effect at the next `pump`, so that small files added together share a run. */
+  /** Takes effect at the next `pump`, so that small files added together share a batch. */
   add(read: R): void {
     this.waiting.push(read);
   }
 
   pump(): void {
     while (this.advancing < this.tuner.lanes) {
-      const run = this.open.find(({ advancing }) => !advancing) ?? this.startRun();
-      if (!run) return;
-      this.step(run).catch(error => this.listener.failed(error));
+      const batch = this.open.find(({ advancing }) => !advancing) ?? this.startBatch();
+      if (!batch) return;
+      this.step(batch).catch(error => this.listener.failed(error));
     }
   }
 
   /** Abandons every read past a position. */
   stopAfter(position: number): void {
     this.lastWanted = position;
-    for (const run of this.open) if (run.reads[run.finished].position > position) this.close(run);
+    for (const batch of this.open)
+      if (batch.reads[batch.finished].position > position) this.close(batch);
   }
 
-  private startRun(): OpenRun<R> | undefined {
+  private startBatch(): OpenBatch<R> | undefined {
     const reads: R[] = [];
     let bytes = 0;
     for (let read; (read = this.waiting.peek()) && read.position <= this.lastWanted;) {
       bytes += read.size ?? Infinity;
-      if (reads.length > 0 && (bytes > CHUNK_BYTES || reads.length === this.hasher.filesPerRun))
+      if (reads.length > 0 && (bytes > CHUNK_BYTES || reads.length === this.hasher.filesPerBatch))
         break;
       reads.push(read);
       this.lastStarted = read.position;
@@ -73,35 +80,35 @@ export class DriveLanes<R extends Read> {
     }
     if (reads.length === 0) return undefined;
     const handle = this.hasher.start(reads.map(({ uri, size }) => ({ uri, size })));
-    const run = { handle, reads, finished: 0, advancing: false };
-    this.open.push(run);
-    return run;
+    const batch = { handle, reads, finished: 0, advancing: false };
+    this.open.push(batch);
+    return batch;
   }
 
-  private async step(run: OpenRun<R>): Promise<void> {
+  private async step(batch: OpenBatch<R>): Promise<void> {
     const { tuner } = this;
     const { round } = tuner;
     const began = performance.now();
-    run.advancing = true;
+    batch.advancing = true;
     this.advancing++;
-    const { bytes, digests } = await run.handle.advance(tuner.nextStepMs());
+    const { bytes, digests } = await batch.handle.advance(tuner.nextStepMs());
     if (this.advancing === tuner.lanes) {
       tuner.record(round, workOf(bytes, digests.length), performance.now() - began);
     }
-    run.advancing = false;
+    batch.advancing = false;
     this.advancing--;
 
-    // What a closed run reports was cut short, and says nothing about its file.
-    if (this.open.includes(run)) {
-      for (const digest of digests) this.listener.digested(run.reads[run.finished++], digest);
-      if (run.finished === run.reads.length) this.close(run);
+    // What a closed batch reports was cut short, and says nothing about its file.
+    if (this.open.includes(batch)) {
+      for (const digest of digests) this.listener.digested(batch.reads[batch.finished++], digest);
+      if (batch.finished === batch.reads.length) this.close(batch);
       this.listener.advanced(bytes, digests.length);
     }
     this.pump();
   }
 
-  private close(run: OpenRun<R>): void {
-    this.open = this.open.filter(other => other !== run);
-    run.handle.close();
+  private close(batch: OpenBatch<R>): void {
+    this.open = this.open.filter(other => other !== batch);
+    batch.handle.close();
   }
 }

@@ -1,7 +1,15 @@
 import { SHA256Algo, WordArray } from 'crypto-es';
-import { breathe } from '../breathe';
-import { faultOf } from '../failure';
-import type { Digest, FileToHash, Hasher, HashRun, HashStep, Reader, Storage } from '../ports';
+import { faultOf } from '../core/errors';
+import type {
+  Digest,
+  FileToHash,
+  HashBatch,
+  Hasher,
+  HashStep,
+  Reader,
+  Storage
+} from '../core/ports';
+import { yieldToUi } from '../util/yieldToUi';
 
 // A whole chunk takes Hermes a third of a second, so taps get their turn between parts of it.
 const PART_BYTES = 16 * 1024;
@@ -12,7 +20,7 @@ const words = (bytes: Uint8Array) => WordArray.create(bytes);
 export const portableDigest = (bytes: Uint8Array): string =>
   SHA256Algo.create().finalize(words(bytes)).toString();
 
-class PortableRun implements HashRun {
+class PortableBatch implements HashBatch {
   private readonly sha = SHA256Algo.create();
   private reader: Reader | undefined;
   private bytes = 0;
@@ -45,7 +53,7 @@ class PortableRun implements HashRun {
       if (!chunk) return { hash: this.sha.finalize().toString(), bytes: this.bytes };
       for (let at = 0; at < chunk.length && !this.closed; at += PART_BYTES) {
         this.sha.update(words(chunk.subarray(at, at + PART_BYTES)));
-        await breathe();
+        await yieldToUi();
       }
       this.bytes += chunk.length;
     } while (!this.closed && performance.now() < end);
@@ -56,6 +64,6 @@ class PortableRun implements HashRun {
 /** SHA-256 through crypto-es. It works on every host, on the JavaScript thread. */
 export const portableHasher = (storage: Storage): Hasher => ({
   maxLanes: 1,
-  filesPerRun: 1,
-  start: ([file]) => new PortableRun(storage, file)
+  filesPerBatch: 1,
+  start: ([file]) => new PortableBatch(storage, file)
 });

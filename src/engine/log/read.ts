@@ -1,7 +1,7 @@
 import type { LogRef, Result } from '@/types';
-import { breathe } from '../breathe';
-import { JobError } from '../failure';
-import type { PageStore } from '../ports';
+import { JobError } from '../core/errors';
+import type { PageStore } from '../core/ports';
+import { yieldToUi } from '../util/yieldToUi';
 
 /** Null if the page is damaged. The last page may have grown since `log` was taken. */
 export async function readPage(
@@ -9,7 +9,7 @@ export async function readPage(
   log: LogRef,
   page: number
 ): Promise<Result[] | null> {
-  await breathe();
+  await yieldToUi();
   const results = await pages.get(log.id, page);
   if (!results || page < log.pages - 1) return results;
   return results.length < log.tail ? null : results.slice(0, log.tail);

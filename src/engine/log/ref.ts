@@ -3,20 +3,20 @@ import type { LogRef } from '@/types';
 /** The most results on a page. */
 export const PAGE_SIZE = 500;
 
-// Each run of a job writes a log of its own, named `<job id>/<run>`, and never alters an older one.
+// A log is named `<job id>/<attempt>`.
 
-export const emptyLog = (jobId: string, run = 0): LogRef => ({
-  id: `${jobId}/${run}`,
+export const emptyLog = (jobId: string, attempt = 0): LogRef => ({
+  id: `${jobId}/${attempt}`,
   pages: 0,
   tail: 0
 });
 
-export function splitLogId(logId: string): { jobId: string; run: number } {
-  const [jobId, run] = logId.split('/');
-  return { jobId, run: Number(run) };
+export function splitLogId(logId: string): { jobId: string; attempt: number } {
+  const [jobId, attempt] = logId.split('/');
+  return { jobId, attempt: Number(attempt) };
 }
 
 export function nextLog(log: LogRef): LogRef {
-  const { jobId, run } = splitLogId(log.id);
-  return emptyLog(jobId, run + 1);
+  const { jobId, attempt } = splitLogId(log.id);
+  return emptyLog(jobId, attempt + 1);
 }

@@ -1,6 +1,6 @@
 import type { LogRef, Result } from '@/types';
-import { JobError } from '../failure';
-import type { PageStore } from '../ports';
+import { JobError } from '../core/errors';
+import type { PageStore } from '../core/ports';
 import { PAGE_SIZE } from './ref';
 
 /** Keeps a page under 512 KB even if every character needs a six-byte escape. */
@@ -39,12 +39,16 @@ export class LogWriter {
     this.unflushed++;
   }
 
-  /** Makes everything appended so far readable. */
-  publish(): LogRef {
+  /** Covers everything appended so far, which `publish` makes readable. */
+  get ref(): LogRef {
+    const tail = this.tail.length;
+    return { id: this.id, pages: this.fullPages + (tail > 0 ? 1 : 0), tail };
+  }
+
+  publish(): void {
     const tail = this.tail.length;
     if (tail > this.tailPut) this.pages.put(this.id, this.fullPages, [...this.tail]);
     this.tailPut = tail;
-    return { id: this.id, pages: this.fullPages + (tail > 0 ? 1 : 0), tail };
   }
 
   /** Waits for the store once enough pages are in memory, and fails if it keeps refusing them. */

@@ -1,7 +1,11 @@
-import type { LineProblem, ManifestEntry, OtherAlgorithm } from '@/types';
+import type { LineEnding, LineProblem, ManifestEntry, OtherAlgorithm } from '@/types';
 
 /** Starts the comment that ends a manifest which lacks files. `sha256sum -c` passes over it. */
 export const INCOMPLETE_MARK = '# incomplete:';
+
+export const incompleteLine = (reason: string) => `${INCOMPLETE_MARK} ${reason}`;
+
+export const LINE_ENDS: Record<LineEnding, string> = { LF: '\n', CRLF: '\r\n' };
 
 /** Goes with a manifest that was hashed while Android could alter photos and videos. */
 export const UNPROVEN_MARK = '# unproven: hashed without access to photo locations';

@@ -1,7 +1,7 @@
 import type { LineProblem } from '@/types';
-import type { JobControl } from '../control';
-import { JobError } from '../failure';
-import { MAX_ENTRIES, MAX_LISTED } from '../limits';
+import type { JobControl } from '../core/control';
+import { JobError } from '../core/errors';
+import { MAX_ENTRIES, MAX_LISTED } from '../core/limits';
 import { INCOMPLETE_MARK, parseLine, UNPROVEN_MARK } from './line';
 import { ManifestTable } from './table';
 import { LineTooLong, textLines, type TextLine } from './textLines';
@@ -119,7 +119,7 @@ export async function parseManifest(
       throw new JobError({ kind: 'lineTooLong', name, line: manifest.lineCount + 1 });
   }
   if (table.size === 0) throw manifest.refusal();
-  table.closeRun();
+  table.closeBlock();
 
   // GNU tools escape a backslash in a name, so a bare one with no `/` in sight comes from Windows.
   const windows = !manifest.hasEscapedLine && !table.anyPathHas('/') && table.anyPathHas('\\');

@@ -1,5 +1,5 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import { MAX_LINE_BYTES } from '../limits';
+import { MAX_LINE_BYTES } from '../core/limits';
 
 /** A line without its line feed; null if its bytes are not valid text. */
 export type TextLine = string | null;

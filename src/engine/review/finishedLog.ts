@@ -1,8 +1,8 @@
 import type { LogRef, Note, Result } from '@/types';
-import type { JobControl } from '../control';
+import type { JobControl } from '../core/control';
+import type { PageStore } from '../core/ports';
 import { wholePage } from '../log/read';
 import type { LogWriter } from '../log/write';
-import type { PageStore } from '../ports';
 
 const isOneSided = ({ status }: Result) => status === 'leftOnly' || status === 'rightOnly';
 
@@ -16,7 +16,8 @@ export class FinishedLog {
     private readonly pages: PageStore,
     private readonly control: JobControl
   ) {
-    this.ref = log.publish();
+    log.publish();
+    this.ref = log.ref;
   }
 
   async each(visit: (result: Result) => void): Promise<void> {

@@ -1,6 +1,6 @@
-import type { CompareRequest, Notice, Prefixes, SideName } from '@/types';
-import { SIDES } from '../job';
-import { nameOf, parentOf } from '../paths';
+import type { Prefixes, SideName } from '@/types';
+import { SIDES } from '../log/statuses';
+import { nameOf, parentOf } from '../util/paths';
 
 const SAMPLE_SIZE = 1000;
 
@@ -49,14 +49,4 @@ export class LeadingFolders {
     while (shared !== '' && !path.startsWith(shared)) shared = parentOf(shared);
     this.shared[side] = shared;
   }
-}
-
-export function leadingFolderNotices(found: Prefixes, request: CompareRequest): Notice[] {
-  const folders = SIDES.filter(side => found[side] && request[side].kind === 'folder');
-  if (folders.length > 0)
-    return folders.map(side => ({ kind: 'deeperFolder', side, prefix: found[side] }));
-  const { left, right } = request.stripPrefix;
-  return [
-    { kind: 'leadingFolder', prefixes: { left: left + found.left, right: right + found.right } }
-  ];
 }

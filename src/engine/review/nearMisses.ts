@@ -1,5 +1,5 @@
 import type { Note, Result } from '@/types';
-import { quoted } from '../paths';
+import { truncatePath } from '../util/paths';
 
 const NOT_ASCII = /[\u0080-\uffff]/;
 
@@ -33,6 +33,6 @@ export class NearMisses {
     if (twin === undefined) return null;
     const alike = (form: (path: string) => string) => form(twin) === form(path);
     const kind = alike(composed) ? 'unicodeForm' : alike(caseless) ? 'letterCase' : 'outerSpace';
-    return { kind, path: quoted(twin) };
+    return { kind, path: truncatePath(twin) };
   }
 }

@@ -1,5 +1,5 @@
 import type { Cause, Notice } from '@/types';
-import type { Stamp } from '../ports';
+import type { Stamp } from '../core/ports';
 
 /** `own`: the job's own manifest, found inside the folder. */
 export type LeftOut = 'hidden' | 'system' | 'own';

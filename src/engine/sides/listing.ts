@@ -1,10 +1,10 @@
 import type { FileRef, Filters } from '@/types';
-import { breathe } from '../breathe';
-import { isSameFile } from '../content';
-import { faultOf } from '../failure';
-import { sortKey } from '../paths';
-import type { Child, Stamp } from '../ports';
-import { byKey, cursorOver, mergeRuns, RUN_SIZE, type Cursor } from '../sorting';
+import { faultOf } from '../core/errors';
+import type { Child, Stamp } from '../core/ports';
+import { isSameFile } from '../files/compare';
+import { sortKey } from '../util/paths';
+import { BLOCK_SIZE, byKey, cursorOver, mergeBlocks, type Cursor } from '../util/sorting';
+import { yieldToUi } from '../util/yieldToUi';
 import { newEntry, type Entry } from './entry';
 import { applyFilters } from './filters';
 import type { Root } from './root';
@@ -55,7 +55,7 @@ function mayBeOwn(child: Child, own: ListingRules['own']): boolean {
 }
 
 class Listing {
-  readonly runs: Cursor<Entry>[] = [];
+  readonly blocks: Cursor<Entry>[] = [];
   readonly ownCandidates: [Entry, string][] = [];
   private readonly byName = new Map<string, Entry>();
 
@@ -64,7 +64,7 @@ class Listing {
     private readonly rules: ListingRules
   ) {}
 
-  addRun(children: Child[]): void {
+  addBlock(children: Child[]): void {
     const entries = children.map(child => {
       const name = segmentFor(child.name);
       const entry = entryOf(child, name, this.folder);
@@ -76,7 +76,7 @@ class Listing {
         this.ownCandidates.push([entry, child.uri]);
       return entry;
     });
-    this.runs.push(cursorOver(entries.sort(byKey)));
+    this.blocks.push(cursorOver(entries.sort(byKey)));
   }
 }
 
@@ -89,9 +89,9 @@ export async function listFolder(
   const { root, own } = rules;
   const children = await root.storage.list(uri);
   const listing = new Listing(folder, rules);
-  for (let start = 0; start < children.length; start += RUN_SIZE) {
-    if (start > 0) await breathe();
-    listing.addRun(children.slice(start, start + RUN_SIZE));
+  for (let start = 0; start < children.length; start += BLOCK_SIZE) {
+    if (start > 0) await yieldToUi();
+    listing.addBlock(children.slice(start, start + BLOCK_SIZE));
   }
   for (const [entry, candidate] of listing.ownCandidates) {
     if (!own || entry.cause) continue;
@@ -101,5 +101,5 @@ export async function listFolder(
       entry.cause = faultOf(error);
     }
   }
-  return mergeRuns(listing.runs);
+  return mergeBlocks(listing.blocks);
 }

@@ -1,13 +1,14 @@
 import type { FileRef, Filters, Notice, SideName } from '@/types';
-import { breathe } from '../breathe';
-import { chunksOf, explain } from '../content';
-import { Stopped, type JobControl } from '../control';
-import { JobError } from '../failure';
-import { BATCH_SIZE } from '../limits';
+import { Stopped, type JobControl } from '../core/control';
+import { JobError } from '../core/errors';
+import { BATCH_SIZE } from '../core/limits';
+import type { Storage } from '../core/ports';
+import { toJobError } from '../files/reach';
+import { readChunks } from '../files/read';
 import { parseManifest, type ParsedManifest } from '../manifest/parse';
 import type { Row } from '../manifest/table';
-import { quoted } from '../paths';
-import type { Storage } from '../ports';
+import { truncatePath } from '../util/paths';
+import { yieldToUi } from '../util/yieldToUi';
 import { newEntry, type Entries, type Entry, type Source } from './entry';
 import { applyFilters } from './filters';
 
@@ -40,7 +41,7 @@ class Repeats {
       throw refusal('flawedManifest', this.rules, later.line);
     if (++this.counts[kind] > MAX_LISTED_REPEATS) return;
     const lines: [number, number] = [earlier.line, later.line];
-    this.listed.push({ kind, side: this.rules.side, path: quoted(later.path), lines });
+    this.listed.push({ kind, side: this.rules.side, path: truncatePath(later.path), lines });
   }
 
   notices(): Notice[] {
@@ -103,7 +104,7 @@ class ManifestSource implements Source {
       while (row) {
         const batch = takeBatch();
         if (batch.length > 0) yield batch;
-        else await breathe();
+        else await yieldToUi();
       }
     })();
   }
@@ -135,12 +136,12 @@ export async function manifestSource(
 ): Promise<Source> {
   const { ref, prefix } = rules;
   try {
-    const chunks = chunksOf(storage, ref.uri);
+    const chunks = readChunks(storage, ref.uri);
     const parsed = await parseManifest(chunks, { name: ref.displayName, prefix }, control);
     const [bad] = parsed.manifest.badLines;
     if (bad && rules.isBase) throw refusal('flawedManifest', rules, bad.line);
     return new ManifestSource(parsed, rules);
   } catch (error) {
-    throw error instanceof Stopped ? error : await explain(error, storage, ref, 'unreadable');
+    throw error instanceof Stopped ? error : await toJobError(error, storage, ref, 'unreadable');
   }
 }

@@ -1,14 +1,8 @@
 import type { FileRef } from '@/types';
-import { JobError } from '../failure';
-import type { Description, Storage } from '../ports';
+import type { Storage } from '../core/ports';
+import { describePick, storageGone } from '../files/reach';
 
-const gone = (ref: FileRef) => new JobError({ kind: 'storageGone', name: ref.displayName });
-
-export function describePick(storage: Storage, ref: FileRef): Promise<Description> {
-  return storage.describe(ref.uri).catch(() => Promise.reject(gone(ref)));
-}
-
-/** A picked folder, and the drive that it was on when the run began. */
+/** A picked folder, and the drive that it was on when the attempt began. */
 export class Root {
   private constructor(
     readonly storage: Storage,
@@ -22,6 +16,7 @@ export class Root {
 
   /** Tells one bad file from a removed drive, whose mount point may remain on another drive. */
   async assertPresent(): Promise<void> {
-    if ((await describePick(this.storage, this.ref)).drive !== this.drive) throw gone(this.ref);
+    if ((await describePick(this.storage, this.ref)).drive !== this.drive)
+      throw storageGone(this.ref);
   }
 }

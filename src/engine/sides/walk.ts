@@ -1,11 +1,11 @@
 import type { SkipReason } from '@/types';
-import { utf8 } from '../content';
-import type { JobControl } from '../control';
-import { faultOf, JobError } from '../failure';
-import { BATCH_SIZE, MAX_DEPTH, MAX_ENTRIES, MAX_LINE_BYTES } from '../limits';
+import type { JobControl } from '../core/control';
+import { faultOf, JobError } from '../core/errors';
+import { BATCH_SIZE, MAX_DEPTH, MAX_ENTRIES, MAX_LINE_BYTES } from '../core/limits';
+import { utf8 } from '../files/text';
 import { formatLine } from '../manifest/line';
-import { Queue } from '../queue';
-import type { Cursor } from '../sorting';
+import { Queue } from '../util/queue';
+import type { Cursor } from '../util/sorting';
 import { newEntry, type Entries, type Entry, type Source } from './entry';
 import { listFolder, type ListingRules } from './listing';
 

@@ -1,4 +1,4 @@
-import { formats } from '../format';
+import { formats } from '../common/format';
 
 const { count, number } = formats.en;
 
@@ -44,8 +44,8 @@ export const jobScreens = {
     share: 'Share output',
     verify: 'Verify',
     extendHint: 'Hash only what the folder has gained',
-    lists: { error: 'Skipped files', rightOnly: 'Files that are gone' },
-    status: { match: 'Kept', leftOnly: 'Hashed', rightOnly: 'Gone', error: 'Skipped' }
+    lists: { skipped: 'Skipped files', gone: 'Files that are gone' },
+    status: { kept: 'Kept', hashed: 'Hashed', gone: 'Gone', skipped: 'Skipped' }
   },
   results: {
     summary: 'Summary',

@@ -1,10 +1,9 @@
-import { MAX_DEPTH, MAX_ENTRIES } from '@/engine/limits';
-import { formats } from '../format';
-import { isAlgorithm, type Causes, type LineProblems, type Sentences } from '../sentences';
+import { MAX_DEPTH, MAX_ENTRIES } from '@/engine';
+import { formats } from '../common/format';
+import type { Causes, Sentences } from '../common/sentences';
+import { manifests } from './manifests';
 
 const { count, dateAndTime, number, plural } = formats.en;
-
-const MANIFEST = { left: 'Left manifest', right: 'Right manifest' };
 
 const cause: Causes = {
   unreadable: 'could not be read',
@@ -15,23 +14,6 @@ const cause: Causes = {
   badName: 'has a name that is not valid UTF-8 or cannot be part of a path',
   duplicateName: 'shares its name with another item in the same folder',
   parentUnlisted: 'lies in a folder that could not be listed'
-};
-
-const LINE: LineProblems = {
-  malformed: 'is not a checksum line',
-  encoding: 'is not UTF-8. Save the manifest as UTF-8',
-  noName: 'has a checksum but no file name',
-  badEscape: 'has a backslash escape that checksum tools do not write',
-  carriageReturns: 'holds several lines that end in CR alone. Save the manifest with LF or CRLF'
-};
-
-const FILE = {
-  unfinished: 'The job that was writing it did not finish',
-  malformed: 'No line has a SHA-256 checksum and a file name',
-  encoding: 'It is not UTF-8 text',
-  noName: 'The checksum has no file name',
-  badEscape: 'Its names have backslash escapes that checksum tools do not write',
-  carriageReturns: 'Its lines end in CR alone, not in LF or CRLF'
 };
 
 export const sentences: Sentences = {
@@ -45,22 +27,7 @@ export const sentences: Sentences = {
     duplicate: ({ path }) => `no copy of its own on the right; it duplicates ${path}`
   },
   notice: {
-    badLine: ({ side, line, problem }) =>
-      `${MANIFEST[side]}: line ${line} ${isAlgorithm(problem) ? `looks like ${problem}, not SHA-256` : LINE[problem]}.`,
-    moreBadLines: notice =>
-      `${MANIFEST[notice.side]}: ${count(notice.count, 'more line is', 'more lines are')} malformed.`,
-    duplicate: ({ side, path, lines }) =>
-      `${MANIFEST[side]}: lines ${lines[0]} and ${lines[1]} are duplicates for ${path}. The last is used.`,
-    conflict: ({ side, path, lines }) =>
-      `${MANIFEST[side]}: lines ${lines[0]} and ${lines[1]} are duplicates with conflicting checksums for ${path}. The last is used.`,
-    moreDuplicates: notice =>
-      `${MANIFEST[notice.side]}: ${count(notice.count, 'more line is a duplicate', 'more lines are duplicates')}.`,
-    moreConflicts: notice =>
-      `${MANIFEST[notice.side]}: ${count(notice.count, 'more line conflicts', 'more lines conflict')}.`,
-    incompleteManifest: ({ side }) =>
-      `The ${side} manifest is incomplete: the job that wrote it was cancelled or skipped files.`,
-    signatureUnchecked: ({ side }) =>
-      `The ${side} manifest is signed. Its signature was not checked.`,
+    ...manifests.notice,
     leadingFolder: ({ prefixes }) =>
       Object.entries(prefixes)
         .filter(([, prefix]) => prefix)
@@ -69,7 +36,6 @@ export const sentences: Sentences = {
         .join(' '),
     deeperFolder: ({ side, prefix }) =>
       `On the ${side}, the files seem to be inside “${prefix}”. Pick that folder to line the sides up.`,
-    prefixStripped: ({ side, prefix }) => `The ${side} manifest was compared without “${prefix}”.`,
     hiddenLeftOut: notice =>
       `${count(notice.count, 'hidden file or folder was', 'hidden files or folders were')} left out.`,
     systemLeftOut: notice =>
@@ -80,6 +46,8 @@ export const sentences: Sentences = {
       'Both sides have the same names, sizes and times throughout, so this may be one folder or file picked twice. To rule that out, rename one of them and compare again.',
     mediaLocationDenied: () =>
       'Photo and video hashes may be wrong: without access to photo locations, Android can alter these files as they are read.',
+    browserLimits: () =>
+      'A browser hides links, unreadable folders and invalid names from Samesum, and reads a backslash in a folder’s name as a slash.',
     moved: ({ pairs, duplicates, noCopy, unchecked }) =>
       [
         noCopy + unchecked === 0
@@ -105,15 +73,12 @@ export const sentences: Sentences = {
         : '')
   },
   failure: {
+    ...manifests.failure,
     storageGone: 'Storage no longer available',
     diskFull: 'The drive is full',
     writeFailed: 'The file could not be written',
     unreadable: 'It could not be read',
-    notAManifest: 'Not a checksum manifest.',
-    lineTooLong: 'A manifest line is too long',
-    flawedManifest: 'This manifest cannot be extended',
     baseMisaligned: 'This manifest does not line up with the folder',
-    prefixCollision: 'That prefix cannot be stripped',
     outputChanged: 'The output file has changed',
     tooManyEntries: 'Too many files',
     tooDeep: 'Folders are nested too deeply',
@@ -124,19 +89,13 @@ export const sentences: Sentences = {
     unexpected: 'Something went wrong'
   },
   advice: {
+    ...manifests.advice,
     storageGone: ({ name }) => `Reconnect the drive that holds “${name}”.`,
     diskFull: ({ name }) => `There is no room for “${name}”. Free some space and try again.`,
     writeFailed: ({ name }) => `Check that “${name}” and its drive are not read-only or faulty.`,
     unreadable: ({ name }) => `Check that “${name}” still opens and that you have access to it.`,
-    notAManifest: ({ name, problem }) =>
-      `${isAlgorithm(problem) ? `These look like ${problem} checksums, not SHA-256` : FILE[problem]} (${name}).`,
-    lineTooLong: ({ name, line }) => `In “${name}”, line ${line} is over the limit of 64 KiB.`,
-    flawedManifest: ({ name, line }) =>
-      `In “${name}”, line ${line} is malformed or conflicts with another. Correct it first, so that no old checksum is lost.`,
     baseMisaligned: ({ name, prefix }) =>
       `The paths in “${name}” and in the folder differ by “${prefix}”. Use the folder that the manifest’s paths start from.`,
-    prefixCollision: ({ name, line }) =>
-      `Only some paths in “${name}” have it, and without it line ${line} would name the same file as another line.`,
     outputChanged: ({ name }) =>
       `Something else has written to “${name}”, so it was left as it is. Resume asks before replacing it.`,
     tooManyEntries: ({ name }) =>

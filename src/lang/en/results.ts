@@ -1,4 +1,5 @@
-import { formats } from '../format';
+import { formats } from '../common/format';
+import { report } from './report';
 
 const { count, number } = formats.en;
 
@@ -61,22 +62,5 @@ export const results = {
     mediaLocation:
       'Samesum needs access to photo locations to read files unaltered. Open it to resume.'
   },
-  report: {
-    title: 'Samesum comparison report',
-    fileName: (title: string) => `${title} report`,
-    unfinished: (state: string) =>
-      `UNFINISHED (${state}): this comparison did not reach its end, so it proves nothing about the other files.`,
-    field: (label: string, value: string) => `${label}: ${value}`,
-    bytes: (n: number) => count(n, 'byte', 'bytes'),
-    time: 'Time',
-    verdict: 'Verdict',
-    warnings: 'Warnings',
-    browserLimits:
-      'A browser hides links, unreadable folders and invalid names from Samesum, and reads a backslash in a folder’s name as a slash.',
-    differences: 'Differences',
-    allFiles: 'Files',
-    noDifferences: 'No differences.',
-    noneSoFar: 'No file differs among those compared.',
-    more: (n: number) => `${number(n)} more are in the text and JSON reports.`
-  }
+  report
 };

@@ -1,5 +1,5 @@
+import { formats } from '../common/format';
 import type { jobScreens as english } from '../en/jobScreens';
-import { formats } from '../format';
 
 const { count, number } = formats.fr;
 
@@ -47,8 +47,8 @@ export const jobScreens: typeof english = {
     share: 'Partager',
     verify: 'Vérifier',
     extendHint: 'Ne lire que ce qui s’est ajouté',
-    lists: { error: 'Fichiers ignorés', rightOnly: 'Fichiers disparus' },
-    status: { match: 'Conservé', leftOnly: 'Calculé', rightOnly: 'Disparu', error: 'Ignoré' }
+    lists: { skipped: 'Fichiers ignorés', gone: 'Fichiers disparus' },
+    status: { kept: 'Conservé', hashed: 'Calculé', gone: 'Disparu', skipped: 'Ignoré' }
   },
   results: {
     summary: 'Résumé',

@@ -1,5 +1,6 @@
+import { formats } from '../common/format';
 import type { results as english } from '../en/results';
-import { formats } from '../format';
+import { report } from './report';
 
 const { count, number } = formats.fr;
 
@@ -59,22 +60,5 @@ export const results: typeof english = {
     mediaLocation:
       'Samesum doit accéder à la position des photos pour les lire sans altération. Ouvrez-le pour reprendre.'
   },
-  report: {
-    title: 'Rapport de comparaison Samesum',
-    fileName: title => `Rapport ${title}`,
-    unfinished: state =>
-      `INACHEVÉ (${state})\u00a0: cette comparaison n’est pas allée à son terme et ne prouve rien pour les autres fichiers.`,
-    field: (label, value) => `${label}\u00a0: ${value}`,
-    bytes: n => count(n, 'octet', 'octets'),
-    time: 'Date',
-    verdict: 'Verdict',
-    warnings: 'Avertissements',
-    browserLimits:
-      'Un navigateur cache à Samesum les liens, les dossiers illisibles et les noms invalides, et lit la barre inverse d’un nom de dossier comme une barre oblique.',
-    differences: 'Différences',
-    allFiles: 'Fichiers',
-    noDifferences: 'Aucune différence.',
-    noneSoFar: 'Aucun des fichiers comparés ne diffère.',
-    more: n => `${count(n, 'autre figure', 'autres figurent')} dans les rapports texte et JSON.`
-  }
+  report
 };

@@ -1,7 +1,7 @@
-import type { AcceleratedHasher, Digest, FileToHash, HashRun, HashStep } from '@/engine/ports';
+import type { AcceleratedHasher, Digest, FileToHash, HashBatch, HashStep } from '@/engine';
 import { native, NativeStream, skipReason } from './native';
 
-function start(files: FileToHash[]): HashRun {
+function start(files: FileToHash[]): HashBatch {
   const remaining = files.map(({ uri }) => ({ uri, stream: new NativeStream(), bytes: 0 }));
 
   function finish(bytes: number, digest: Digest): HashStep {
@@ -30,7 +30,7 @@ function start(files: FileToHash[]): HashRun {
 
 export const accelerated: AcceleratedHasher = {
   maxLanes: native.cores,
-  filesPerRun: 1,
+  filesPerBatch: 1,
   start,
   digestSample: bytes => native.hashBytes(bytes)
 };

@@ -1,4 +1,4 @@
-import type { Child } from '@/engine/ports';
+import type { Child } from '@/engine';
 import { inspect, list } from './listing';
 import { native } from './native';
 import {

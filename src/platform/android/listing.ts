@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { StorageError, type Child, type Description } from '@/engine/ports';
+import { StorageError, type Child, type Description } from '@/engine';
 import { attempt, native, type DocumentRow } from './native';
 import { documentUri, driveOf, isPrivate } from './uris';
 

@@ -1,4 +1,4 @@
-import { StorageError } from '@/engine/ports';
+import { StorageError } from '@/engine';
 import type { SkipReason } from '@/types';
 import { native } from '../../../modules/samesum-native';
 

@@ -1,5 +1,5 @@
 import { File, FileMode } from 'expo-file-system';
-import { CHUNK_BYTES, StorageError, type Reader } from '@/engine/ports';
+import { CHUNK_BYTES, StorageError, type Reader } from '@/engine';
 import { attempt, native, NativeStream } from './native';
 import { isOnVolume, isPrivate } from './uris';
 

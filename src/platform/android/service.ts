@@ -1,8 +1,8 @@
 import { AppState } from 'react-native';
 import type { JobService, JobStatus, ServiceEvent } from '@/store/ports';
-import * as announcements from './announcements';
 import { native } from './native';
-import * as ongoing from './ongoing';
+import * as progressNotification from './progressNotification';
+import * as resultNotification from './resultNotification';
 import { TimeLimit } from './timeLimit';
 
 /**
@@ -44,39 +44,43 @@ async function showWorking(status: JobStatus): Promise<void> {
   const starting = shown?.status.jobId !== status.jobId;
   if (starting) await native.keepAwake(true);
   try {
-    await ongoing.display(status);
+    await progressNotification.display(status);
   } catch (error) {
     // Android refuses to start a service from the background, and would freeze the job unseen.
     if (!shown && AppState.currentState !== 'active') {
       askToPause(status);
-      await ongoing.display({ ...status, working: false });
+      await progressNotification.display({ ...status, working: false });
     }
     throw error;
   }
   shown = { status, at };
   timeLimit.start();
-  if (starting) await Promise.all([ongoing.removePaused(), announcements.withdraw(status.jobId)]);
+  if (starting)
+    await Promise.all([
+      progressNotification.removePaused(),
+      resultNotification.withdraw(status.jobId)
+    ]);
 }
 
 async function rest(): Promise<void> {
   shown = null;
   timeLimit.stop();
-  await ongoing.stopService().finally(() => native.keepAwake(false));
+  await progressNotification.stopService().finally(() => native.keepAwake(false));
 }
 
 export const service: JobService = {
   show: status =>
     status.working
       ? inOrder(() => showWorking(status))
-      : inOrder(() => ongoing.display(status), rest),
+      : inOrder(() => progressNotification.display(status), rest),
 
-  stop: () => inOrder(ongoing.removePaused, rest),
+  stop: () => inOrder(progressNotification.removePaused, rest),
 
-  announce: message => inOrder(() => announcements.post(message)),
+  announce: message => inOrder(() => resultNotification.post(message)),
 
   listen(handler) {
     handle = handler;
-    ongoing.listen(dispatch);
-    announcements.listen(dispatch);
+    progressNotification.listen(dispatch);
+    resultNotification.listen(dispatch);
   }
 };

@@ -1,4 +1,4 @@
-import type { Storage } from '@/engine/ports';
+import type { Storage } from '@/engine';
 import { same } from './identity';
 import { describe, list } from './listing';
 import { read } from './reader';

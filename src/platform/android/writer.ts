@@ -1,5 +1,5 @@
 import { File, FileMode, type FileHandle } from 'expo-file-system';
-import { CHUNK_BYTES, type Writer } from '@/engine/ports';
+import { CHUNK_BYTES, type Writer } from '@/engine';
 import { attempt, native } from './native';
 import { isOnVolume } from './uris';
 

@@ -52,7 +52,6 @@ function print(name: string, html: string) {
 }
 
 export const documents: Documents = {
-  foldersAreSnapshots: true,
   async pickFolder() {
     warmUp();
     const files = await choose('folder');

@@ -1,13 +1,16 @@
 import { createSHA256, sha256 } from 'hash-wasm';
-import { CHUNK_BYTES, type HashStep } from '@/engine/ports';
+import type { HashStep } from '@/engine';
 import { faultOf } from './fault';
 
-/** `files` starts a new run; a null among them is a file that is out of reach. */
+/** `files` starts a new batch; a null among them is a file that is out of reach. */
 export type Question = { files?: (File | null)[]; ms: number } | { sample: Uint8Array };
 export type Answer = { value: HashStep | string } | { error: string };
 
+// Not the engine's constant: Metro would put the whole engine into each worker.
+const CHUNK_BYTES = 1024 * 1024;
+
 const digest = createSHA256();
-let run: AsyncGenerator<HashStep, void> | undefined;
+let batch: AsyncGenerator<HashStep, void> | undefined;
 let spare: ArrayBuffer | undefined;
 
 async function* chunksOf(file: File) {
@@ -57,11 +60,11 @@ async function* hashAll(files: (File | null)[]): AsyncGenerator<HashStep, void> 
 
 async function answer(question: Question) {
   if ('sample' in question) return sha256(question.sample);
-  if (question.files) run = hashAll(question.files);
+  if (question.files) batch = hashAll(question.files);
   const step: HashStep = { bytes: 0, digests: [] };
   const deadline = performance.now() + question.ms;
   do {
-    const part = (await run?.next())?.value;
+    const part = (await batch?.next())?.value;
     if (!part) break;
     step.bytes += part.bytes;
     step.digests.push(...part.digests);

@@ -1,4 +1,4 @@
-import type { AcceleratedHasher, HashStep } from '@/engine/ports';
+import type { AcceleratedHasher, HashStep } from '@/engine';
 import type { Answer, Question } from './hashWorker';
 import { fileAt } from './picks';
 
@@ -6,7 +6,7 @@ const LANES = Math.min(navigator.hardwareConcurrency, 8);
 /** Enough for two drives. */
 const WORKERS = 2 * LANES;
 
-/** A run has a worker to itself, so a run that the engine rests never holds up another. */
+/** A batch has a worker to itself, so a batch that the engine rests never holds up another. */
 const idle: Worker[] = [];
 
 const newWorker = () => new Worker(new URL('./hashWorker', window.location.href));
@@ -28,7 +28,7 @@ function ask<Value extends HashStep | string>(worker: Worker, question: Question
 
 export const accelerated: AcceleratedHasher = {
   maxLanes: LANES,
-  filesPerRun: 64,
+  filesPerBatch: 64,
 
   start(wanted) {
     const worker = hire();

@@ -1,5 +1,5 @@
 import { delMany, get, keys, set } from 'idb-keyval';
-import { StorageError } from '@/engine/ports';
+import { StorageError } from '@/engine';
 import type { FileRef, FolderRef } from '@/types';
 import { openTable } from './database';
 
@@ -65,7 +65,7 @@ export function addFolder(displayName: string, files: File[]): FolderRef {
     parents.reduce(enter, root).files.push(position);
   });
   picks.set(uri, { displayName, files, folders });
-  return { uri, displayName };
+  return { uri, displayName, listedAt: Date.now() };
 }
 
 export async function createFile(name: string): Promise<FileRef> {

@@ -1,5 +1,4 @@
-import { nextTask } from '@/engine/nextTask';
-import { CHUNK_BYTES, StorageError, type Child, type Storage } from '@/engine/ports';
+import { CHUNK_BYTES, nextTask, StorageError, type Child, type Storage } from '@/engine';
 import { faultOf } from './fault';
 import { fileAt, fileUri, folderAt, pickAt, replaceFile, rootOf } from './picks';
 

@@ -1,12 +1,12 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { Image, StyleSheet, View } from 'react-native';
-import { Aside } from '@/components/Aside';
 import { IconButton } from '@/components/Button';
+import { Caption } from '@/components/Caption';
 import { Card } from '@/components/Card';
 import { TabPage } from '@/components/TabPage';
 import { Text } from '@/components/Text';
-import { useWords } from '@/components/words';
+import { useWords } from '@/hooks/useWords';
 import type { ScreenWords } from '@/lang/screens';
 import { radius, size, space } from '@/theme';
 import icon from '../../../assets/icons/icon.png';
@@ -18,7 +18,7 @@ function Identity() {
     <View style={styles.identity}>
       <Image source={icon} aria-hidden style={styles.icon} />
       <Text variant="headline">{name}</Text>
-      <Aside>{t.settings.version(version)}</Aside>
+      <Caption>{t.settings.version(version)}</Caption>
     </View>
   );
 }

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { Group } from '@/components/Card';
 import { Dialog } from '@/components/Overlay';
 import { ActionRow } from '@/components/Row';
-import { useWords } from '@/components/words';
-import { clearHistory, isClearable, selectJobs, useAppDispatch, useAppSelector } from '@/store';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useWords } from '@/hooks/useWords';
+import { clearHistory, isClearable, selectJobs } from '@/store';
 
 function Question({ onDismiss }: { onDismiss(): void }) {
   const { settings: text } = useWords();

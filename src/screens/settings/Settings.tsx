@@ -4,8 +4,9 @@ import { ActionRow, Row, SwitchRow } from '@/components/Row';
 import { Segments } from '@/components/Segments';
 import { TabPage } from '@/components/TabPage';
 import { Text } from '@/components/Text';
-import { useWords } from '@/components/words';
-import { settingsChanged, useAppDispatch, useAppSelector } from '@/store';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useWords } from '@/hooks/useWords';
+import { settingsChanged } from '@/store';
 import type { Settings as Values } from '@/types';
 import { ClearHistory } from './ClearHistory';
 

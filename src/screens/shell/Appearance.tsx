@@ -11,8 +11,9 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { Platform, useColorScheme } from 'react-native';
-import { PaletteContext } from '@/components/palette';
-import { selectLanguage, useAppSelector } from '@/store';
+import { PaletteContext } from '@/hooks/usePalette';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectLanguage } from '@/store';
 import { font, palettes } from '@/theme';
 
 const fonts = {

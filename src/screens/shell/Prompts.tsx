@@ -2,9 +2,10 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { Dialog, type DialogProps } from '@/components/Overlay';
 import { shortened } from '@/components/shortened';
-import { useWords } from '@/components/words';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useWords } from '@/hooks/useWords';
 import { printable } from '@/lang';
-import { answerPrompt, useAppDispatch, useAppSelector, type Answer, type Prompt } from '@/store';
+import { answerPrompt, type Answer, type Prompt } from '@/store';
 
 /** Shows the store's questions, over whichever screen is open. */
 export function Prompts() {

@@ -3,19 +3,18 @@ import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'react-redux';
-import { lookOf } from '@/components/looks';
-import { openJob } from '@/components/navigation';
+import { jobStyle } from '@/components/statusStyles';
+import { openJob } from '@/hooks/useJobStarter';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
   requestedJobOpened,
   selectJob,
   selectReady,
   selectRunningJob,
-  useAppDispatch,
-  useAppSelector,
   type RootState
 } from '@/store';
+import { Opening } from './FallbackScreens';
 import { Prompts } from './Prompts';
-import { Opening } from './Trouble';
 
 function useVerdictHaptic() {
   const store = useStore<RootState>();
@@ -26,7 +25,7 @@ function useVerdictHaptic() {
       runningId = selectRunningJob(store.getState())?.id ?? null;
       if (job?.state !== 'completed' && job?.state !== 'failed') return;
       const { Success, Warning } = NotificationFeedbackType;
-      void notificationAsync(lookOf(job).tone === 'primary' ? Success : Warning);
+      void notificationAsync(jobStyle(job).tone === 'primary' ? Success : Warning);
     });
   }, [store]);
 }

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { NativeTabs } from 'expo-router/native-tabs';
-import { usePalette } from '@/components/palette';
-import { useWords } from '@/components/words';
+import { usePalette } from '@/hooks/usePalette';
+import { useWords } from '@/hooks/useWords';
 import { font } from '@/theme';
 import { tabs } from './tabs';
 

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
-import { usePalette } from '@/components/palette';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
-import { useWords } from '@/components/words';
+import { usePalette } from '@/hooks/usePalette';
+import { useWords } from '@/hooks/useWords';
 import { radius, space } from '@/theme';
 import { tabs } from './tabs';
 

@@ -1,4 +1,4 @@
-import { jobIcons } from '@/components/looks';
+import { jobIcons } from '@/components/statusStyles';
 
 export const tabs = [
   { route: 'index', word: 'hash', icon: jobIcons.hash },

@@ -1,15 +1,13 @@
 import { persistReducer, type PersistedState } from 'redux-persist';
-import { Signal } from '@/engine/signal';
-import { isUnderWay } from '@/engine/job';
+import { isUnderWay, Signal } from '@/engine';
 import type { Job } from '@/types';
-import { jobsSlice, type JobsById } from '../jobs/slice';
-import type { KeyValueStore } from '../ports';
-import { settingsSlice } from '../settings';
+import type { Platform } from '../ports';
+import { jobsSlice, type JobsById } from '../state/jobs';
+import type { HistoryTrouble } from '../state/session';
+import { settingsSlice } from '../state/settings';
 import { KEY_PREFIX } from './keys';
 import { StoredJobs } from './storedJobs';
 import type { StoredPages } from './storedPages';
-
-export type HistoryTrouble = 'unread' | 'unsaved' | null;
 
 interface Hooks {
   troubled(trouble: HistoryTrouble): void;
@@ -34,7 +32,8 @@ function parseSettings(text: string | null): object {
  * Connects redux-persist to the key-value store. Left to itself, redux-persist answers a failed or
  * slow read by storing the initial state, so here a read has no time-out and waits to be retried.
  */
-export function createPersistence(rows: KeyValueStore, pages: StoredPages, hooks: Hooks) {
+export function createPersistence(platform: Platform, pages: StoredPages, hooks: Hooks) {
+  const rows = platform.history;
   const storedJobs = new StoredJobs(rows, pages, hooks.jobExists);
   const retried = new Signal();
   const failedSaves = new Map<string, () => Promise<void>>();
@@ -86,7 +85,7 @@ export function createPersistence(rows: KeyValueStore, pages: StoredPages, hooks
   const jobs = configFor<{ byId: JobsById }>(
     'jobs',
     async () => {
-      const loaded = Object.entries(await storedJobs.load());
+      const loaded = Object.entries(await storedJobs.load(platform.notices));
       return { byId: Object.fromEntries(loaded.map(([id, job]) => [id, interrupted(job)])) };
     },
     ({ byId }) => storedJobs.save(byId)

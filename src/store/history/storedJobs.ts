@@ -1,19 +1,18 @@
-import { refsOf } from '@/engine/job';
-import { splitLogId } from '@/engine/log/ref';
-import type { Job } from '@/types';
-import type { JobsById } from '../jobs/slice';
+import pLimit from 'p-limit';
+import { splitLogId } from '@/engine';
+import type { HostNotice, Job } from '@/types';
 import type { KeyValueStore } from '../ports';
-import { Turns } from '../turns';
+import type { JobsById } from '../state/jobs';
+import { decodeJob } from './jobFormat';
 import { JOB_PREFIX, jobKey } from './keys';
 import type { StoredPages } from './storedPages';
 
-function parseJob(key: string, text: string | null): Job | null {
+function parseJob(key: string, text: string | null, hostNotices: HostNotice[]): Job | null {
   try {
-    const job = JSON.parse(text ?? '') as Job;
-    const whole = job.counts && job.log.id && job.notices && refsOf(job).every(ref => ref.uri);
-    if (whole && jobKey(job.id) === key) return job;
+    const job = decodeJob(text ?? '', hostNotices);
+    if (jobKey(job.id) === key) return job;
   } catch {
-    // Reported below, like a record that parses and is not a job.
+    // Reported below, like a record under another job's key.
   }
   console.warn(`${key} is damaged, and is left as it is`);
   return null;
@@ -26,7 +25,7 @@ function parseJob(key: string, text: string | null): Job | null {
 export class StoredJobs {
   private readonly stored = new Map<string, Job>();
   private readonly damagedKeys = new Set<string>();
-  private readonly turns = new Turns();
+  private readonly oneAtATime = pLimit(1);
   private sweepDue = true;
 
   constructor(
@@ -35,10 +34,10 @@ export class StoredJobs {
     private readonly exists: (jobId: string) => boolean
   ) {}
 
-  async load(): Promise<JobsById> {
+  async load(hostNotices: HostNotice[]): Promise<JobsById> {
     const keys = (await this.rows.getAllKeys()).filter(key => key.startsWith(JOB_PREFIX));
     for (const [key, text] of keys.length > 0 ? await this.rows.multiGet(keys) : []) {
-      const job = parseJob(key, text);
+      const job = parseJob(key, text, hostNotices);
       if (job) this.stored.set(job.id, job);
       else this.damagedKeys.add(key);
     }
@@ -47,7 +46,7 @@ export class StoredJobs {
 
   /** Stores what differs from the stored rows, so each call also retries what failed before. */
   save(jobs: JobsById): Promise<void> {
-    return this.turns.take(async () => {
+    return this.oneAtATime(async () => {
       // Removing comes first, since it makes the room that a full store needs.
       await this.removeDeleted(jobs);
       await this.sweep();
@@ -74,7 +73,7 @@ export class StoredJobs {
     }
     for (const job of covered) this.stored.set(job.id, job);
     this.sweepDue ||= covered.some(
-      job => job.state !== 'running' && splitLogId(job.log.id).run > 1
+      job => job.state !== 'running' && splitLogId(job.log.id).attempt > 1
     );
     if (covered.length < changed.length)
       throw new Error('A job is waiting for its results to be stored');
@@ -86,14 +85,16 @@ export class StoredJobs {
     return unstored;
   }
 
-  /** Frees the pages of deleted jobs, and of runs that a later run has overtaken. */
+  /** Frees the pages of deleted jobs, and of attempts that a later attempt has overtaken. */
   private async sweep(): Promise<void> {
     if (!this.sweepDue) return;
     await this.pages.remove(logId => {
-      const { jobId, run } = splitLogId(logId);
+      const { jobId, attempt } = splitLogId(logId);
       const job = this.stored.get(jobId);
       if (!job) return !this.exists(jobId) && !this.damagedKeys.has(jobKey(jobId));
-      return run < splitLogId(job.log.id).run && !job.earlierLogs.some(log => log.id === logId);
+      return (
+        attempt < splitLogId(job.log.id).attempt && !job.earlierLogs.some(log => log.id === logId)
+      );
     });
     this.sweepDue = false;
   }

@@ -1,19 +1,19 @@
-import { breathe } from '@/engine/breathe';
-import type { PageStore } from '@/engine/ports';
+import pLimit from 'p-limit';
+import QuickLRU from 'quick-lru';
+import { yieldToUi, type PageStore } from '@/engine';
 import type { Result } from '@/types';
 import type { KeyValueStore } from '../ports';
-import { Turns } from '../turns';
 import { logIdOf, pageKey } from './keys';
 import { decodePage, encodePage } from './pageFormat';
 
 /** Pages kept decoded after they are stored, so that an open screen need not read them back. */
-const RECENT_PAGES = 40;
+const RECENT_PAGES = 24;
 
 /** Result logs on the key-value store, a page a row. A page stays in memory until it is stored. */
 export class StoredPages implements PageStore {
   private readonly unstored = new Map<string, Result[]>();
-  private readonly recent = new Map<string, Result[]>();
-  private readonly turns = new Turns();
+  private readonly recent = new QuickLRU<string, Result[]>({ maxSize: RECENT_PAGES });
+  private readonly oneAtATime = pLimit(1);
 
   constructor(private readonly rows: KeyValueStore) {}
 
@@ -35,14 +35,14 @@ export class StoredPages implements PageStore {
   }
 
   flush(logId: string): Promise<number> {
-    return this.turns.take(async () => {
+    return this.oneAtATime(async () => {
       const due = [...this.unstored].filter(([key]) => logIdOf(key) === logId);
       let left = due.length;
       try {
         for (const [key, results] of due) {
           await this.rows.multiSet([[key, encodePage(results)]]);
           this.markStored(key, results);
-          if (--left > 0) await breathe();
+          if (--left > 0) await yieldToUi();
         }
       } catch (error) {
         console.warn('Could not store results', error);
@@ -56,7 +56,7 @@ export class StoredPages implements PageStore {
       const logId = logIdOf(key);
       return logId !== null && isObsolete(logId);
     };
-    return this.turns.take(async () => {
+    return this.oneAtATime(async () => {
       for (const held of [this.unstored, this.recent]) {
         for (const key of [...held.keys()].filter(matches)) held.delete(key);
       }
@@ -68,7 +68,5 @@ export class StoredPages implements PageStore {
   private markStored(key: string, results: Result[]): void {
     if (this.unstored.get(key) === results) this.unstored.delete(key);
     this.recent.set(key, results);
-    const [oldest] = this.recent.keys();
-    if (this.recent.size > RECENT_PAGES) this.recent.delete(oldest);
   }
 }

@@ -1,57 +1,13 @@
-import { PAGE_SIZE } from '@/engine/log/ref';
-import { nameOf, parentOf } from '@/engine/paths';
-import { noCounts } from '@/engine/scan/tally';
-import { STATUSES_BY_GRAVITY } from '@/engine/verdict';
+import { nameOf, noCounts, PAGE_SIZE, parentOf, STATUSES_BY_GRAVITY } from '@/engine';
 import type { Counts, Status } from '@/types';
-
-/** What the tree needs of one page of results. The rest is read when a file is opened. */
-export interface Outline {
-  paths: string[];
-  statuses: Status[];
-  /** Each of those once, so that a filter can pass over the page. */
-  distinct: Status[];
-  /** By row: the path on the other side that has the same content. */
-  partners: Record<number, string>;
-  /** False for the last page of a log, which may grow. */
-  final: boolean;
-}
-
-export type Filter = 'differences' | 'all' | Status;
+import type { Filter, Results } from '../state/results';
+import type { FolderRow, PageOutline, RowList, Span } from '../state/rows';
 
 const passes = (filter: Filter, status: Status) =>
   filter === 'differences' ? status !== 'match' : filter === 'all' || filter === status;
 
-export const hasRowsFor = (filter: Filter, page: Outline) =>
+const hasRowsFor = (filter: Filter, page: PageOutline) =>
   page.distinct.some(status => passes(filter, status));
-
-interface RowBase {
-  path: string;
-  name: string;
-  depth: number;
-  /** For a folder, the worst status among what it shows. */
-  status: Status;
-}
-
-export interface FolderRow extends RowBase {
-  kind: 'folder';
-  open: boolean;
-  /** How many results it shows, at any depth. */
-  count: number;
-}
-
-export interface FileRow extends RowBase {
-  kind: 'file';
-  /** For `loadResult`. */
-  address: number;
-  sameContentAs: string | null;
-}
-
-export type Row = FolderRow | FileRow;
-
-export interface Rows {
-  length: number;
-  at(index: number): Row;
-}
 
 /** The folders that hold the first this many results start open. */
 const OPEN_FOR = 12;
@@ -61,6 +17,7 @@ class Folder {
   readonly children: (Folder | number[])[] = [];
   readonly counts: Counts = noCounts();
   count = 0;
+  private row: FolderRow | null = null;
 
   constructor(
     readonly path: string,
@@ -68,13 +25,15 @@ class Folder {
     readonly depth: number,
     readonly startsOpen: boolean
   ) {}
-}
 
-/** Consecutive rows: a folder's own, or a run of the files in it. */
-interface Span {
-  start: number;
-  folder: Folder;
-  files: number[] | null;
+  toRow(open: boolean): FolderRow {
+    const { path, depth, counts, count } = this;
+    if (this.row?.count === count && this.row.open === open) return this.row;
+    const status = STATUSES_BY_GRAVITY.find(candidate => counts[candidate] > 0) ?? 'match';
+    // An absolute path's first folder has no name.
+    const name = nameOf(path).slice(0, -1) || '/';
+    return (this.row = { kind: 'folder', path, name, depth, status, open, count });
+  }
 }
 
 /**
@@ -88,27 +47,33 @@ export class ResultTree {
   private row = 0;
   private readonly needles: string[];
 
-  constructor(
-    private readonly filter: Filter,
-    query: string
-  ) {
-    const needle = query.trim().toLowerCase();
+  constructor(readonly view: Results['view']) {
+    const needle = view.query.trim().toLowerCase();
     // A Mac stores accents apart from their letters, and a keyboard types them together.
     this.needles = needle ? [...new Set([needle.normalize('NFC'), needle.normalize('NFD')])] : [];
   }
 
-  /** Takes in the results that are new since the last call, up to `pageCount` pages. */
-  extend(pages: Outline[], pageCount: number): void {
-    while (this.page < pageCount) {
-      if (hasRowsFor(this.filter, pages[this.page])) this.addRows(pages[this.page]);
+  hasAll(pages: PageOutline[]): boolean {
+    return this.page >= pages.length - 1 && this.row >= (pages[this.page]?.paths.length ?? 0);
+  }
+
+  /** Takes in the results that are new since the last call, from `most` pages that have rows. */
+  extend(pages: PageOutline[], most: number): void {
+    for (let taken = 0; taken < most && this.page < pages.length;) {
+      const page = pages[this.page];
+      if (hasRowsFor(this.view.filter, page)) {
+        this.addRows(page);
+        taken++;
+      }
+      this.row = page.paths.length;
       // The last page may still grow.
-      if (this.page === pageCount - 1) return;
+      if (this.page === pages.length - 1) return;
       this.page++;
       this.row = 0;
     }
   }
 
-  rows(pages: Outline[], opened: Record<string, boolean>): Rows {
+  rows(pages: PageOutline[], opened: Record<string, boolean>): RowList {
     const isOpen = (folder: Folder) => opened[folder.path] ?? folder.startsOpen;
     const spans: Span[] = [];
     let length = 0;
@@ -119,29 +84,23 @@ export class ResultTree {
       if (child === undefined) {
         levels.pop();
       } else if (child instanceof Folder) {
-        spans.push({ start: length++, folder: child, files: null });
+        spans.push({ start: length++, folder: child.toRow(isOpen(child)) });
         if (isOpen(child)) levels.push({ folder: child, next: 0 });
       } else {
-        spans.push({ start: length, folder: level.folder, files: child });
+        spans.push({ start: length, depth: level.folder.depth + 1, files: child });
         length += child.length;
       }
     }
-
-    const at = (index: number): Row => {
-      const { start, folder, files } = spanAt(spans, index);
-      return files
-        ? fileRow(pages, files[index - start], folder)
-        : folderRow(folder, isOpen(folder));
-    };
-    return { length, at };
+    return { length, spans, pages };
   }
 
-  private addRows({ paths, statuses }: Outline): void {
+  private addRows({ paths, statuses }: PageOutline): void {
+    const { filter } = this.view;
     let added = noCounts();
     let count = 0;
     for (; this.row < paths.length; this.row++) {
       const status = statuses[this.row];
-      if (!passes(this.filter, status)) continue;
+      if (!passes(filter, status)) continue;
       const path = paths[this.row];
       if (this.needles.length > 0 && !this.isFound(path.toLowerCase())) continue;
       const parent = parentOf(path);
@@ -185,35 +144,4 @@ export class ResultTree {
     }
     this.folder = folder;
   }
-}
-
-function spanAt(spans: Span[], index: number): Span {
-  let low = 0;
-  for (let high = spans.length - 1; low < high;) {
-    const middle = (low + high + 1) >> 1;
-    if (spans[middle].start <= index) low = middle;
-    else high = middle - 1;
-  }
-  return spans[low];
-}
-
-function folderRow({ path, depth, counts, count }: Folder, open: boolean): FolderRow {
-  const status = STATUSES_BY_GRAVITY.find(candidate => counts[candidate] > 0) ?? 'match';
-  // An absolute path's first folder has no name.
-  const name = nameOf(path).slice(0, -1) || '/';
-  return { kind: 'folder', path, name, depth, status, open, count };
-}
-
-function fileRow(pages: Outline[], address: number, folder: Folder): FileRow {
-  const { paths, statuses, partners } = pages[Math.floor(address / PAGE_SIZE)];
-  const row = address % PAGE_SIZE;
-  return {
-    kind: 'file',
-    path: paths[row],
-    name: nameOf(paths[row]),
-    depth: folder.depth + 1,
-    status: statuses[row],
-    address,
-    sameContentAs: partners[row] ?? null
-  };
 }

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { JobScreen } from '@/screens/job/JobScreen';
+import { JobScreen } from '@/screens/JobScreen';
 
 export default function JobPage() {
   const { id } = useLocalSearchParams<{ id: string }>();

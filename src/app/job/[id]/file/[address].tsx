@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { FileDetail } from '@/screens/job/file/FileDetail';
+import { FileScreen } from '@/screens/FileScreen';
 
 export default function FilePage() {
   const { id, address } = useLocalSearchParams<{ id: string; address: string }>();
-  return <FileDetail id={id} address={Number(address)} />;
+  return <FileScreen id={id} address={Number(address)} />;
 }

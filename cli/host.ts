@@ -1,0 +1,45 @@
+import { statSync, type Stats } from 'node:fs';
+import { join } from 'node:path';
+import { getSystemErrorMap } from 'node:util';
+import { chooseHasher, JobControl, scanJob, type Host } from '@/engine';
+import type { FileRef, Job } from '@/types';
+import { nodeHasher } from './node/hasher';
+import { memoryPages } from './node/pages';
+import { nodeStorage } from './node/storage';
+import { Threads } from './node/threads';
+import { clearProgress, Refusal, showProgress } from './terminal';
+
+export const refTo = (path: string): FileRef => ({ uri: path, displayName: path });
+
+/** Turns a failed look at a path into a line such as "photos: no such file or directory". */
+export function atPath<Value>(path: string, look: (path: string) => Value): Value {
+  try {
+    return look(path);
+  } catch (error) {
+    const { errno = 0, message } = error as NodeJS.ErrnoException;
+    throw new Refusal(`${path}: ${getSystemErrorMap().get(errno)?.[1] ?? message}`);
+  }
+}
+
+export const inspect = (path: string): Stats => atPath(path, () => statSync(path));
+
+export async function openHost(): Promise<Host> {
+  const threads = new Threads(join(__dirname, 'worker.js'));
+  const storage = nodeStorage(threads);
+  return {
+    storage,
+    hasher: await chooseHasher(nodeHasher(threads), storage),
+    pages: memoryPages()
+  };
+}
+
+/** Runs a job with a progress line. Ctrl-C cancels it, and a second one ends the process. */
+export async function runInTerminal<Kind extends Job>(job: Kind, host: Host): Promise<Kind> {
+  const control = new JobControl();
+  const cancel = () => control.cancel();
+  process.once('SIGINT', cancel).once('SIGTERM', cancel);
+  const { progress, ...ending } = await scanJob(job, host, control, showProgress);
+  process.off('SIGINT', cancel).off('SIGTERM', cancel);
+  clearProgress();
+  return { ...job, ...progress, ...ending, updatedAt: Date.now() };
+}

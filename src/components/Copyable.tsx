@@ -1,0 +1,53 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWords } from '@/hooks/useWords';
+import { space } from '@/theme';
+import { IconButton } from './Button';
+import { layout } from './layout';
+import { Text } from './Text';
+
+const CONFIRMATION_MS = 2000;
+
+interface Props {
+  label: string;
+  spoken: string;
+  value: string;
+  shown: string;
+}
+
+export function Copyable({ label, spoken, value, shown }: Props) {
+  const t = useWords();
+  const [copied, setCopied] = useState(false);
+  useEffect(() => {
+    if (!copied) return;
+    const timer = setTimeout(() => setCopied(false), CONFIRMATION_MS);
+    return () => clearTimeout(timer);
+  }, [copied]);
+
+  return (
+    <View>
+      <View style={[layout.line, styles.heading]}>
+        <Text variant="label" tone="quiet" style={layout.fill}>
+          {label}
+        </Text>
+        <Text variant="tag" tone="primary" aria-live="polite">
+          {copied && t.file.copied}
+        </Text>
+        <IconButton
+          icon={copied ? 'checkmark' : 'copy-outline'}
+          tone="primary"
+          bare
+          label={spoken}
+          onPress={async () => setCopied(await setStringAsync(value))}
+        />
+      </View>
+      <Text variant="mono">{shown}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The button's target reaches into the space around its line.
+  heading: { marginVertical: -space.m, marginRight: -space.m, zIndex: 1 }
+});

@@ -1,0 +1,116 @@
+import type { Result, SkipReason } from '@/types';
+
+/** Files are read and hashed this many bytes at a time. */
+export const CHUNK_BYTES = 1024 * 1024;
+
+/** What a host throws when it knows the reason. Any other error counts as `unreadable`. */
+export class StorageError extends Error {
+  constructor(
+    readonly fault: SkipReason | 'full',
+    message: string = fault
+  ) {
+    super(message);
+  }
+}
+
+export interface Stamp {
+  /** Null when unknown, never 0. */
+  size: number | null;
+  /** Milliseconds since 1970; null when unknown. */
+  modified: number | null;
+}
+
+export interface Child extends Stamp {
+  name: string;
+  uri: string;
+  /** `special`: a link, device or pipe. `badName`: a name that is not valid text. */
+  kind: 'file' | 'folder' | 'special' | 'badName';
+}
+
+export interface Description extends Stamp {
+  /** Equal for documents on one physical drive: the volume, else the provider, else the pick. */
+  drive: string;
+}
+
+export interface Reader {
+  /** The next 1 to CHUNK_BYTES bytes, never padded, the caller's to keep; null at the end. */
+  next(): Promise<Uint8Array | null>;
+  /** Never throws. */
+  close(): void;
+}
+
+export interface Writer {
+  write(bytes: Uint8Array): Promise<void>;
+  /** Resolves once the bytes are on the drive and the file is closed. */
+  commit(): Promise<void>;
+  /** Gives up after a failed write or commit. Never rejects. */
+  abort(): Promise<void>;
+}
+
+/** The user's files. `test/contract/storage.ts` holds every host to these duties. */
+export interface Storage {
+  /** Every child, in any order. Rejects rather than return a short or empty list. */
+  list(folderUri: string): Promise<Child[]>;
+  /** Asks the drive afresh, with the stamp that `list` gives. Rejects if it is out of reach. */
+  describe(uri: string): Promise<Description>;
+  read(fileUri: string): Promise<Reader>;
+  /** Replaces the file's whole content. */
+  write(fileUri: string): Promise<Writer>;
+  /** Whether two URIs name one file or folder; null when they may and the host cannot tell. */
+  same(uri: string, otherUri: string): Promise<boolean | null>;
+}
+
+export interface FileToHash {
+  uri: string;
+  size: number | null;
+}
+
+/** `bytes` is the number really read, up to the end of the file. */
+export type Digest = { hash: string; bytes: number } | { fault: SkipReason };
+
+export interface HashStep {
+  /** Bytes read in this step. */
+  bytes: number;
+  /** The files that this step finished, in the order given. */
+  digests: Digest[];
+}
+
+/**
+ * Hashing that moves only when asked, so the engine can show progress inside a file and rest a
+ * lane that slows a drive down. Each file is opened once and stays open between steps.
+ */
+export interface HashBatch {
+  /** Reads at least one chunk, and goes on for about `ms`. A bad file is a fault, not a rejection. */
+  advance(ms: number): Promise<HashStep>;
+  /** Called once, finished or not. A step under way settles within a chunk. Never throws. */
+  close(): void;
+}
+
+export interface Hasher {
+  /** The most batches that can usefully advance at once. */
+  maxLanes: number;
+  /** The most small files in one batch: above 1 where a call costs more than a small file does. */
+  filesPerBatch: number;
+  start(files: FileToHash[]): HashBatch;
+}
+
+export interface AcceleratedHasher extends Hasher {
+  /** Hashes bytes with the digest that `start` uses, to be checked against crypto-es. */
+  digestSample(bytes: Uint8Array): Promise<string>;
+}
+
+/** Where result logs are kept. */
+export interface PageStore {
+  /** Adds or replaces a page. `get` returns it from now on, stored yet or not. */
+  put(logId: string, page: number, results: Result[]): void;
+  /** Null for a page that is missing or damaged. */
+  get(logId: string, page: number): Promise<Result[] | null>;
+  /** Stores what was put, and resolves with how many of this log's pages could not be stored. */
+  flush(logId: string): Promise<number>;
+}
+
+export interface Host {
+  storage: Storage;
+  hasher: Hasher;
+  pages: PageStore;
+}

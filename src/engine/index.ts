@@ -1,0 +1,30 @@
+// The engine's one entry point. Nothing outside this folder imports any other file of it.
+
+export { JobControl } from './core/control';
+export { failureOf, faultOf, JobError } from './core/errors';
+export { MAX_DEPTH, MAX_ENTRIES } from './core/limits';
+export * from './core/ports';
+export { holdsText } from './files/compare';
+export { describePick, isReachable } from './files/reach';
+export type { TextChunks } from './files/text';
+export { writeText } from './files/write';
+export { chooseHasher } from './hashing/choose';
+export { portableHasher } from './hashing/portable';
+export type { JobPick } from './job/kind';
+export * from './job/notices';
+export { fromScratch, newJob } from './job/record';
+export * from './job/state';
+export * from './kinds';
+export * from './kinds/compare/outcome';
+export { hashOutput } from './kinds/hash';
+export * from './kinds/hash/outcome';
+export { readPage, wholeLog } from './log/read';
+export { PAGE_SIZE, splitLogId } from './log/ref';
+export * from './log/statuses';
+export { normalisePrefix } from './manifest/parse';
+export * from './output/manifestFile';
+export { runJob, scanJob } from './runJob';
+export { nextTask } from './util/nextTask';
+export { nameOf, parentOf } from './util/paths';
+export { Signal } from './util/signal';
+export { yieldToUi } from './util/yieldToUi';

@@ -1,0 +1,33 @@
+import type { CompareJob, Notice, Prefixes } from '@/types';
+import { SIDES } from '../../log/statuses';
+import type { Pass } from '../../pipeline/pass';
+import type { FinishedLog } from '../../review/finishedLog';
+import { reviewOneSided } from '../../review/oneSided';
+import { markMoved } from './moved';
+
+function leadingFolderNotices(found: Prefixes, job: CompareJob): Notice[] {
+  const folders = SIDES.filter(side => found[side] && job[side].kind === 'folder');
+  if (folders.length > 0)
+    return folders.map(side => ({ kind: 'deeperFolder', side, prefix: found[side] }));
+  const { left, right } = job.stripPrefix;
+  return [
+    { kind: 'leadingFolder', prefixes: { left: left + found.left, right: right + found.right } }
+  ];
+}
+
+/** `maybeSame`: the host cannot rule out that both sides are one folder or one file. */
+export async function reviewComparison(
+  job: CompareJob,
+  log: FinishedLog,
+  { tally, badLines }: Pass,
+  maybeSame: boolean
+): Promise<Notice[]> {
+  const { counts } = tally;
+  const prefixes = await reviewOneSided(counts, log);
+  const notices = prefixes ? leadingFolderNotices(prefixes, job) : [];
+  if (job.findMoved) notices.unshift(await markMoved(log, counts.error + badLines));
+  if (tally.onlySystemFilesDiffer && counts.match < tally.total && badLines === 0)
+    notices.push({ kind: 'onlySystemFilesDiffer' });
+  if (maybeSame && tally.stampsAlike && tally.total > 0) notices.push({ kind: 'maybeSameSource' });
+  return notices;
+}

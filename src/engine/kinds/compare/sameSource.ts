@@ -1,0 +1,27 @@
+import type { CompareRequest } from '@/types';
+import { JobError } from '../../core/errors';
+import type { Storage } from '../../core/ports';
+import { describePick, toJobError } from '../../files/reach';
+import { timesAlike } from '../../files/times';
+
+/** Anything matches itself, which proves nothing. Resolves with whether the sides may be one. */
+export async function refuseSameSource(
+  { left, right }: CompareRequest,
+  storage: Storage
+): Promise<boolean> {
+  if (left.kind !== right.kind) return false;
+  const a = await describePick(storage, left.ref);
+  const b = await describePick(storage, right.ref);
+  const same =
+    left.ref.uri === right.ref.uri ||
+    (await storage.same(left.ref.uri, right.ref.uri).catch(async (error: unknown) => {
+      await describePick(storage, right.ref);
+      throw await toJobError(error, storage, left.ref, 'unreadable');
+    }));
+  if (same) throw new JobError({ kind: 'sameSource' });
+  return (
+    same === null &&
+    (left.kind === 'folder' ||
+      ((a.size ?? b.size) === (b.size ?? a.size) && timesAlike(a.modified, b.modified)))
+  );
+}

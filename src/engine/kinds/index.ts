@@ -1,0 +1,30 @@
+import type { FileRef, Grade, HostNotice, Job, JobOf } from '@/types';
+import type { JobKind } from '../job/kind';
+import { compareKind } from './compare';
+import { hashKind } from './hash';
+
+const KINDS: { [Type in Job['type']]: JobKind<JobOf<Type>> } = {
+  hash: hashKind,
+  compare: compareKind
+};
+
+export const kindOf = (job: Job) => KINDS[job.type] as JobKind<Job>;
+
+export const picksOf = (job: Job) => kindOf(job).picks(job);
+
+export const withPicks = (job: Job, refs: FileRef[]) => kindOf(job).withPicks(job, refs);
+
+export const readsFolder = (job: Job) => picksOf(job).some(({ kind }) => kind === 'folder');
+
+export const outputOf = (job: Job) => kindOf(job).output(job);
+
+export const gradeOf = (job: Job): Grade =>
+  job.state === 'completed' ? kindOf(job).grade(job) : 'unfinished';
+
+export const addsNotesLate = (job: Job) => kindOf(job).addsNotesLate?.(job) ?? false;
+
+export function withHostNotices(job: Job, notices: HostNotice[]): Job {
+  if (!readsFolder(job)) return job;
+  const kinds = new Set([...job.hostNotices, ...notices].map(({ kind }) => kind));
+  return { ...job, hostNotices: [...kinds].map(kind => ({ kind })) };
+}

@@ -1,0 +1,14 @@
+import type { Counts, SideName, Status } from '@/types';
+
+export const SIDES: SideName[] = ['left', 'right'];
+
+/** From worst to best. A folder shows the worst status inside it. */
+export const STATUSES_BY_GRAVITY: Status[] = ['differ', 'error', 'leftOnly', 'rightOnly', 'match'];
+
+export const noCounts = (): Counts => ({
+  match: 0,
+  leftOnly: 0,
+  rightOnly: 0,
+  differ: 0,
+  error: 0
+});

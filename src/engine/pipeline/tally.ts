@@ -1,0 +1,54 @@
+import type { Cause, Notice, Result, SkipEntry, SkipReason } from '@/types';
+import { MAX_LISTED } from '../core/limits';
+import { timesAlike } from '../files/times';
+import { noCounts } from '../log/statuses';
+import type { LeftOut } from '../sides/entry';
+import { isSystemPath } from '../sides/filters';
+import { truncatePath } from '../util/paths';
+
+const reasonFor = (cause: Cause): SkipReason =>
+  cause === 'vanished' || cause === 'permission' ? cause : 'unreadable';
+
+/** What the results so far add up to. */
+export class Tally {
+  readonly counts = noCounts();
+  readonly skipped: SkipEntry[] = [];
+  /** Lets the review skip the pages that it has no use for. */
+  readonly oneSidedPages = new Set<number>();
+  total = 0;
+  cursor = '';
+  stampsAlike = true;
+  onlySystemFilesDiffer = true;
+  private readonly leftOut = { hidden: 0, system: 0, own: 0 };
+
+  leaveOut(reason: LeftOut): void {
+    this.leftOut[reason]++;
+  }
+
+  add(result: Result, page: number): void {
+    const { path, status, note } = result;
+    this.total++;
+    this.counts[status]++;
+    this.cursor = path;
+    this.stampsAlike &&=
+      status === 'match' && timesAlike(result.leftModified, result.rightModified);
+    if (status === 'match') return;
+    this.onlySystemFilesDiffer &&= isSystemPath(path);
+    if (status === 'leftOnly' || status === 'rightOnly') this.oneSidedPages.add(page);
+    if (note?.kind === 'failed' && this.skipped.length < MAX_LISTED) {
+      this.skipped.push({
+        path: truncatePath(path),
+        reason: reasonFor(note.cause),
+        cause: note.cause
+      });
+    }
+  }
+
+  filterNotices(): Notice[] {
+    const notices = [
+      { kind: 'hiddenLeftOut', count: this.leftOut.hidden },
+      { kind: 'systemLeftOut', count: this.leftOut.system }
+    ] as const;
+    return notices.filter(({ count }) => count > 0);
+  }
+}

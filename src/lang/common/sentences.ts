@@ -1,0 +1,31 @@
+import type { Cause, Failure, LineProblem, Note, Notice, OtherAlgorithm } from '@/types';
+
+/** A sentence for each kind of a union, so that a new kind cannot go unworded. */
+export type ByKind<Union extends { kind: string }> = {
+  [Kind in Union['kind']]: (value: Union & { kind: Kind }) => string;
+};
+
+export type Causes = Record<Cause, string>;
+export type LineProblems = Record<Exclude<LineProblem, OtherAlgorithm>, string>;
+
+export interface Findings<Notices extends Notice, Failures extends Failure> {
+  notice: ByKind<Notices>;
+  /** What went wrong, in a few words. */
+  failure: Record<Failures['kind'], string>;
+  /** The particulars, and what to do next. */
+  advice: ByKind<Failures>;
+}
+
+export interface Sentences extends Findings<Notice, Failure> {
+  cause: Causes;
+  note: ByKind<Note>;
+}
+
+export const isAlgorithm = (problem: string): problem is OtherAlgorithm => /\d/.test(problem);
+
+export function say<Union extends { kind: string }>(
+  sentences: ByKind<Union>,
+  value: Union
+): string {
+  return sentences[value.kind as Union['kind']](value);
+}

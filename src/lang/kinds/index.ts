@@ -1,0 +1,13 @@
+import type { Job, JobOf } from '@/types';
+import { compareWording } from './compare';
+import { hashWording } from './hash';
+import type { JobWording } from './wording';
+
+const WORDINGS: { [Type in Job['type']]: JobWording<JobOf<Type>> } = {
+  hash: hashWording,
+  compare: compareWording
+};
+
+export const wordingOf = (job: Job) => WORDINGS[job.type] as JobWording<Job>;
+
+export const subjectsOf = (job: Job) => wordingOf(job).subjects(job);

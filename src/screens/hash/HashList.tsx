@@ -1,0 +1,40 @@
+import { Caption } from '@/components/Caption';
+import { DetailPage } from '@/components/DetailPage';
+import { Hero } from '@/components/Hero';
+import { titleOf } from '@/components/shortened';
+import { jobIcons } from '@/components/statusStyles';
+import { hashStatusOf, LOGGED_AS } from '@/engine';
+import { useAppSelector } from '@/hooks/useStore';
+import { useWords } from '@/hooks/useWords';
+import { selectJob } from '@/store';
+import { Tree } from '../jobParts/Tree';
+import type { StatusWord } from '../jobParts/TreeRow';
+import { NotFound } from '../shell/FallbackScreens';
+
+const statusWord: StatusWord = (status, t) => t.hashJob.status[hashStatusOf(status)];
+
+/** Every file that a hash job skipped, or found gone. */
+export function HashList({ id, status }: { id: string; status: 'skipped' | 'gone' }) {
+  const t = useWords();
+  const job = useAppSelector(state => selectJob(state, id));
+  if (job?.type !== 'hash') return <NotFound />;
+  const title = t.hashJob.lists[status];
+  const header = (
+    <Hero icon={jobIcons.hash} title={title}>
+      <Caption numberOfLines={2}>{titleOf(job, t)}</Caption>
+    </Hero>
+  );
+  return (
+    <DetailPage title={title} parent={`/job/${id}`}>
+      {scroll => (
+        <Tree
+          job={job}
+          firstFilter={LOGGED_AS[status]}
+          statusWord={statusWord}
+          header={header}
+          scroll={scroll}
+        />
+      )}
+    </DetailPage>
+  );
+}

@@ -1,0 +1,56 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Caption } from '@/components/Caption';
+import { Card } from '@/components/Card';
+import { Copyable } from '@/components/Copyable';
+import { DetailPage } from '@/components/DetailPage';
+import { Hero } from '@/components/Hero';
+import { PathText } from '@/components/PathText';
+import { shortened } from '@/components/shortened';
+import { statusStyles } from '@/components/statusStyles';
+import { nameOf } from '@/engine';
+import { useWords } from '@/hooks/useWords';
+import { printable } from '@/lang';
+import type { ScreenWords } from '@/lang/screens';
+import type { Note, Result } from '@/types';
+
+interface Props {
+  result: Result;
+  /** The status, in the words of this kind of job. */
+  status: string;
+  meaning: string;
+  parent?: Href;
+  children?: ReactNode;
+}
+
+export function FileDetail({ result, status, meaning, parent, children }: Props) {
+  const t = useWords();
+  const { path } = result;
+  const name = printable(shortened(nameOf(path), 48));
+  return (
+    <DetailPage title={name} parent={parent}>
+      <Hero
+        icon={path.endsWith('/') ? 'folder' : 'document-text'}
+        title={name}
+        standing={{ ...statusStyles[result.status], text: status }}
+      >
+        {path !== nameOf(path) && (
+          <PathText variant="caption" tone="quiet" centred path={printable(path)} />
+        )}
+      </Hero>
+      <Caption>{meaning.replace(/^./, letter => letter.toUpperCase())}</Caption>
+      {children}
+      <Card>
+        <Copyable
+          label={t.file.path}
+          spoken={t.file.copyPath}
+          value={path}
+          shown={printable(path)}
+        />
+      </Card>
+    </DetailPage>
+  );
+}
+
+export const noteInWords = (note: Note, t: ScreenWords) =>
+  t.note('path' in note ? { ...note, path: shortened(note.path, 160) } : note);

@@ -1,0 +1,64 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { FileRef, FolderRef, Side, SideName } from '@/types';
+import { settingsChanged } from './settings';
+
+export interface HashDraft {
+  source: FolderRef | null;
+  output: FileRef | null;
+  /** The manifest to add new files to. */
+  base: FileRef | null;
+  /** Null follows the setting. */
+  includeHidden: boolean | null;
+}
+
+/** A side keeps a pick of each kind, so that switching kinds loses nothing. */
+export interface SideDraft extends Record<Side['kind'], FileRef | null> {
+  kind: Side['kind'];
+}
+
+export interface CompareDraft extends Record<SideName, SideDraft> {
+  includeHidden: boolean | null;
+}
+
+const noSide: SideDraft = { kind: 'folder', folder: null, manifest: null };
+
+export interface Drafts {
+  hash: HashDraft;
+  compare: CompareDraft;
+}
+
+const initialState: Drafts = {
+  hash: { source: null, output: null, base: null, includeHidden: null },
+  compare: { left: noSide, right: noSide, includeHidden: null }
+};
+
+/** What the Hash and Compare tabs hold before a job starts. */
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    hashDraftChanged({ hash }, action: PayloadAction<Partial<HashDraft>>) {
+      Object.assign(hash, action.payload);
+    },
+    sideChanged({ compare }, action: PayloadAction<{ side: SideName } & Partial<SideDraft>>) {
+      const { side, ...changes } = action.payload;
+      Object.assign(compare[side], changes);
+    },
+    sidesSwapped({ compare }) {
+      [compare.left, compare.right] = [compare.right, compare.left];
+    },
+    includeHiddenChanged(
+      state,
+      action: PayloadAction<{ tab: 'hash' | 'compare'; value: boolean }>
+    ) {
+      state[action.payload.tab].includeHidden = action.payload.value;
+    }
+  },
+  extraReducers: builder =>
+    builder.addCase(settingsChanged, ({ hash, compare }, { payload }) => {
+      if ('includeHiddenDefault' in payload) hash.includeHidden = compare.includeHidden = null;
+    })
+});
+
+export const { hashDraftChanged, sideChanged, sidesSwapped, includeHiddenChanged } =
+  draftsSlice.actions;

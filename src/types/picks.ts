@@ -1,0 +1,20 @@
+export interface FileRef {
+  uri: string;
+  displayName: string;
+  /** Where it lives, in the host's words ("SD card"), if the host says. */
+  location?: string;
+  /** Set on a pick that shows a folder only as it was at this time, and cannot list it again. */
+  listedAt?: number;
+}
+
+export type FolderRef = FileRef;
+
+export interface Side {
+  kind: 'folder' | 'manifest';
+  ref: FolderRef | FileRef;
+}
+
+export interface Filters {
+  includeHidden: boolean;
+  ignoreSystem: boolean;
+}
