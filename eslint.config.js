@@ -12,7 +12,7 @@ const layers = (...names) => ({
 });
 
 const hostPackages = {
-  regex: '^(?!\\.|@/|crypto-es|@exodus/bytes|escape-html)',
+  regex: '^(?!\\.|@/|crypto-es|@exodus/bytes|escape-html|saxes|papaparse|udsv|xxhashjs|ignore)',
   message: 'This code runs on every host, so it imports no React, Redux, Expo or Node.'
 };
 

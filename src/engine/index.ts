@@ -1,5 +1,6 @@
 // The engine's one entry point. Nothing outside this folder imports any other file of it.
 
+export * from './core/algorithms';
 export { JobControl } from './core/control';
 export { failureOf, faultOf, JobError } from './core/errors';
 export { MAX_DEPTH, MAX_ENTRIES } from './core/limits';
@@ -24,7 +25,6 @@ export * from './log/statuses';
 export { normalisePrefix } from './manifest/parse';
 export * from './output/manifestFile';
 export { runJob, scanJob } from './runJob';
-export { nextTask } from './util/nextTask';
 export { nameOf, parentOf } from './util/paths';
 export { Signal } from './util/signal';
-export { yieldToUi } from './util/yieldToUi';
+export { setNextTask, yieldToUi } from './util/yieldToUi';

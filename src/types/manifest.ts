@@ -6,6 +6,12 @@ export interface ManifestEntry {
   binaryFlag: boolean;
 }
 
+/** What Samesum checks. It writes only SHA-256. */
+export type HashAlgorithm = 'SHA-512' | 'SHA-256' | 'SHA-1' | 'MD5' | 'XXH64';
+
+/** Why an entry of a list proves nothing about its file. */
+export type ListCause = 'failedInList' | 'noChecksum';
+
 export type OtherAlgorithm = 'MD5' | 'SHA-1' | 'SHA-224' | 'SHA-384' | 'SHA-512';
 
 export type LineProblem =

@@ -3,8 +3,8 @@ export interface FileRef {
   displayName: string;
   /** Where it lives, in the host's words ("SD card"), if the host says. */
   location?: string;
-  /** Set on a pick that shows a folder only as it was at this time, and cannot list it again. */
-  listedAt?: number;
+  /** Set on a pick that is a snapshot: it shows its folder or file only as it was at this time. */
+  pickedAt?: number;
 }
 
 export type FolderRef = FileRef;

@@ -1,3 +1,5 @@
+import type { ListCause } from './manifest';
+
 export type SideName = 'left' | 'right';
 export type Status = 'match' | 'leftOnly' | 'rightOnly' | 'differ' | 'error';
 export type Counts = Record<Status, number>;
@@ -6,7 +8,7 @@ export type SkipReason = 'unreadable' | 'vanished' | 'permission';
 
 /** Why a path has no hash. */
 export type Cause =
-  SkipReason | 'changed' | 'special' | 'badName' | 'duplicateName' | 'parentUnlisted';
+  SkipReason | ListCause | 'changed' | 'special' | 'badName' | 'duplicateName' | 'parentUnlisted';
 
 export interface SkipEntry {
   path: string;

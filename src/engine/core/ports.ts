@@ -1,7 +1,10 @@
-import type { Result, SkipReason } from '@/types';
+import type { HashAlgorithm, Result, SkipReason } from '@/types';
 
 /** Files are read and hashed this many bytes at a time. */
 export const CHUNK_BYTES = 1024 * 1024;
+
+/** A file's head is this much of its start. Its hash can rule a file out as a copy, never in. */
+export const HEAD_BYTES = 4096;
 
 /** What a host throws when it knows the reason. Any other error counts as `unreadable`. */
 export class StorageError extends Error {
@@ -28,19 +31,32 @@ export interface Child extends Stamp {
 }
 
 export interface Description extends Stamp {
-  /** Equal for documents on one physical drive: the volume, else the provider, else the pick. */
+  /** Equal for documents that share lanes: the volume, else the provider, else the pick. */
   drive: string;
+  /** The physical device, equal for all its volumes. Left out unless the host knows it. */
+  device?: string;
+  /** Equal for every way to one file or folder, such as links and mounts. Left out if unknown. */
+  id?: string;
+  /** Its one true path, with `/` between the parts, to tell nested folders. Left out if unknown. */
+  place?: string;
 }
 
 export interface Reader {
   /** The next 1 to CHUNK_BYTES bytes, never padded, the caller's to keep; null at the end. */
   next(): Promise<Uint8Array | null>;
+  /** After the end: as in `Digest`. */
+  readonly fromDrive?: boolean;
   /** Never throws. */
   close(): void;
 }
 
 export interface Writer {
   write(bytes: Uint8Array): Promise<void>;
+  /**
+   * Puts all that was written on the drive, then writes these bytes over the file's start. Only
+   * `commit` follows it. Left out where the file cannot seek.
+   */
+  cover?(start: Uint8Array): Promise<void>;
   /** Resolves once the bytes are on the drive and the file is closed. */
   commit(): Promise<void>;
   /** Gives up after a failed write or commit. Never rejects. */
@@ -63,10 +79,22 @@ export interface Storage {
 export interface FileToHash {
   uri: string;
   size: number | null;
+  /** Asks for the digest's `head`. `only` stops after HEAD_BYTES, as if the file ended there. */
+  head?: 'also' | 'only';
 }
 
-/** `bytes` is the number really read, up to the end of the file. */
-export type Digest = { hash: string; bytes: number } | { fault: SkipReason };
+export interface FileDigest {
+  /** In lower-case hex. XXH64 is big-endian, as `xxhsum` prints it. */
+  hash: string;
+  /** The number really read, up to the end of the file. */
+  bytes: number;
+  /** The SHA-256 of the first HEAD_BYTES, if it was asked for. */
+  head?: string;
+  /** True only where the host measured that the bytes came from the drive and not from a cache. */
+  fromDrive?: boolean;
+}
+
+export type Digest = FileDigest | { fault: SkipReason };
 
 export interface HashStep {
   /** Bytes read in this step. */
@@ -91,12 +119,13 @@ export interface Hasher {
   maxLanes: number;
   /** The most small files in one batch: above 1 where a call costs more than a small file does. */
   filesPerBatch: number;
-  start(files: FileToHash[]): HashBatch;
+  /** SHA-256, unless another algorithm is given. */
+  start(files: FileToHash[], algorithm?: HashAlgorithm): HashBatch;
 }
 
 export interface AcceleratedHasher extends Hasher {
   /** Hashes bytes with the digest that `start` uses, to be checked against crypto-es. */
-  digestSample(bytes: Uint8Array): Promise<string>;
+  digestSample(bytes: Uint8Array, algorithm?: HashAlgorithm): Promise<string>;
 }
 
 /** Where result logs are kept. */

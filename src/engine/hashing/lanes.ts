@@ -1,5 +1,7 @@
+import type { HashAlgorithm } from '@/types';
 import {
   CHUNK_BYTES,
+  HEAD_BYTES,
   type Digest,
   type FileToHash,
   type HashBatch,
@@ -11,6 +13,7 @@ import { LaneTuner, workOf } from './tuner';
 export interface Read extends FileToHash {
   /** The place of its path among all the job's paths. */
   position: number;
+  algorithm?: HashAlgorithm;
 }
 
 export interface LaneListener<R> {
@@ -71,15 +74,16 @@ export class DriveLanes<R extends Read> {
     const reads: R[] = [];
     let bytes = 0;
     for (let read; (read = this.waiting.peek()) && read.position <= this.lastWanted;) {
-      bytes += read.size ?? Infinity;
-      if (reads.length > 0 && (bytes > CHUNK_BYTES || reads.length === this.hasher.filesPerBatch))
-        break;
+      bytes += read.head === 'only' ? HEAD_BYTES : (read.size ?? Infinity);
+      const full = bytes > CHUNK_BYTES || reads.length === this.hasher.filesPerBatch;
+      if (reads.length > 0 && (full || read.algorithm !== reads[0].algorithm)) break;
       reads.push(read);
       this.lastStarted = read.position;
       this.waiting.drop();
     }
     if (reads.length === 0) return undefined;
-    const handle = this.hasher.start(reads.map(({ uri, size }) => ({ uri, size })));
+    const files = reads.map(({ uri, size, head }) => ({ uri, size, head }));
+    const handle = this.hasher.start(files, reads[0].algorithm);
     const batch = { handle, reads, finished: 0, advancing: false };
     this.open.push(batch);
     return batch;

@@ -1,18 +1,25 @@
 import type { Job, Notice } from '@/types';
+import { MANIFEST_NOTICE_BLOCKS } from '../manifest/rules';
 
-const BLOCKING: Notice['kind'][] = [
-  'badLine',
-  'moreBadLines',
-  'conflict',
-  'moreConflicts',
-  'incompleteManifest',
-  'maybeSameSource',
-  'oldHashesReused',
-  'mediaLocationDenied'
-];
+const BLOCKS: Record<Notice['kind'], boolean> = {
+  ...MANIFEST_NOTICE_BLOCKS,
+  maybeSameSource: true,
+  oldHashesReused: true,
+  mediaLocationDenied: true,
+  browserLimits: false,
+  leadingFolder: false,
+  deeperFolder: false,
+  hiddenLeftOut: false,
+  systemLeftOut: false,
+  onlySystemFilesDiffer: false,
+  moved: false,
+  hashesReused: false,
+  baseIncomplete: false,
+  extended: false
+};
 
 /** Whether a notice alone is reason enough to withhold a clean verdict. */
-export const blocksVerdict = (notice: Notice) => BLOCKING.includes(notice.kind);
+export const blocksVerdict = (notice: Notice) => BLOCKS[notice.kind];
 
 const RECENT_MS = 60 * 60 * 1000;
 

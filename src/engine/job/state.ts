@@ -1,22 +1,26 @@
-import type { Job } from '@/types';
+import type { Failure, Job } from '@/types';
+import { MANIFEST_FAILURE_RESUMES } from '../manifest/rules';
 
-const LASTING_FAILURES = [
-  'sameSource',
-  'outputIsBase',
-  'baseMisaligned',
-  'prefixCollision',
-  'notAManifest',
-  'lineTooLong',
-  'tooManyEntries',
-  'tooDeep'
-];
+/** Whether Resume can get past each failure. A refusal needs other picks instead. */
+const RESUMES: Record<Failure['kind'], boolean> = {
+  ...MANIFEST_FAILURE_RESUMES,
+  storageGone: true,
+  diskFull: true,
+  writeFailed: true,
+  unreadable: true,
+  outputChanged: true,
+  historyFull: true,
+  historyDamaged: true,
+  unexpected: true,
+  sameSource: false,
+  outputIsBase: false,
+  baseMisaligned: false,
+  tooManyEntries: false,
+  tooDeep: false
+};
 
-/** Whether Resume could take the job further. A refusal needs other picks instead. */
-export function isResumable({ state, failure }: Job): boolean {
-  return (
-    state === 'paused' || (state === 'failed' && !LASTING_FAILURES.includes(failure?.kind ?? ''))
-  );
-}
+export const isResumable = ({ state, failure }: Job) =>
+  state === 'paused' || (state === 'failed' && (!failure || RESUMES[failure.kind]));
 
 export const isUnderWay = ({ state }: Job) => state === 'queued' || state === 'running';
 

@@ -1,4 +1,5 @@
 import type { Progress } from '@/types';
+import { algorithmOf } from '../core/algorithms';
 import { Stopped, type JobControl } from '../core/control';
 import { BATCH_SIZE } from '../core/limits';
 import type { Host } from '../core/ports';
@@ -184,18 +185,27 @@ export class Pass {
     const { left, right } = this.sides;
     for (const pair of pairs) {
       const slot = this.window.add(pair);
-      if (left.root) this.request(slot, pair.left, left.root);
-      if (right.root) this.request(slot, pair.right, right.root);
+      if (left.root) this.request(slot, pair.left, left.root, pair.right);
+      if (right.root) this.request(slot, pair.right, right.root, pair.left);
     }
     this.pool.pump();
   }
 
-  private request(slot: SlotRead['slot'], entry: Entry | null, root: Root): void {
+  private request(
+    slot: SlotRead['slot'],
+    entry: Entry | null,
+    root: Root,
+    other: Entry | null
+  ): void {
     if (!isHashed(this.plan, entry, slot.pair)) return;
     const { uri, size, hash } = entry;
-    if (hash !== null) return this.done.addReading(root.drive, size ?? 0, 1);
+    // A list decides the algorithm of each file that it names.
+    const algorithm = (other?.uri === null && other.hash && algorithmOf(other.hash)) || 'SHA-256';
+    if (hash !== null && algorithmOf(hash) === algorithm)
+      return this.done.addReading(root.drive, size ?? 0, 1);
+    entry.hash = null;
     slot.unread++;
-    this.pool.add({ uri, size, position: slot.position, slot, entry, root });
+    this.pool.add({ uri, size, algorithm, position: slot.position, slot, entry, root });
   }
 
   private logReady(): void {

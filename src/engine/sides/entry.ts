@@ -1,4 +1,4 @@
-import type { Cause, Notice } from '@/types';
+import type { Cause, HashAlgorithm, Notice } from '@/types';
 import type { Stamp } from '../core/ports';
 
 /** `own`: the job's own manifest, found inside the folder. */
@@ -38,6 +38,10 @@ export interface Source {
   size: number | null;
   /** Malformed lines, which count as errors and have no path. */
   badLines: number;
+  /** For a manifest: the algorithms of its entries, the strongest first. */
+  algorithms?: HashAlgorithm[];
+  /** For a manifest that speaks for only part of a folder: whether a path lies outside that part. */
+  ignores?(path: string): boolean;
   notices(): Notice[];
   /** Promises that `entries` will not be called again, so that memory can go as it is read. */
   release(): void;

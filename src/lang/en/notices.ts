@@ -13,6 +13,8 @@ const cause: Causes = {
   special: 'is a link, device or pipe, which is not opened',
   badName: 'has a name that is not valid UTF-8 or cannot be part of a path',
   duplicateName: 'shares its name with another item in the same folder',
+  failedInList: 'is marked as failed in the list, so its checksum is that of a damaged file',
+  noChecksum: 'is listed without a checksum that Samesum can check',
   parentUnlisted: 'lies in a folder that could not be listed'
 };
 

@@ -14,6 +14,8 @@ const cause: Causes = {
   special: 'est un lien, un périphérique ou un tube, qui n’est pas ouvert',
   badName: 'a un nom qui n’est pas de l’UTF-8 valide ou ne peut pas figurer dans un chemin',
   duplicateName: 'porte le même nom qu’un autre élément du même dossier',
+  failedInList: 'est marqué en échec dans la liste, dont l’empreinte est celle d’un fichier abîmé',
+  noChecksum: 'est listé sans empreinte que Samesum puisse vérifier',
   parentUnlisted: 'se trouve dans un dossier qui n’a pas pu être parcouru'
 };
 

@@ -65,7 +65,7 @@ export function addFolder(displayName: string, files: File[]): FolderRef {
     parents.reduce(enter, root).files.push(position);
   });
   picks.set(uri, { displayName, files, folders });
-  return { uri, displayName, listedAt: Date.now() };
+  return { uri, displayName, pickedAt: Date.now() };
 }
 
 export async function createFile(name: string): Promise<FileRef> {

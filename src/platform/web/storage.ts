@@ -1,5 +1,6 @@
-import { CHUNK_BYTES, nextTask, StorageError, type Child, type Storage } from '@/engine';
+import { CHUNK_BYTES, StorageError, type Child, type Storage } from '@/engine';
 import { faultOf } from './fault';
+import { nextTask } from './nextTask';
 import { fileAt, fileUri, folderAt, pickAt, replaceFile, rootOf } from './picks';
 
 const LISTING_SLICE_MS = 8;

@@ -10,7 +10,7 @@ const restorePick =
   async (dispatch, _, { platform: { documents, storage } }) => {
     const name = ref.displayName;
     const reachable = await isReachable(storage, ref);
-    const stale = reachable && afresh && ref.listedAt !== undefined;
+    const stale = reachable && afresh && ref.pickedAt !== undefined;
     if (reachable && !stale) return ref;
     if (!(await dispatch(agrees({ kind: 'pickAgain', name, what, stale, side })))) return null;
     if (what === 'output') return documents.create(name, 'manifest');

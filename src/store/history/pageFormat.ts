@@ -1,3 +1,4 @@
+import { algorithmOf } from '@/engine';
 import type { Note, Result, Status } from '@/types';
 
 type Figure = number | null;
@@ -48,7 +49,7 @@ export function encodePage(results: Result[]): string {
 }
 
 function hashOf(field: string): string | null {
-  if (field.length === 64) return field;
+  if (algorithmOf(field)) return field;
   if (field === '') return null;
   throw new Error('A hash is cut short');
 }

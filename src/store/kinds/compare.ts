@@ -28,7 +28,7 @@ export const startCompare = () =>
     const request = { ...PLAIN_COMPARE, left, right, ...filtersFor(state, 'compare') };
     const id = await dispatch(submitJob(newJob(platform.newId(), request)));
     for (const side of SIDES) {
-      const isSnapshot = state.drafts.compare[side].folder?.listedAt !== undefined;
+      const isSnapshot = state.drafts.compare[side].folder?.pickedAt !== undefined;
       if (id !== null && isSnapshot) dispatch(sideChanged({ side, folder: null }));
     }
     return id;

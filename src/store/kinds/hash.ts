@@ -23,7 +23,7 @@ export const startHash = () =>
     const id = await dispatch(submitJob(newJob(platform.newId(), request)));
     if (id === null) return null;
     // Forgetting the output means that a second tap cannot overwrite this manifest.
-    const kept = source.listedAt === undefined ? source : null;
+    const kept = source.pickedAt === undefined ? source : null;
     dispatch(hashDraftChanged({ source: kept, output: null, base: null }));
     return id;
   });
