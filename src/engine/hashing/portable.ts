@@ -1,69 +1,108 @@
-import { SHA256Algo, WordArray } from 'crypto-es';
+import type { HashAlgorithm } from '@/types';
 import { faultOf } from '../core/errors';
-import type {
-  Digest,
-  FileToHash,
-  HashBatch,
-  Hasher,
-  HashStep,
-  Reader,
-  Storage
+import {
+  HEAD_BYTES,
+  type Digest,
+  type FileDigest,
+  type FileToHash,
+  type HashBatch,
+  type Hasher,
+  type HashStep,
+  type Reader,
+  type Storage
 } from '../core/ports';
 import { yieldToUi } from '../util/yieldToUi';
+import { startDigest, type RunningDigest } from './digests';
 
-// A whole chunk takes Hermes a third of a second, so taps get their turn between parts of it.
-const PART_BYTES = 16 * 1024;
+export { portableDigest } from './digests';
 
-// Given a bare Uint8Array, crypto-es returns one wrong hash for every input.
-const words = (bytes: Uint8Array) => WordArray.create(bytes);
+// A whole chunk takes Hermes a third of a second or more, so taps get their turn between parts.
+const PART_BYTES = 8 * 1024;
 
-export const portableDigest = (bytes: Uint8Array): string =>
-  SHA256Algo.create().finalize(words(bytes)).toString();
+interface OpenFile {
+  reader: Reader;
+  whole: RunningDigest;
+  head: RunningDigest | undefined;
+  bytes: number;
+  /** Where to stop, if the file does not end first. */
+  limit: number;
+}
 
 class PortableBatch implements HashBatch {
-  private readonly sha = SHA256Algo.create();
-  private reader: Reader | undefined;
+  private file: OpenFile | undefined;
+  private finished = 0;
   private bytes = 0;
   private closed = false;
 
   constructor(
     private readonly storage: Storage,
-    private readonly file: FileToHash
+    private readonly files: FileToHash[],
+    private readonly algorithm: HashAlgorithm
   ) {}
 
   async advance(ms: number): Promise<HashStep> {
+    const end = performance.now() + ms;
     const before = this.bytes;
-    const digest = await this.readFor(ms).catch((error: unknown) => ({ fault: faultOf(error) }));
-    // A close that came while the file was still opening had nothing to close.
-    if (this.closed) this.close();
-    return { bytes: this.bytes - before, digests: digest ? [digest] : [] };
+    const digests: Digest[] = [];
+    do {
+      const digest = await this.readChunk().catch((error: unknown) => ({ fault: faultOf(error) }));
+      // A close that came while the file was still opening had nothing to close.
+      if (digest || this.closed) this.closeFile();
+      if (digest) {
+        digests.push(digest);
+        this.finished++;
+      }
+    } while (!this.closed && this.finished < this.files.length && performance.now() < end);
+    return { bytes: this.bytes - before, digests };
   }
 
   close(): void {
     this.closed = true;
-    this.reader?.close();
-    this.reader = undefined;
+    this.closeFile();
   }
 
-  private async readFor(ms: number): Promise<Digest | null> {
-    const end = performance.now() + ms;
-    const reader = (this.reader ??= await this.storage.read(this.file.uri));
-    do {
-      const chunk = await reader.next();
-      if (!chunk) return { hash: this.sha.finalize().toString(), bytes: this.bytes };
-      for (let at = 0; at < chunk.length && !this.closed; at += PART_BYTES) {
-        this.sha.update(words(chunk.subarray(at, at + PART_BYTES)));
-        await yieldToUi();
-      }
-      this.bytes += chunk.length;
-    } while (!this.closed && performance.now() < end);
-    return null;
+  private closeFile(): void {
+    this.file?.reader.close();
+    this.file = undefined;
+  }
+
+  private async open({ uri, head }: FileToHash): Promise<OpenFile> {
+    return {
+      reader: await this.storage.read(uri),
+      whole: startDigest(this.algorithm),
+      head: head && startDigest('SHA-256'),
+      bytes: 0,
+      limit: head === 'only' ? HEAD_BYTES : Infinity
+    };
+  }
+
+  /** Gives the current file's digest once it has ended. */
+  private async readChunk(): Promise<FileDigest | null> {
+    const file = (this.file ??= await this.open(this.files[this.finished]));
+    const chunk = (await file.reader.next())?.subarray(0, file.limit - file.bytes);
+    if (!chunk) return digestOf(file);
+    if (file.bytes < HEAD_BYTES) file.head?.update(chunk.subarray(0, HEAD_BYTES - file.bytes));
+    for (let at = 0; at < chunk.length; at += PART_BYTES) {
+      if (this.closed) return null;
+      file.whole.update(chunk.subarray(at, at + PART_BYTES));
+      await yieldToUi();
+    }
+    file.bytes += chunk.length;
+    this.bytes += chunk.length;
+    return file.bytes === file.limit ? digestOf(file) : null;
   }
 }
 
-/** SHA-256 through crypto-es. It works on every host, on the JavaScript thread. */
+const digestOf = ({ reader, whole, head, bytes }: OpenFile): FileDigest => ({
+  hash: whole.finish(),
+  bytes,
+  head: head?.finish(),
+  fromDrive: reader.fromDrive
+});
+
+/** Hashes in plain JavaScript. It works on every host, on the JavaScript thread. */
 export const portableHasher = (storage: Storage): Hasher => ({
   maxLanes: 1,
   filesPerBatch: 1,
-  start: ([file]) => new PortableBatch(storage, file)
+  start: (files, algorithm = 'SHA-256') => new PortableBatch(storage, files, algorithm)
 });
