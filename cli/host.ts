@@ -1,4 +1,4 @@
-import { statSync, type Stats } from 'node:fs';
+import { lstatSync, realpathSync, statSync, type Stats } from 'node:fs';
 import { join } from 'node:path';
 import { getSystemErrorMap } from 'node:util';
 import { chooseHasher, JobControl, scanJob, type Host } from '@/engine';
@@ -9,7 +9,16 @@ import { nodeStorage } from './node/storage';
 import { Threads } from './node/threads';
 import { clearProgress, Refusal, showProgress } from './terminal';
 
-export const refTo = (path: string): FileRef => ({ uri: path, displayName: path });
+/** The hasher follows no link to a file, so one that the user names is followed here. */
+function followed(path: string): string {
+  try {
+    return lstatSync(path).isSymbolicLink() && statSync(path).isFile() ? realpathSync(path) : path;
+  } catch {
+    return path;
+  }
+}
+
+export const refTo = (path: string): FileRef => ({ uri: followed(path), displayName: path });
 
 /** Turns a failed look at a path into a line such as "photos: no such file or directory". */
 export function atPath<Value>(path: string, look: (path: string) => Value): Value {

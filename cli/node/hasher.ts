@@ -1,23 +1,35 @@
-import type { AcceleratedHasher, Digest, FileToHash, HashBatch } from '@/engine';
-import type { SkipReason } from '@/types';
-import { SEPARATOR, sha256 } from './tasks';
+import {
+  algorithmOf,
+  type AcceleratedHasher,
+  type Digest,
+  type FileToHash,
+  type HashBatch
+} from '@/engine';
+import type { HashAlgorithm, SkipReason } from '@/types';
+import { digesterFor } from './digests';
+import { SEPARATOR, type BatchRequest } from './tasks';
 import type { Threads } from './threads';
 
-const digestOf = (outcome: string, bytes: number): Digest =>
-  outcome.length === 64 ? { hash: outcome, bytes } : { fault: outcome as SkipReason };
+function digestOf(outcome: string, bytes: number): Digest {
+  const [hash, head] = outcome.split(' ');
+  if (!algorithmOf(hash)) return { fault: outcome as SkipReason };
+  return head ? { hash, bytes, head } : { hash, bytes };
+}
 
 /** `node:crypto` on worker threads. */
 export function nodeHasher(threads: Threads): AcceleratedHasher {
   let lastId = 0;
 
-  function start(files: FileToHash[]): HashBatch {
+  function start(files: FileToHash[], algorithm: HashAlgorithm = 'SHA-256'): HashBatch {
     const id = ++lastId;
     // A batch may last minutes, so two never share a thread while another has none.
     const thread = threads.least(({ batches }) => batches);
     thread.batches++;
-    let unsent: { paths: string; sizes: Float64Array } | null = {
+    let unsent: BatchRequest | null = {
       paths: files.map(({ uri }) => uri).join(SEPARATOR),
-      sizes: new Float64Array(files.map(({ size }) => size ?? NaN))
+      sizes: new Float64Array(files.map(({ size }) => size ?? NaN)),
+      heads: files.map(({ head }) => head),
+      algorithm
     };
     let unfinished = files.length;
     return {
@@ -43,6 +55,6 @@ export function nodeHasher(threads: Threads): AcceleratedHasher {
     filesPerBatch: 256,
     start,
     // On this thread, so that listing and parsing can begin while the workers start.
-    digestSample: async bytes => sha256(bytes)
+    digestSample: async (bytes, algorithm = 'SHA-256') => (await digesterFor(algorithm)).of(bytes)
   };
 }

@@ -1,9 +1,10 @@
-import { fstatSync } from 'node:fs';
+import { fstatSync, statSync } from 'node:fs';
 import { open, realpath, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { CHUNK_BYTES, type Reader, type Storage, type Writer } from '@/engine';
-import { codeOf, rethrow } from './faults';
+import { CHUNK_BYTES, type Description, type Reader, type Storage, type Writer } from '@/engine';
+import { rethrow } from './faults';
 import { list } from './listing';
+import { Mounts } from './mounts';
 import type { Threads } from './threads';
 
 /** A URI for standard output, which the shell may have pointed into the folder being hashed. */
@@ -47,33 +48,43 @@ async function write(path: string): Promise<Writer> {
 }
 
 /** Null if nothing is there. Inode numbers can be too large for a float. */
-async function identityOf(path: string): Promise<string | null> {
+function identityOf(path: string): string | null {
+  const found =
+    path === STANDARD_OUTPUT
+      ? fstatSync(1, { bigint: true })
+      : statSync(path, { bigint: true, throwIfNoEntry: false });
+  return found ? `${found.dev}:${found.ino}` : null;
+}
+
+async function describe(path: string, mounts: Mounts): Promise<Description> {
+  const found = path === STANDARD_OUTPUT ? fstatSync(1) : statSync(path);
+  const description = {
+    size: found.isFile() ? found.size : null,
+    modified: found.mtimeMs,
+    drive: String(found.dev),
+    id: identityOf(path) ?? undefined
+  };
   try {
-    const { dev, ino } =
-      path === STANDARD_OUTPUT
-        ? fstatSync(1, { bigint: true })
-        : await stat(path, { bigint: true });
-    return `${dev}:${ino}`;
-  } catch (error) {
-    return codeOf(error) === 'ENOENT' ? null : rethrow(error as Error);
+    return { ...description, ...mounts.locate(path) };
+  } catch {
+    // A pipe is in no folder.
+    return description;
   }
 }
 
+async function same(path: string, other: string): Promise<boolean> {
+  const identity = identityOf(path);
+  return identity !== null && identity === identityOf(other);
+}
+
 /** Files by path. */
-export const nodeStorage = (threads: Threads): Storage => ({
-  list: folder => list(folder, threads).catch(rethrow),
-  read,
-  write,
-  async describe(path) {
-    const found = path === STANDARD_OUTPUT ? fstatSync(1) : await stat(path).catch(rethrow);
-    return {
-      size: found.isFile() ? found.size : null,
-      modified: found.mtimeMs,
-      drive: String(found.dev)
-    };
-  },
-  async same(path, other) {
-    const identity = await identityOf(path);
-    return identity !== null && identity === (await identityOf(other));
-  }
-});
+export function nodeStorage(threads: Threads): Storage {
+  const mounts = new Mounts();
+  return {
+    list: folder => list(folder, threads).catch(rethrow),
+    read,
+    write,
+    describe: path => describe(path, mounts).catch(rethrow),
+    same: (path, other) => same(path, other).catch(rethrow)
+  };
+}

@@ -1,7 +1,9 @@
-import { createHash, hash, type Hash } from 'node:crypto';
-import { closeSync, constants, lstatSync, openSync, readSync } from 'node:fs';
-import { CHUNK_BYTES } from '@/engine';
+import { closeSync, constants, fstatSync, lstatSync, openSync, readSync } from 'node:fs';
+import { CHUNK_BYTES, HEAD_BYTES, type FileToHash } from '@/engine';
+import type { HashAlgorithm } from '@/types';
+import { digesterFor, SHA256, type Digester, type RunningDigest } from './digests';
 import { reasonOf } from './faults';
+import { loadKernel } from './kernel';
 
 // What a worker thread does. Lists cross as joined strings and typed arrays, because cloning an
 // object costs about as much as hashing a small file.
@@ -12,14 +14,24 @@ export const SEPARATOR = '\0';
 // A file that became a link or a pipe since it was listed is neither followed nor waited for.
 const OPEN_FLAGS = constants.O_RDONLY | constants.O_NOFOLLOW | constants.O_NONBLOCK;
 
-interface Batch {
-  paths: string[];
+export interface BatchRequest {
+  paths: string;
   sizes: Float64Array;
-  next: number;
-  file: { descriptor: number; sha: Hash | null; bytes: number } | null;
+  heads: FileToHash['head'][];
+  algorithm: HashAlgorithm;
 }
 
-export const sha256 = (bytes: Uint8Array) => hash('sha256', bytes);
+interface Batch extends Pick<BatchRequest, 'sizes' | 'heads'> {
+  paths: string[];
+  digester: Digester;
+  next: number;
+  file: {
+    descriptor: number;
+    whole: RunningDigest | null;
+    head: RunningDigest | null;
+    bytes: number;
+  } | null;
+}
 
 const batches = new Map<number, Batch>();
 // A large buffer starts 16 bytes into a page, and on some AMD processors the kernel copies to such
@@ -36,21 +48,35 @@ function closeFile(batch: Batch): void {
   }
 }
 
+function openFile(batch: Batch) {
+  const descriptor = openSync(batch.paths[batch.next], OPEN_FLAGS);
+  const head = batch.heads[batch.next];
+  batch.file = { descriptor, whole: null, head: head ? SHA256.begin() : null, bytes: 0 };
+  // A pipe that has been read once would pass for an empty file.
+  if (Number.isNaN(batch.sizes[batch.next]) && !fstatSync(descriptor).isFile())
+    throw new Error('Not a regular file');
+  if (head === 'only') loadKernel()?.advise(descriptor, 'random');
+  return batch.file;
+}
+
 /** Reads the next chunk of the batch's current file. Gives its length, and the hash after the last. */
 function readChunk(batch: Batch): [length: number, hash: string | null] {
-  const file = (batch.file ??= {
-    descriptor: openSync(batch.paths[batch.next], OPEN_FLAGS),
-    sha: null,
-    bytes: 0
-  });
-  const length = readSync(file.descriptor, chunk, 0, CHUNK_BYTES, null);
+  const file = batch.file ?? openFile(batch);
+  const limit = batch.heads[batch.next] === 'only' ? HEAD_BYTES : Infinity;
+  const wanted = Math.min(CHUNK_BYTES, limit - file.bytes);
+  const length = readSync(file.descriptor, chunk, 0, wanted, null);
   const bytes = chunk.subarray(0, length);
+  if (file.bytes < HEAD_BYTES) file.head?.update(bytes.subarray(0, HEAD_BYTES - file.bytes));
   file.bytes += length;
   // A short read that stops at the listed size is the end, which saves a call for every file.
-  const ended = length === 0 || (length < CHUNK_BYTES && file.bytes === batch.sizes[batch.next]);
-  if (ended && !file.sha) return [length, sha256(bytes)];
-  file.sha = (file.sha ?? createHash('sha256')).update(bytes);
-  return [length, ended ? file.sha.digest('hex') : null];
+  const ended =
+    length === 0 ||
+    file.bytes === limit ||
+    (length < wanted && file.bytes === batch.sizes[batch.next]);
+  if (!ended || file.whole) (file.whole ??= batch.digester.begin()).update(bytes);
+  if (!ended) return [length, null];
+  const hash = file.whole?.digest('hex') ?? batch.digester.of(bytes);
+  return [length, file.head ? `${hash} ${file.head.digest('hex')}` : hash];
 }
 
 export const tasks = {
@@ -71,11 +97,13 @@ export const tasks = {
   },
 
   /** The first call for a batch brings its files. An outcome is a hash or a reason to skip. */
-  advance(id: number, ms: number, files: { paths: string; sizes: Float64Array } | null) {
+  async advance(id: number, ms: number, files: BatchRequest | null) {
     if (files)
       batches.set(id, {
         paths: files.paths.split(SEPARATOR),
         sizes: files.sizes,
+        heads: files.heads,
+        digester: await digesterFor(files.algorithm),
         next: 0,
         file: null
       });

@@ -27,7 +27,7 @@ export class Thread {
   }
 
   call<Name extends keyof Tasks>(name: Name, ...values: Parameters<Tasks[Name]>) {
-    return new Promise<ReturnType<Tasks[Name]>>((resolve, reject) => {
+    return new Promise<Awaited<ReturnType<Tasks[Name]>>>((resolve, reject) => {
       if (this.failure) return reject(this.failure);
       this.calls.push({ resolve, reject });
       this.worker.postMessage([name, ...values]);

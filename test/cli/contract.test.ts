@@ -2,12 +2,10 @@ import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { nodeHasher } from '../../cli/node/hasher';
 import { nodeStorage } from '../../cli/node/storage';
-import { Threads } from '../../cli/node/threads';
 import { storageContract } from '../contract/storage';
-import { BUILT, realFolder } from '../support/disk';
+import { realFolder, startThreads } from '../support/disk';
 
-const threads = new Threads(join(BUILT, 'worker.js'));
-afterAll(() => Promise.all(threads.all.map(thread => thread.stop())));
+const threads = startThreads();
 
 storageContract('Node', files => {
   const root = realFolder(files);

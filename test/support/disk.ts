@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { Threads } from '../../cli/node/threads';
 
 export const BUILT = join(__dirname, '../../dist/cli');
 
@@ -30,4 +31,20 @@ export function samesum(args, options = {}) {
 export function compareJson(...args) {
   const { status, stdout } = samesum(['compare', '--json', ...args]);
   return { status, ...JSON.parse(stdout) };
+}
+
+/** The command's worker threads, for this test file. */
+export function startThreads() {
+  const threads = new Threads(join(BUILT, 'worker.js'));
+  afterAll(() => Promise.all(threads.all.map(thread => thread.stop())));
+  return threads;
+}
+
+/** Hashes files as one batch, a chunk at a step. */
+export async function digestsOf(hasher, files, algorithm) {
+  const batch = hasher.start(files, algorithm);
+  const digests = [];
+  while (digests.length < files.length) digests.push(...(await batch.advance(0)).digests);
+  batch.close();
+  return digests;
 }

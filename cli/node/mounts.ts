@@ -1,0 +1,75 @@
+import { existsSync, readdirSync, readFileSync, realpathSync, statSync } from 'node:fs';
+import { basename, dirname, posix, sep } from 'node:path';
+import type { Description } from '@/engine';
+
+const MOUNT_TABLE = '/proc/self/mountinfo';
+
+interface Mount {
+  /** `major:minor`, equal for all mounts of one file system. */
+  volume: string;
+  /** The folder of the file system that is shown at `point`. */
+  root: string;
+  point: string;
+  source: string;
+}
+
+const unescaped = (field: string) =>
+  field.replace(/\\(\d{3})/g, (_, octal: string) => String.fromCharCode(parseInt(octal, 8)));
+
+function parseMount(line: string): Mount {
+  const fields = line.split(' ').map(unescaped);
+  const [, , volume, root, point] = fields;
+  return { volume, root, point, source: fields[fields.indexOf('-') + 2] };
+}
+
+const holds = (folder: string, path: string) =>
+  folder === '/' || path === folder || path.startsWith(`${folder}/`);
+
+/** The whole disks under a partition, an encrypted or logical volume, or a disk. */
+function disksUnder(sysfsLink: string): string[] {
+  const node = realpathSync(sysfsLink);
+  if (existsSync(`${node}/partition`)) return disksUnder(dirname(node));
+  const lower = readdirSync(`${node}/slaves`);
+  if (lower.length === 0) return [basename(node)];
+  return lower.flatMap(name => disksUnder(`${node}/slaves/${name}`));
+}
+
+function deviceOf({ volume, source }: Mount): string | undefined {
+  try {
+    // Btrfs and most FUSE volumes have a number of their own, and name their device as the source.
+    const named = volume.startsWith('0:') && statSync(source).isBlockDevice();
+    const link = named ? `class/block/${basename(realpathSync(source))}` : `dev/block/${volume}`;
+    return [...new Set(disksUnder(`/sys/${link}`))].sort().join('+');
+  } catch {
+    return undefined;
+  }
+}
+
+/** Where paths really are, from Linux's table of mounts. Other systems give only the real path. */
+export class Mounts {
+  private readonly mounts = existsSync(MOUNT_TABLE)
+    ? readFileSync(MOUNT_TABLE, 'utf8').split('\n').filter(Boolean).map(parseMount)
+    : [];
+  private readonly devices = new Map<Mount, string | undefined>();
+
+  locate(path: string): Pick<Description, 'device' | 'place'> {
+    const real = realpathSync.native(path).split(sep).join('/');
+    // Of two mounts at one point, the later hides the earlier.
+    const mount = this.mounts
+      .filter(({ point }) => holds(point, real))
+      .sort((a, b) => a.point.length - b.point.length)
+      .at(-1);
+    if (!mount) return { place: real };
+    if (!this.devices.has(mount)) this.devices.set(mount, deviceOf(mount));
+
+    // A bind mount is traced back to the mount that shows the most of its file system.
+    const inner = posix.join(mount.root, posix.relative(mount.point, real));
+    const [widest = mount] = this.mounts
+      .filter(({ volume, root }) => volume === mount.volume && holds(root, inner))
+      .sort((a, b) => a.root.length - b.root.length);
+    return {
+      device: this.devices.get(mount),
+      place: posix.join(widest.point, posix.relative(widest.root, inner))
+    };
+  }
+}
