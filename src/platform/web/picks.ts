@@ -1,7 +1,8 @@
 import { delMany, get, keys, set } from 'idb-keyval';
-import { StorageError } from '@/engine';
+import { StorageError, type Child } from '@/engine';
 import type { FileRef, FolderRef } from '@/types';
 import { openTable } from './database';
+import { restamp } from './files';
 
 export interface Folder {
   uri: string;
@@ -10,10 +11,16 @@ export interface Folder {
   files: number[];
 }
 
-interface Pick {
+export interface Pick {
   displayName: string;
+  pickedAt: number;
+  /** As the browser gave them. Asking one for its size or time would spoil it for `restamp`. */
   files: File[];
+  /** The same files, each with the size and time of its last listing. */
+  listed: Map<number, File>;
   folders: Map<string, Folder>;
+  /** Kept until the pick is described again, as the browser is slow to give sizes. */
+  listings: Map<Folder, Promise<Child[]>>;
 }
 
 /** What the user picked. A browser's access to it ends with the page. */
@@ -24,6 +31,7 @@ const created = openTable('files');
 const isCreated = (uri: string) => uri.startsWith('created:');
 export const rootOf = (uri: string) => uri.split('/', 1)[0];
 export const fileUri = (uri: string, position: number) => `${rootOf(uri)}/${position}`;
+const positionOf = (uri: string) => Number(uri.split('/')[1] ?? 0);
 
 function outOfReach(): never {
   throw new StorageError('permission', 'The browser no longer has access to this pick.');
@@ -32,16 +40,26 @@ function outOfReach(): never {
 export const pickAt = (uri: string) => picks.get(rootOf(uri)) ?? outOfReach();
 export const folderAt = (uri: string) => picks.get(rootOf(uri))?.folders.get(uri);
 
-export async function fileAt(uri: string): Promise<File> {
+/** A file with the size and time that it has at this moment. */
+export async function currentFileAt(uri: string): Promise<File> {
   if (isCreated(uri)) return (await get<File>(uri, created)) ?? outOfReach();
-  const [, position = 0] = uri.split('/');
-  return pickAt(uri).files[Number(position)];
+  return restamp(pickAt(uri).files[positionOf(uri)]);
+}
+
+/** A file with the size and time that it was listed with. */
+export const fileAt = async (uri: string) =>
+  picks.get(rootOf(uri))?.listed.get(positionOf(uri)) ?? currentFileAt(uri);
+
+function addPick(uri: string, displayName: string, files: File[], folders: Pick['folders']) {
+  const pickedAt = Date.now();
+  picks.set(uri, { displayName, pickedAt, files, listed: new Map(), folders, listings: new Map() });
+  return { uri, displayName, pickedAt };
 }
 
 export function addFile(file: File): FileRef {
-  const uri = `picked:${crypto.randomUUID()}`;
-  picks.set(uri, { displayName: file.name, files: [file], folders: new Map() });
-  return { uri, displayName: file.name };
+  const ref = addPick(`picked:${crypto.randomUUID()}`, file.name, [file], new Map());
+  pickAt(ref.uri).listed.set(0, restamp(file));
+  return ref;
 }
 
 export function addFolder(displayName: string, files: File[]): FolderRef {
@@ -64,8 +82,7 @@ export function addFolder(displayName: string, files: File[]): FolderRef {
     const parents = file.webkitRelativePath.slice(0, -file.name.length).split('/').slice(1, -1);
     parents.reduce(enter, root).files.push(position);
   });
-  picks.set(uri, { displayName, files, folders });
-  return { uri, displayName, pickedAt: Date.now() };
+  return addPick(uri, displayName, files, folders);
 }
 
 export async function createFile(name: string): Promise<FileRef> {

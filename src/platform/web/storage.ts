@@ -1,35 +1,11 @@
-import { CHUNK_BYTES, StorageError, type Child, type Storage } from '@/engine';
-import { faultOf } from './fault';
-import { nextTask } from './nextTask';
-import { fileAt, fileUri, folderAt, pickAt, replaceFile, rootOf } from './picks';
+import { CHUNK_BYTES, StorageError, type Storage } from '@/engine';
+import { NO_STAMP, readRange, stampOf } from './files';
+import { assertPresent, listFolder } from './listing';
+import { currentFileAt, fileAt, folderAt, pickAt, replaceFile, rootOf } from './picks';
 
-const LISTING_SLICE_MS = 8;
-const PROBED_FILES = 16;
-const NO_STAMP = { size: null, modified: null };
-
-const stampOf = (file: File) => ({ size: file.size, modified: file.lastModified });
-
-async function readRange(file: File, start: number, length: number) {
-  // A slice of an empty file reads without a look at the drive, even once the file has grown.
-  const range = file.size <= length ? file : file.slice(start, start + length);
-  try {
-    return new Uint8Array(await range.arrayBuffer());
-  } catch (error) {
-    throw new StorageError(faultOf(error));
-  }
-}
-
-/** A pick is only a list of files. Its drive has gone if a sample from across it is all missing. */
-async function assertPresent(files: File[]) {
-  const step = Math.ceil(files.length / PROBED_FILES);
-  for (let at = 0; at < files.length; at += step) {
-    const fault = await readRange(files[at], 0, 1).then(
-      () => null,
-      (error: StorageError) => error.fault
-    );
-    if (fault !== 'vanished') return;
-  }
-  if (files.length > 0) throw new StorageError('vanished');
+/** The browser itself refuses to read a file whose time has changed, but does not check its size. */
+async function assertSize(uri: string, size: number) {
+  if ((await currentFileAt(uri)).size !== size) throw new StorageError('unreadable');
 }
 
 const nameOf = async (uri: string) =>
@@ -37,43 +13,26 @@ const nameOf = async (uri: string) =>
 
 export const storage: Storage = {
   async list(uri) {
-    const { files } = pickAt(uri);
+    const pick = pickAt(uri);
     const folder = folderAt(uri);
     if (!folder) throw new StorageError('unreadable', 'Not a folder.');
-    const children = Array.from(folder.folders, ([name, child]): Child => ({
-      name,
-      uri: child.uri,
-      kind: 'folder',
-      ...NO_STAMP
-    }));
-    let sliceStart = performance.now();
-    for (const position of folder.files) {
-      const file = files[position];
-      // The first look at a file's size blocks the page while the browser asks the drive.
-      children.push({
-        name: file.name,
-        uri: fileUri(uri, position),
-        kind: 'file',
-        ...stampOf(file)
-      });
-      if (performance.now() - sliceStart > LISTING_SLICE_MS) {
-        await nextTask();
-        sliceStart = performance.now();
-      }
-    }
-    return children;
+    if (uri === rootOf(uri)) await assertPresent(pick);
+    const listing = pick.listings.get(folder) ?? listFolder(pick, folder);
+    pick.listings.set(folder, listing);
+    return [...(await listing)];
   },
 
   async describe(uri) {
     const drive = rootOf(uri);
     if (folderAt(uri)) {
-      await assertPresent(pickAt(uri).files);
+      pickAt(uri).listings.clear();
+      await assertPresent(pickAt(uri));
       return { drive, ...NO_STAMP };
     }
     const file = await fileAt(uri);
-    const stamp = stampOf(file);
     await readRange(file, 0, 1);
-    return { drive, ...stamp };
+    await assertSize(uri, file.size);
+    return { drive, ...stampOf(file) };
   },
 
   async read(uri) {
@@ -81,10 +40,13 @@ export const storage: Storage = {
     let offset = 0;
     return {
       async next() {
-        if (offset > 0 && offset >= file.size) return null;
-        const bytes = await readRange(file, offset, CHUNK_BYTES);
-        offset += bytes.length;
-        return bytes.length > 0 ? bytes : null;
+        if (offset === 0 || offset < file.size) {
+          const bytes = await readRange(file, offset, CHUNK_BYTES);
+          offset += bytes.length;
+          if (bytes.length > 0) return bytes;
+        }
+        if (file.size > CHUNK_BYTES) await assertSize(uri, offset);
+        return null;
       },
       close() {}
     };
@@ -92,10 +54,13 @@ export const storage: Storage = {
 
   async write(uri) {
     const { name } = await fileAt(uri);
-    const parts: Blob[] = [];
+    let parts: Blob[] = [];
     return {
       async write(bytes) {
         parts.push(new Blob([bytes.slice()]));
+      },
+      async cover(start) {
+        parts = [new Blob([start.slice()]), new Blob(parts).slice(start.length)];
       },
       async commit() {
         try {
