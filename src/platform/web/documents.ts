@@ -1,11 +1,12 @@
 import { words } from '@/lang';
 import type { Documents } from '@/store/ports';
 import type { FileRef, Language } from '@/types';
-import { warmUp } from './hasher';
 import { addFile, addFolder, createFile, fileAt, keepOnly } from './picks';
+import { warmUp } from './workers';
 
 // A file input, because directory handles leave out files whose names they distrust.
 function choose(what: 'folder' | 'file') {
+  warmUp();
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
     webkitdirectory: what === 'folder',
@@ -53,7 +54,6 @@ function print(name: string, html: string) {
 
 export const documents: Documents = {
   async pickFolder() {
-    warmUp();
     const files = await choose('folder');
     return files && addFolder(folderNameOf(files), files);
   },

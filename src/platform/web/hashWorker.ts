@@ -1,19 +1,49 @@
-import { createSHA256, sha256 } from 'hash-wasm';
-import type { HashStep } from '@/engine';
+import {
+  createMD5,
+  createSHA1,
+  createSHA256,
+  createSHA512,
+  createXXHash64,
+  sha256,
+  type IHasher
+} from 'hash-wasm';
+import type { FileDigest, FileToHash, HashStep } from '@/engine';
+import type { HashAlgorithm } from '@/types';
 import { faultOf } from './fault';
 
-/** `files` starts a new batch; a null among them is a file that is out of reach. */
-export type Question = { files?: (File | null)[]; ms: number } | { sample: Uint8Array };
+interface Batch {
+  /** A null is a file that is out of reach. */
+  files: (File | null)[];
+  heads: FileToHash['head'][];
+  algorithm: HashAlgorithm;
+}
+
+export type Question =
+  (Batch & { ms: number }) | { ms: number } | { sample: Uint8Array; algorithm: HashAlgorithm };
 export type Answer = { value: HashStep | string } | { error: string };
+/** Sent back at once, even during a read, which tells a slow drive from a dead worker. */
+export type Ping = 'ping';
 
-// Not the engine's constant: Metro would put the whole engine into each worker.
+// Not the engine's constants: Metro would put the whole engine into each worker.
 const CHUNK_BYTES = 1024 * 1024;
+const HEAD_BYTES = 4096;
 
-const digest = createSHA256();
+const CREATE: Record<HashAlgorithm, () => Promise<IHasher>> = {
+  'SHA-256': createSHA256,
+  'SHA-512': createSHA512,
+  'SHA-1': createSHA1,
+  MD5: createMD5,
+  XXH64: createXXHash64
+};
+
+const states: Partial<Record<HashAlgorithm, IHasher>> = {};
 let batch: AsyncGenerator<HashStep, void> | undefined;
 let spare: ArrayBuffer | undefined;
 
-async function* chunksOf(file: File) {
+const newDigest = async (algorithm: HashAlgorithm) =>
+  (states[algorithm] ??= await CREATE[algorithm]()).init();
+
+async function* chunksOf(file: Blob) {
   if (file.size <= CHUNK_BYTES) {
     yield new Uint8Array(await file.arrayBuffer());
     return;
@@ -36,22 +66,27 @@ async function* chunksOf(file: File) {
   }
 }
 
-async function* hashAll(files: (File | null)[]): AsyncGenerator<HashStep, void> {
-  const state = await digest;
-  for (const file of files) {
-    if (!file) {
-      yield { bytes: 0, digests: [{ fault: 'permission' }] };
-      continue;
-    }
+async function* hashFile(file: File, head: FileToHash['head'], state: IHasher) {
+  const wanted = head === 'only' && file.size >= HEAD_BYTES ? file.slice(0, HEAD_BYTES) : file;
+  const start = head && new Uint8Array(HEAD_BYTES);
+  let bytes = 0;
+  for await (const chunk of chunksOf(wanted)) {
+    if (bytes < HEAD_BYTES) start?.set(chunk.subarray(0, HEAD_BYTES - bytes), bytes);
+    state.update(chunk);
+    bytes += chunk.length;
+    yield { bytes: chunk.length, digests: [] };
+  }
+  const digest: FileDigest = { hash: state.digest(), bytes };
+  if (start) digest.head = await sha256(start.subarray(0, bytes));
+  yield { bytes: 0, digests: [digest] };
+}
+
+async function* hashAll({ files, heads, algorithm }: Batch): AsyncGenerator<HashStep, void> {
+  for (const [at, file] of files.entries()) {
+    const state = await newDigest(algorithm);
     try {
-      state.init();
-      let bytes = 0;
-      for await (const chunk of chunksOf(file)) {
-        state.update(chunk);
-        bytes += chunk.length;
-        yield { bytes: chunk.length, digests: [] };
-      }
-      yield { bytes: 0, digests: [{ hash: state.digest(), bytes }] };
+      if (file) yield* hashFile(file, heads[at], state);
+      else yield { bytes: 0, digests: [{ fault: 'permission' }] };
     } catch (error) {
       yield { bytes: 0, digests: [{ fault: faultOf(error) }] };
     }
@@ -59,8 +94,9 @@ async function* hashAll(files: (File | null)[]): AsyncGenerator<HashStep, void> 
 }
 
 async function answer(question: Question) {
-  if ('sample' in question) return sha256(question.sample);
-  if (question.files) batch = hashAll(question.files);
+  if ('sample' in question)
+    return (await newDigest(question.algorithm)).update(question.sample).digest();
+  if ('files' in question) batch = hashAll(question);
   const step: HashStep = { bytes: 0, digests: [] };
   const deadline = performance.now() + question.ms;
   do {
@@ -72,8 +108,10 @@ async function answer(question: Question) {
   return step;
 }
 
-self.onmessage = ({ data }: MessageEvent<Question>) =>
-  answer(data).then(
-    value => self.postMessage({ value } satisfies Answer),
-    error => self.postMessage({ error: String(error) } satisfies Answer)
-  );
+self.onmessage = ({ data }: MessageEvent<Question | Ping>) =>
+  data === 'ping'
+    ? self.postMessage(data)
+    : answer(data).then(
+        value => self.postMessage({ value } satisfies Answer),
+        error => self.postMessage({ error: String(error) } satisfies Answer)
+      );

@@ -1,70 +1,93 @@
-import type { AcceleratedHasher, HashStep } from '@/engine';
-import type { Answer, Question } from './hashWorker';
+import {
+  portableHasher,
+  type AcceleratedHasher,
+  type FileToHash,
+  type HashBatch,
+  type HashStep
+} from '@/engine';
+import type { HashAlgorithm } from '@/types';
 import { fileAt } from './picks';
+import { storage } from './storage';
+import { LANES, takeWorker, takeWorkers, type HashWorker } from './workers';
 
-const LANES = Math.min(navigator.hardwareConcurrency, 8);
-/** Enough for two drives. */
-const WORKERS = 2 * LANES;
+const portable = portableHasher(storage);
 
-/** A batch has a worker to itself, so a batch that the engine rests never holds up another. */
-const idle: Worker[] = [];
+/**
+ * A batch has a worker to itself, so one that the engine rests never holds up another. If that
+ * worker is lost, the portable hasher takes over from the start of the file that it was on.
+ */
+class Batch implements HashBatch {
+  private worker: HashWorker | undefined;
+  private workerLost = false;
+  private portableFile: HashBatch | undefined;
+  private finished = 0;
+  /** What the worker has read of its unfinished file, which must not be counted again. */
+  private counted = 0;
+  private closed = false;
 
-const newWorker = () => new Worker(new URL('./hashWorker', window.location.href));
-const hire = () => idle.pop() ?? newWorker();
+  constructor(
+    private readonly files: FileToHash[],
+    private readonly algorithm: HashAlgorithm
+  ) {}
 
-/** Workers take a moment to start, which is better spent while the user picks a folder. */
-export function warmUp() {
-  while (idle.length < WORKERS) idle.push(newWorker());
-}
+  async advance(ms: number): Promise<HashStep> {
+    const step = await (this.workerLost
+      ? this.stepOnPage(ms)
+      : this.stepInWorker(ms).catch(() => this.stepOnPage(ms)));
+    this.finished += step.digests.length;
+    return step;
+  }
 
-function ask<Value extends HashStep | string>(worker: Worker, question: Question) {
-  return new Promise<Value>((resolve, reject) => {
-    worker.onmessage = ({ data }: MessageEvent<Answer>) =>
-      'error' in data ? reject(new Error(data.error)) : resolve(data.value as Value);
-    worker.onerror = () => reject(new Error('The hashing worker did not start.'));
-    worker.postMessage(question);
-  });
+  close(): void {
+    this.closed = true;
+    this.portableFile?.close();
+    if (this.finished < this.files.length) this.worker?.stop();
+    else this.worker?.release();
+  }
+
+  private async stepInWorker(ms: number): Promise<HashStep> {
+    const step = await this.askWorker(ms);
+    this.counted += step.bytes;
+    for (const digest of step.digests) if ('bytes' in digest) this.counted -= digest.bytes;
+    return step;
+  }
+
+  private async askWorker(ms: number): Promise<HashStep> {
+    if (this.worker) return this.worker.ask({ ms });
+    const files = await Promise.all(this.files.map(({ uri }) => fileAt(uri).catch(() => null)));
+    if (this.closed) return { bytes: 0, digests: [] };
+    const heads = this.files.map(({ head }) => head);
+    this.worker = takeWorker();
+    return this.worker.ask({ files, heads, algorithm: this.algorithm, ms });
+  }
+
+  private async stepOnPage(ms: number): Promise<HashStep> {
+    if (this.closed) return { bytes: 0, digests: [] };
+    this.workerLost = true;
+    this.portableFile ??= portable.start([this.files[this.finished]], this.algorithm);
+    const { bytes, digests } = await this.portableFile.advance(ms);
+    if (digests.length > 0 && !this.closed) {
+      this.portableFile.close();
+      this.portableFile = undefined;
+    }
+    const again = Math.min(bytes, this.counted);
+    this.counted -= again;
+    return { bytes: bytes - again, digests };
+  }
 }
 
 export const accelerated: AcceleratedHasher = {
   maxLanes: LANES,
   filesPerBatch: 64,
-
-  start(wanted) {
-    const worker = hire();
-    let started = false;
-    let unfinished = wanted.length;
-    let abandonStep = () => {};
-
-    async function step(ms: number) {
-      const files = started
-        ? undefined
-        : await Promise.all(wanted.map(({ uri }) => fileAt(uri).catch(() => null)));
-      started = true;
-      const done = await ask<HashStep>(worker, { files, ms });
-      unfinished -= done.digests.length;
-      return done;
-    }
-
-    return {
-      advance: ms =>
-        new Promise((resolve, reject) => {
-          abandonStep = () => resolve({ bytes: 0, digests: [] });
-          step(ms).then(resolve, reject);
-        }),
-      close() {
-        if (unfinished > 0) worker.terminate();
-        idle.push(unfinished > 0 ? newWorker() : worker);
-        abandonStep();
-      }
-    };
-  },
+  start: (files, algorithm = 'SHA-256') => new Batch(files, algorithm),
 
   // Waits for every worker, or their start-up would make more lanes look slower.
-  async digestSample(sample) {
-    const workers = Array.from({ length: WORKERS }, hire);
-    const [hash] = await Promise.all(workers.map(worker => ask<string>(worker, { sample })));
-    idle.push(...workers);
+  async digestSample(sample, algorithm = 'SHA-256') {
+    const [hash] = await Promise.all(
+      takeWorkers().map(worker =>
+        worker.ask<string>({ sample, algorithm }).finally(() => worker.release())
+      )
+    );
     return hash;
   }
 };
