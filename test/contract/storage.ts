@@ -1,20 +1,8 @@
 import { readChunks } from '@/engine/files/read';
-import { CHUNK_BYTES, portableHasher } from '@/engine';
+import { CHUNK_BYTES } from '@/engine';
 import { noise, sha256 } from '../support/bytes';
-
-const EDGE_SIZES = [
-  0,
-  1,
-  55,
-  56,
-  64,
-  65,
-  70_001,
-  CHUNK_BYTES - 1,
-  CHUNK_BYTES,
-  CHUNK_BYTES + 1,
-  2 * CHUNK_BYTES + 4093
-];
+import { childrenOf } from './calls';
+import { hasherDuties } from './hasher';
 
 const AWKWARD_NAMES = [
   ' lead',
@@ -27,41 +15,27 @@ const AWKWARD_NAMES = [
   'new\nline'
 ];
 
-async function childrenOf(storage, uri) {
-  return Object.fromEntries((await storage.list(uri)).map(child => [child.name, child]));
-}
-
-async function contentOf(storage, uri) {
-  const chunks = [];
-  for await (const chunk of readChunks(storage, uri)) {
-    expect(chunk.length).toBeGreaterThan(0);
-    expect(chunk.length).toBeLessThanOrEqual(CHUNK_BYTES);
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks);
-}
-
-async function hashAll(hasher, files, ms = 0) {
-  const result = { digests: [], steps: [] };
-  for (let at = 0; at < files.length; at += hasher.filesPerBatch) {
-    const batch = files.slice(at, at + hasher.filesPerBatch);
-    const run = hasher.start(batch);
-    while (result.digests.length < at + batch.length) {
-      const { bytes, digests } = await run.advance(ms);
-      result.steps.push(bytes);
-      result.digests.push(...digests);
-    }
-    run.close();
-  }
-  return result;
-}
-
 /**
  * The duties of `Storage` and `Hasher`, for every host. `mount(files)` puts `{ path: content }` in a
  * new folder and gives `{ storage, hasher, root, createFile(name), remove(path), unplug() }`.
  * `root` is the folder's URI; `createFile` gives the URI of a new file in it, as a picker would.
+ *
+ * With `snapshot`, the folder is a fixed set of files, as `Storage` defines it, and two duties take
+ * the form stated there. Such a host also gives `pickFile(path)`. `runner` replaces Jest's globals.
  */
-export function storageContract(name, mount) {
+export function storageContract(name, mount, { snapshot = false, runner = globalThis } = {}) {
+  const { describe, test, expect } = runner;
+
+  async function contentOf(storage, uri) {
+    const chunks = [];
+    for await (const chunk of readChunks(storage, uri)) {
+      expect(chunk.length).toBeGreaterThan(0);
+      expect(chunk.length).toBeLessThanOrEqual(CHUNK_BYTES);
+      chunks.push(chunk);
+    }
+    return Buffer.concat(chunks);
+  }
+
   describe(`storage contract: ${name}`, () => {
     test('lists every child under its real name, with its kind and size', async () => {
       const files = Object.fromEntries(AWKWARD_NAMES.map(name => [name, 'abc']));
@@ -74,20 +48,39 @@ export function storageContract(name, mount) {
       expect(Object.keys(await childrenOf(storage, children.sub.uri))).toEqual(['inner']);
     });
 
-    test('tells an empty folder from one that is gone', async () => {
-      const { storage, root, remove } = await mount({ 'sub/inner': 'x' });
-      const { sub } = await childrenOf(storage, root);
-      await remove('sub/inner');
-      expect(await storage.list(sub.uri)).toEqual([]);
-      await remove('sub');
-      await expect(storage.list(sub.uri)).rejects.toThrow();
-    });
+    if (snapshot) {
+      test('names the files of a folder that is gone, each as vanished and with no size', async () => {
+        const { storage, root, remove } = await mount({ a: 'x', 'sub/inner': 'x' });
+        const { sub } = await childrenOf(storage, root);
+        await remove('sub');
+        expect(await storage.list(sub.uri)).toMatchObject([
+          { name: 'inner', fault: 'vanished', size: null }
+        ]);
+      });
+    } else {
+      test('tells an empty folder from one that is gone', async () => {
+        const { storage, root, remove } = await mount({ 'sub/inner': 'x' });
+        const { sub } = await childrenOf(storage, root);
+        await remove('sub/inner');
+        expect(await storage.list(sub.uri)).toEqual([]);
+        await remove('sub');
+        await expect(storage.list(sub.uri)).rejects.toThrow();
+      });
+    }
 
     test('describes a file as it lists it, on the drive of its folder', async () => {
       const { storage, root } = await mount({ a: 'hello' });
       const { uri, size, modified } = (await childrenOf(storage, root)).a;
       const { drive } = await storage.describe(root);
       expect(await storage.describe(uri)).toMatchObject({ size, modified, drive });
+    });
+
+    test('does not describe a file that is gone, even an empty one', async () => {
+      const { storage, root, remove } = await mount({ full: 'hello', empty: '' });
+      for (const { name, uri } of await storage.list(root)) {
+        await remove(name);
+        await expect(storage.describe(uri)).rejects.toThrow();
+      }
     });
 
     test('reads in chunks, with no padding', async () => {
@@ -109,14 +102,49 @@ export function storageContract(name, mount) {
       expect((await contentOf(storage, uri)).toString()).toBe('short');
     });
 
+    test('a cover, where the host has one, changes only the start', async () => {
+      const { storage, createFile } = await mount({ a: 'x' });
+      const uri = await createFile('out.sha256');
+      const writer = await storage.write(uri);
+      for (const part of ['##', '## rest']) await writer.write(new Uint8Array(Buffer.from(part)));
+      await writer.cover?.(new Uint8Array(Buffer.from('abc')));
+      await writer.commit();
+      expect((await contentOf(storage, uri)).toString()).toBe(
+        writer.cover ? 'abc# rest' : '#### rest'
+      );
+    });
+
+    /** One file as a picker and as a listing give it, and a copy of the same name in a subfolder. */
+    async function mountNamesakes() {
+      const host = await mount({ 'sub/out.sha256': '', ...(snapshot && { 'out.sha256': '' }) });
+      const picked = await (snapshot ? host.pickFile : host.createFile)('out.sha256');
+      const { sub, 'out.sha256': listed } = await childrenOf(host.storage, host.root);
+      const [copy] = await host.storage.list(sub.uri);
+      return { ...host, picked, listed: listed.uri, sub: sub.uri, copy: copy.uri };
+    }
+
     test('knows a picked file again in a listing, and does not take a copy for it', async () => {
-      const { storage, root, createFile } = await mount({ 'sub/out.sha256': '' });
-      const picked = await createFile('out.sha256');
-      const children = await childrenOf(storage, root);
-      const [copy] = await storage.list(children.sub.uri);
-      expect(await storage.same(children['out.sha256'].uri, picked)).not.toBe(false);
-      expect(await storage.same(copy.uri, picked)).not.toBe(true);
+      const { storage, root, picked, listed, copy } = await mountNamesakes();
+      expect(await storage.same(listed, picked)).not.toBe(false);
+      expect(await storage.same(copy, picked)).not.toBe(true);
       expect(await storage.same(root, root)).toBe(true);
+    });
+
+    for (const key of ['id', 'place']) {
+      test(`never gives a file a second ${key}, or that of another`, async () => {
+        const { storage, root, picked, listed, sub, copy } = await mountNamesakes();
+        const given = async (...uris) =>
+          (await Promise.all(uris.map(uri => storage.describe(uri)))).flatMap(it => it[key] ?? []);
+        expect(new Set(await given(picked, listed, listed)).size).toBeLessThanOrEqual(1);
+        const distinct = await given(root, sub, listed, copy);
+        expect([...new Set(distinct)]).toEqual(distinct);
+      });
+    }
+
+    test('places a subfolder inside its folder, or places neither', async () => {
+      const { storage, root, sub } = await mountNamesakes();
+      const { place } = await storage.describe(root);
+      expect((await storage.describe(sub)).place).toBe(place?.replace(/\/?$/, '/sub'));
     });
 
     test('a removed drive fails every call instead of looking empty', async () => {
@@ -128,43 +156,6 @@ export function storageContract(name, mount) {
       await expect(contentOf(storage, a.uri)).rejects.toThrow();
     });
 
-    describe.each([
-      ['crypto-es', host => portableHasher(host.storage)],
-      ['the accelerated digest', host => host.hasher]
-    ])('%s', (_, hasherOf) => {
-      test('agrees with node:crypto on empty, chunk-edge and random inputs', async () => {
-        const host = await mount(Object.fromEntries(EDGE_SIZES.map(size => [size, noise(size)])));
-        const files = await host.storage.list(host.root);
-        const { digests } = await hashAll(hasherOf(host), files, 50);
-        expect(digests).toEqual(
-          files.map(({ name }) => ({ hash: sha256(noise(+name)), bytes: +name }))
-        );
-      });
-
-      test('moves inside a large file, and counts the bytes really there', async () => {
-        const host = await mount({ big: noise(3 * CHUNK_BYTES) });
-        const [{ uri }] = await host.storage.list(host.root);
-        const { steps, digests } = await hashAll(hasherOf(host), [{ uri, size: CHUNK_BYTES }]);
-        expect(Math.max(...steps)).toBeLessThanOrEqual(CHUNK_BYTES);
-        expect(steps.reduce((sum, bytes) => sum + bytes)).toBe(3 * CHUNK_BYTES);
-        expect(digests[0].bytes).toBe(3 * CHUNK_BYTES);
-      });
-
-      test('gives a fault for a file that is gone, and goes on', async () => {
-        const host = await mount({ a: 'first', b: 'second' });
-        const { a, b } = await childrenOf(host.storage, host.root);
-        await host.remove('a');
-        const { digests } = await hashAll(hasherOf(host), [a, b]);
-        expect(digests).toEqual([
-          { fault: expect.any(String) },
-          { hash: sha256('second'), bytes: 6 }
-        ]);
-      });
-    });
-
-    test('the accelerated digest hashes a sample as node:crypto does', async () => {
-      const { hasher } = await mount({ a: 'x' });
-      expect(await hasher.digestSample(new Uint8Array(noise(999)))).toBe(sha256(noise(999)));
-    });
+    hasherDuties(mount, runner);
   });
 }
