@@ -12,6 +12,7 @@ import { EXIT, print, Refusal, warn } from './terminal';
 
 interface Options extends FilterOptions {
   all?: boolean;
+  cached?: boolean;
   json?: boolean;
   moved?: boolean;
   stripPrefix?: string[];
@@ -43,7 +44,7 @@ async function compare(paths: string[], values: Options): Promise<number> {
     );
   }
 
-  const host = await openHost();
+  const host = await openHost(values);
   const started: CompareJob = newJob(randomUUID(), {
     type: 'compare',
     left,
@@ -78,6 +79,7 @@ export const compareCommand: Subcommand = {
         'Take a leading folder off manifest paths (twice: left, then right)',
         (prefix, earlier: string[] = []) => [...earlier, prefix]
       )
+      .option('--cached', 'Allow reads from the system’s cache, which can hide damage')
       .action((left: string, right: string, options: Options) =>
         compare([left, right], options).then(end)
       )

@@ -59,7 +59,7 @@ async function hash(folder: string, values: Options): Promise<number> {
   }
   if (path !== undefined) checkOutput(path, values.force);
 
-  const host = await openHost();
+  const host = await openHost({ cached: true });
   const started: HashJob = newJob(randomUUID(), {
     type: 'hash',
     source: refTo(folder),

@@ -32,12 +32,17 @@ export function atPath<Value>(path: string, look: (path: string) => Value): Valu
 
 export const inspect = (path: string): Stats => atPath(path, () => statSync(path));
 
-export async function openHost(): Promise<Host> {
-  const threads = new Threads(join(__dirname, 'worker.js'));
-  const storage = nodeStorage(threads);
+let threads: Threads | undefined;
+
+export const closeHost = async () => threads?.stop();
+
+/** Unless `cached`, every file is read from its drive. */
+export async function openHost({ cached = false }): Promise<Host> {
+  threads = new Threads(join(__dirname, 'worker.js'));
+  const storage = nodeStorage(threads, cached);
   return {
     storage,
-    hasher: await chooseHasher(nodeHasher(threads), storage),
+    hasher: await chooseHasher(nodeHasher(threads, cached), storage),
     pages: memoryPages()
   };
 }

@@ -5,6 +5,7 @@ import { words } from '@/lang';
 import { version } from '../package.json';
 import { compareCommand } from './compare';
 import { hashCommand } from './hash';
+import { closeHost } from './host';
 import { codeOf } from './node/faults';
 import { EXIT, print, Refusal, warn } from './terminal';
 
@@ -58,5 +59,6 @@ function reportError(error: Error): number {
 
 void main(process.argv.slice(2))
   .catch(reportError)
+  .finally(closeHost)
   // The worker threads would keep the process alive. The empty write waits for earlier ones.
   .then(status => process.stderr.write('', () => process.exit(status)));

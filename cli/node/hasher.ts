@@ -1,47 +1,28 @@
-import {
-  algorithmOf,
-  type AcceleratedHasher,
-  type Digest,
-  type FileToHash,
-  type HashBatch
-} from '@/engine';
-import type { HashAlgorithm, SkipReason } from '@/types';
+import type { AcceleratedHasher, FileToHash, HashBatch } from '@/engine';
+import type { HashAlgorithm } from '@/types';
 import { digesterFor } from './digests';
-import { SEPARATOR, type BatchRequest } from './tasks';
+import { packFiles, unpackDigests } from './messages';
+import type { BatchRequest } from './tasks';
 import type { Threads } from './threads';
 
-function digestOf(outcome: string, bytes: number): Digest {
-  const [hash, head] = outcome.split(' ');
-  if (!algorithmOf(hash)) return { fault: outcome as SkipReason };
-  return head ? { hash, bytes, head } : { hash, bytes };
-}
+let lastId = 0;
 
-/** `node:crypto` on worker threads. */
-export function nodeHasher(threads: Threads): AcceleratedHasher {
-  let lastId = 0;
-
+/** `node:crypto` and hash-wasm on worker threads. Unless `cached`, it reads past the system's cache. */
+export function nodeHasher(threads: Threads, cached: boolean): AcceleratedHasher {
   function start(files: FileToHash[], algorithm: HashAlgorithm = 'SHA-256'): HashBatch {
     const id = ++lastId;
     // A batch may last minutes, so two never share a thread while another has none.
     const thread = threads.least(({ batches }) => batches);
     thread.batches++;
-    let unsent: BatchRequest | null = {
-      paths: files.map(({ uri }) => uri).join(SEPARATOR),
-      sizes: new Float64Array(files.map(({ size }) => size ?? NaN)),
-      heads: files.map(({ head }) => head),
-      algorithm
-    };
+    let unsent: BatchRequest | null = { ...packFiles(files), algorithm, cached };
     let unfinished = files.length;
     return {
       async advance(ms) {
         const step = await thread.call('advance', id, ms, unsent);
         unsent = null;
-        const outcomes = step.outcomes ? step.outcomes.split(SEPARATOR) : [];
-        unfinished -= outcomes.length;
-        return {
-          bytes: step.bytes,
-          digests: outcomes.map((outcome, at) => digestOf(outcome, step.sizes[at]))
-        };
+        const digests = unpackDigests(step);
+        unfinished -= digests.length;
+        return { bytes: step.bytes, digests };
       },
       close() {
         thread.batches--;

@@ -1,20 +1,27 @@
+import { constants } from 'node:fs';
 import { createRequire } from 'node:module';
 import type Koffi from 'koffi';
 
-const ADVICE = { random: 1, willNeed: 3, dontNeed: 4 };
-const SEEK = { data: 3, hole: 4 };
+const ADVICE = { random: 1, sequential: 2, willNeed: 3, dontNeed: 4 };
+const [SEEK_DATA, SEEK_HOLE] = [3, 4];
+const F_SETFL = 4;
 const RUSAGE_THREAD = 1;
 /** `struct rusage` is 18 longs, and `ru_inblock` counts in units of 512 bytes. */
 const RUSAGE = { longs: 18, inblock: 11, unit: 512 };
+const PAGE_BYTES = 4096;
 
 /** The calls to Linux that Node lacks. */
 export interface Kernel {
-  /** Applies to the whole file. It may be ignored, so it proves nothing. */
-  advise(descriptor: number, advice: keyof typeof ADVICE): void;
-  /** How many bytes this thread has had from drives so far, read-ahead included. */
+  /** Applies to the file's first `length` bytes, or to all. It may be ignored, so it proves nothing. */
+  advise(descriptor: number, advice: keyof typeof ADVICE, length?: number): void;
+  /** How many bytes this thread has asked of drives so far, read-ahead included. */
   fetchedBytes(): number;
-  /** Where the next data or hole begins, or -1. */
-  seek(descriptor: number, from: number, to: keyof typeof SEEK): number;
+  /** A file's size without its holes. */
+  storedBytes(descriptor: number): number;
+  /** Turns `O_DIRECT` on or off. False where the file system refuses. */
+  setDirect(descriptor: number, direct: boolean): boolean;
+  /** Memory that starts on a page, as `O_DIRECT` demands. */
+  alignedBuffer(length: number): Uint8Array;
 }
 
 function bind(): Kernel {
@@ -23,14 +30,30 @@ function bind(): Kernel {
   const fadvise = libc.func('posix_fadvise', 'int', ['int', 'long', 'long', 'int']);
   const getrusage = libc.func('getrusage', 'int', ['int', 'void *']);
   const lseek = libc.func('lseek', 'long', ['int', 'long', 'int']);
+  const fcntl = libc.func('fcntl', 'int', ['int', 'int', '...']);
   const usage = new (koffi.sizeof('long') === 8 ? BigUint64Array : Uint32Array)(RUSAGE.longs);
   return {
-    advise: (descriptor, advice) => fadvise(descriptor, 0, 0, ADVICE[advice]),
+    advise: (descriptor, advice, length = 0) => fadvise(descriptor, 0, length, ADVICE[advice]),
     fetchedBytes() {
       getrusage(RUSAGE_THREAD, usage);
       return Number(usage[RUSAGE.inblock]) * RUSAGE.unit;
     },
-    seek: (descriptor, from, to) => Number(lseek(descriptor, from, SEEK[to]))
+    storedBytes(descriptor) {
+      let [total, end] = [0, 0];
+      for (let start; (start = Number(lseek(descriptor, end, SEEK_DATA))) >= end;) {
+        end = Number(lseek(descriptor, start, SEEK_HOLE));
+        if (end <= start) return Infinity;
+        total += end - start;
+      }
+      return koffi.errno() === koffi.os.errno.ENXIO ? total : Infinity;
+    },
+    setDirect: (descriptor, direct) =>
+      fcntl(descriptor, F_SETFL, 'int', direct ? constants.O_DIRECT : 0) === 0,
+    alignedBuffer(length) {
+      const roomy = new Uint8Array(length + PAGE_BYTES);
+      const start = PAGE_BYTES - Number(koffi.address(roomy) % BigInt(PAGE_BYTES));
+      return roomy.subarray(start, start + length);
+    }
   };
 }
 

@@ -2,7 +2,8 @@ import { isUtf8 } from 'node:buffer';
 import { readdirSync, type Dirent } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 import type { Child } from '@/engine';
-import { SEPARATOR, tasks } from './tasks';
+import { SEPARATOR } from './messages';
+import { tasks } from './tasks';
 import type { Threads } from './threads';
 
 const STAMPS_PER_CALL = 1000;

@@ -1,27 +1,15 @@
 import { fstatSync, statSync } from 'node:fs';
 import { open, realpath, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { CHUNK_BYTES, type Description, type Reader, type Storage, type Writer } from '@/engine';
+import type { Description, Storage, Writer } from '@/engine';
 import { rethrow } from './faults';
 import { list } from './listing';
 import { Mounts } from './mounts';
+import { read } from './reader';
 import type { Threads } from './threads';
 
 /** A URI for standard output, which the shell may have pointed into the folder being hashed. */
 export const STANDARD_OUTPUT = '\0stdout';
-
-async function read(path: string): Promise<Reader> {
-  const file = await open(path).catch(rethrow);
-  return {
-    async next() {
-      const { buffer, bytesRead } = await file
-        .read(new Uint8Array(CHUNK_BYTES), 0, CHUNK_BYTES, null)
-        .catch(rethrow);
-      return bytesRead === 0 ? null : buffer.subarray(0, bytesRead);
-    },
-    close: () => void file.close().catch(() => {})
-  };
-}
 
 /** Writes beside the file and renames, so the file is only ever the old one or the whole new one. */
 async function write(path: string): Promise<Writer> {
@@ -78,11 +66,11 @@ async function same(path: string, other: string): Promise<boolean> {
 }
 
 /** Files by path. */
-export function nodeStorage(threads: Threads): Storage {
+export function nodeStorage(threads: Threads, cached: boolean): Storage {
   const mounts = new Mounts();
   return {
     list: folder => list(folder, threads).catch(rethrow),
-    read,
+    read: path => read(path, cached).catch(rethrow),
     write,
     describe: path => describe(path, mounts).catch(rethrow),
     same: (path, other) => same(path, other).catch(rethrow)

@@ -34,8 +34,11 @@ export class Thread {
     });
   }
 
-  stop(): Promise<number> {
-    return this.worker.terminate();
+  /** Waits for its answers first: Node aborts if a worker is ended while it is inside koffi. */
+  async stop(): Promise<void> {
+    while (this.calls.length > 0) await this.call('abandon', 0).catch(() => {});
+    this.failure = new Error('The thread has stopped');
+    void this.worker.terminate();
   }
 }
 
@@ -46,6 +49,10 @@ export class Threads {
   constructor(script: string) {
     const length = Math.min(availableParallelism(), MAX_THREADS);
     this.all = Array.from({ length }, () => new Thread(script));
+  }
+
+  async stop(): Promise<void> {
+    await Promise.all(this.all.map(thread => thread.stop()));
   }
 
   least(cost: (thread: Thread) => number): Thread {

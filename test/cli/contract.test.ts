@@ -10,8 +10,8 @@ const threads = startThreads();
 storageContract('Node', files => {
   const root = realFolder(files);
   return {
-    storage: nodeStorage(threads),
-    hasher: nodeHasher(threads),
+    storage: nodeStorage(threads, true),
+    hasher: nodeHasher(threads, true),
     root,
     createFile(name) {
       writeFileSync(join(root, name), '');

@@ -9,8 +9,8 @@ import { noise, sha256 } from '../support/bytes';
 import { digestsOf, realFolder, startThreads } from '../support/disk';
 
 const threads = startThreads();
-const hasher = nodeHasher(threads);
-const storage = nodeStorage(threads);
+const hasher = nodeHasher(threads, true);
+const storage = nodeStorage(threads, true);
 
 const SIZES = [0, 1, HEAD_BYTES - 1, HEAD_BYTES, HEAD_BYTES + 1, CHUNK_BYTES, 2 * CHUNK_BYTES + 33];
 const sized = realFolder(Object.fromEntries(SIZES.map(size => [size, noise(size)])));

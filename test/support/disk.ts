@@ -36,7 +36,7 @@ export function compareJson(...args) {
 /** The command's worker threads, for this test file. */
 export function startThreads() {
   const threads = new Threads(join(BUILT, 'worker.js'));
-  afterAll(() => Promise.all(threads.all.map(thread => thread.stop())));
+  afterAll(() => threads.stop());
   return threads;
 }
 

@@ -1,0 +1,55 @@
+import { fdatasyncSync, fstatSync, readSync } from 'node:fs';
+import { codeOf } from './faults';
+import type { Kernel } from './kernel';
+
+/** The bits of a device number that are zero for tmpfs and other volumes with no disk. */
+const MAJOR_BITS = 0xfff00;
+
+/**
+ * Reads an open file past the system's cache, and measures whether that worked. The calls succeed
+ * on FUSE and tmpfs too, where they change nothing, so only the thread's count of bytes is believed.
+ */
+export class DriveMeter {
+  /** What the drive has been asked for, of this file. */
+  fetched = 0;
+
+  constructor(
+    private readonly kernel: Kernel,
+    private readonly descriptor: number
+  ) {}
+
+  /** The system keeps pages that it has yet to write, unless this comes before `drop`. */
+  sync(): void {
+    try {
+      fdatasyncSync(this.descriptor);
+    } catch (error) {
+      // Read-only file systems refuse it. These three mean that the file never reached the drive.
+      if (['EIO', 'ENOSPC', 'EDQUOT'].includes(codeOf(error) ?? '')) throw error;
+    }
+  }
+
+  drop(): void {
+    this.kernel.advise(this.descriptor, 'dontNeed');
+  }
+
+  /** Asks the drive for a small file without waiting for it. */
+  request(): void {
+    const before = this.kernel.fetchedBytes();
+    this.kernel.advise(this.descriptor, 'willNeed');
+    this.fetched += this.kernel.fetchedBytes() - before;
+  }
+
+  read(buffer: Uint8Array, length: number, position: number): number {
+    const before = this.kernel.fetchedBytes();
+    const read = readSync(this.descriptor, buffer, 0, length, position);
+    this.fetched += this.kernel.fetchedBytes() - before;
+    return read;
+  }
+
+  /** Whether the drive gave all of a file of this size. Its holes are on no drive. */
+  confirms(size: number): boolean {
+    if (this.fetched >= size) return size > 0;
+    if (this.fetched < this.kernel.storedBytes(this.descriptor)) return false;
+    return this.fetched > 0 || (fstatSync(this.descriptor).dev & MAJOR_BITS) !== 0;
+  }
+}

@@ -1,0 +1,132 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import {
+  appendFileSync,
+  cpSync,
+  linkSync,
+  readFileSync,
+  statSync,
+  truncateSync,
+  writeFileSync
+} from 'node:fs';
+import { join } from 'node:path';
+import { CHUNK_BYTES, HEAD_BYTES } from '@/engine';
+import { nodeHasher } from '../../cli/node/hasher';
+import { nodeStorage } from '../../cli/node/storage';
+import { manifestOf, noise, sha256 } from '../support/bytes';
+import { BUILT, compareJson, digestsOf, realFolder, samesum, startThreads } from '../support/disk';
+import { describeOn, loopDrive, memoryDrive } from '../support/loop';
+
+const PHOTOS = { 'a.CR3': noise(3 * CHUNK_BYTES + 5), 'a.xmp': noise(700), 'b.xmp': noise(9000) };
+
+const threads = startThreads();
+const hasher = nodeHasher(threads, false);
+
+const filesIn = (root, names) =>
+  names.map(name => ({ uri: join(root, name), size: statSync(join(root, name)).size }));
+
+/** Hashes the files as one batch, checks the hashes, and says which came from the drive. */
+async function confirmed(root, names, by = hasher) {
+  const digests = await digestsOf(by, filesIn(root, names));
+  expect(digests.map(({ hash }) => hash)).toEqual(
+    names.map(name => sha256(readFileSync(join(root, name))))
+  );
+  return names.filter((_, at) => digests[at].fromDrive);
+}
+
+async function readerConfirms(path, cached) {
+  const reader = await nodeStorage(threads, cached).read(path);
+  while (await reader.next());
+  reader.close();
+  return reader.fromDrive === true;
+}
+
+describeOn('ext4', 'a verdict is about the drive', () => {
+  test.each([
+    ['a.CR3', 2 * CHUNK_BYTES],
+    ['a.xmp', 100]
+  ])('damage to %s shows on either side, though the cache holds a good copy', (name, at) => {
+    const [card, copy] = [realFolder(PHOTOS), loopDrive('ext4', PHOTOS)];
+    copy.damage(PHOTOS[name].subarray(at, at + 512));
+    expect(samesum(['hash', copy.root]).stdout).toBe(manifestOf(PHOTOS));
+    expect(compareJson(card, copy.root, '--cached').verdict).toBe('identical');
+    const found = { status: 1, items: [{ path: name, status: 'differ' }] };
+    expect(compareJson(card, copy.root)).toMatchObject(found);
+
+    const other = loopDrive('ext4', PHOTOS);
+    other.damage(PHOTOS[name].subarray(at, at + 512));
+    expect(compareJson(other.root, card)).toMatchObject(found);
+  });
+
+  test('a manifest is read from the drive too', async () => {
+    const drive = loopDrive('ext4', { list: manifestOf(PHOTOS) });
+    const [list, card] = [join(drive.root, 'list'), realFolder(PHOTOS)];
+    drive.damage(Buffer.from(sha256(PHOTOS['b.xmp'])));
+    expect(compareJson(list, card, '--cached').status).toBe(0);
+    expect(compareJson(list, card).status).toBe(2);
+    expect(await readerConfirms(list, false)).toBe(true);
+    expect(await readerConfirms(list, true)).toBe(false);
+  });
+
+  test('tiny, sparse and unwritten files are confirmed, alone or in a batch', async () => {
+    const { root } = loopDrive('ext4', { ...PHOTOS, tiny: 'x', empty: '', hole: '', sparse: 'x' });
+    for (const name of ['hole', 'sparse']) truncateSync(join(root, name), 5 * CHUNK_BYTES);
+    appendFileSync(join(root, 'sparse'), noise(5000));
+    execFileSync('fallocate', ['-l', '2M', join(root, 'reserved')]);
+    const names = [...Object.keys(PHOTOS), 'tiny', 'hole', 'sparse', 'reserved', 'fresh'];
+    for (const batches of [[names], names.map(name => [name])]) {
+      writeFileSync(join(root, 'fresh'), noise(3000));
+      appendFileSync(join(root, 'a.CR3'), 'an unwritten tail');
+      for (const batch of batches) expect(await confirmed(root, batch)).toEqual(batch);
+    }
+    expect(await confirmed(root, ['empty'])).toEqual([]);
+    expect(await confirmed(root, names, nodeHasher(threads, true))).toEqual([]);
+  });
+
+  test('lanes that read one file through hard links each get it from the drive', async () => {
+    const { root } = loopDrive('ext4', { clip: noise(12 * CHUNK_BYTES) });
+    const links = ['a', 'b', 'c', 'd'];
+    for (const link of links) linkSync(join(root, 'clip'), join(root, link));
+    const lanes = await Promise.all(links.map(link => confirmed(root, [link])));
+    expect(lanes.flat()).toEqual(links);
+  });
+
+  test('a head costs the drive one block', async () => {
+    const { root } = loopDrive('ext4', { a: noise(CHUNK_BYTES), b: noise(CHUNK_BYTES) });
+    const { device } = await nodeStorage(threads, false).describe(root);
+    const bytesRead = () =>
+      512 * Number(readFileSync(`/sys/block/${device}/stat`, 'utf8').trim().split(/ +/)[2]);
+    for (const names of [['a'], ['a', 'b']]) {
+      const files = filesIn(root, names).map(file => ({ ...file, head: 'only' }));
+      for (const { uri } of files)
+        execFileSync('dd', [`if=${uri}`, 'iflag=nocache', 'count=0', 'status=none']);
+      const before = bytesRead();
+      await digestsOf(hasher, files);
+      expect(bytesRead() - before).toBe(names.length * HEAD_BYTES);
+    }
+  });
+
+  test('tmpfs is read, and not confirmed', async () => {
+    const root = memoryDrive({ ...PHOTOS, hole: '' });
+    truncateSync(join(root, 'hole'), CHUNK_BYTES);
+    expect(await confirmed(root, [...Object.keys(PHOTOS), 'hole'])).toEqual([]);
+    expect(await readerConfirms(join(root, 'a.CR3'), false)).toBe(false);
+  });
+});
+
+describeOn('exfat-fuse', 'a cache that cannot be dropped', () => {
+  test('is read, and not confirmed', async () => {
+    const { root } = loopDrive('exfat-fuse', PHOTOS);
+    expect(await confirmed(root, Object.keys(PHOTOS))).toEqual([]);
+    expect(await readerConfirms(join(root, 'a.CR3'), false)).toBe(false);
+  });
+});
+
+test('without koffi the command still gives its verdict', () => {
+  const alone = realFolder();
+  cpSync(BUILT, alone, { recursive: true });
+  const args = [join(alone, 'samesum.js'), 'compare', realFolder(PHOTOS), realFolder(PHOTOS)];
+  expect(spawnSync(process.execPath, args, { encoding: 'utf8' })).toMatchObject({
+    status: 0,
+    stdout: expect.stringContaining('Identical')
+  });
+});
