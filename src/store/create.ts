@@ -1,5 +1,6 @@
 import { configureStore, isAnyOf, type Middleware } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
+import { WatchedStorage } from '@/engine';
 import { releaseUnusedPicks } from './actions/prompts';
 import type { Services } from './actions/thunk';
 import { createPersistence } from './history/persistence';
@@ -11,8 +12,10 @@ import { draftsSlice } from './state/drafts';
 import { jobChanged, jobSaved, jobsRemoved } from './state/jobs';
 import { resultsSlice } from './state/results';
 import type { RootState, StoreAccess } from './state/root';
-import { selectJob } from './state/selectors';
 import { sessionChanged, sessionSlice } from './state/session';
+
+/** A cloud provider may have to download a file before it answers. */
+const ACTION_LIMIT_MS = 20_000;
 
 const needsFlush = isAnyOf(jobSaved, jobChanged, jobsRemoved);
 
@@ -28,15 +31,22 @@ export function createAppStore({ platform, deviceLanguage }: StoreOptions) {
   const pages = new StoredPages(platform.history);
   const persistence = createPersistence(platform, pages, {
     troubled: historyTrouble => void access.dispatch(sessionChanged({ historyTrouble })),
-    jobExists: id => selectJob(access.getState(), id) !== undefined
+    damaged: damagedJobs => void access.dispatch(sessionChanged({ damagedJobs })),
+    liveJobs() {
+      const { jobs, session } = access.getState();
+      return Object.values(jobs.byId).concat(session.deletedJob ?? []);
+    }
   });
   const queue = new JobQueue(access, platform, pages, flush);
   const services: Services = {
     platform,
     pages,
     queue,
-    retryHistory: persistence.retry,
-    interaction: { busy: false }
+    storage: new WatchedStorage(platform.storage, () =>
+      services.interaction.abandoned ? 0 : ACTION_LIMIT_MS
+    ),
+    history: persistence,
+    interaction: { current: null }
   };
 
   const flushJobChanges: Middleware = () => next => action => {

@@ -19,5 +19,5 @@ export {
 export type { RootState } from './state/root';
 export type { FileRow, FolderRow, Row } from './state/rows';
 export * from './state/selectors';
-export { requestedJobOpened, type Answer, type Prompt } from './state/session';
+export { requestedJobOpened } from './state/session';
 export { settingsChanged } from './state/settings';

@@ -1,6 +1,7 @@
 import type { Prefixes } from './manifest';
 import type { Filters, Side } from './picks';
 import type { JobRecord } from './record';
+import type { LogRef } from './result';
 
 export interface CompareRequest extends Filters {
   type: 'compare';
@@ -8,8 +9,12 @@ export interface CompareRequest extends Filters {
   right: Side;
   stripPrefix: Prefixes;
   findMoved: boolean;
-  /** Set when a folder is checked against its own manifest: when that manifest was written. */
+  /** For Verify: the job that wrote the manifest on the left. */
+  writtenBy?: { log: LogRef; time: number };
+  /** That job's time, once the manifest is known to be still what it wrote. */
   unchangedSince: number | null;
+  /** `ignoreSystem` was chosen for this job, so Run again keeps it whatever the setting. */
+  keepsIgnoring?: boolean;
 }
 
 export type CompareJob = JobRecord & CompareRequest;

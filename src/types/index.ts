@@ -4,6 +4,7 @@ export type * from './job';
 export type * from './manifest';
 export type * from './notice';
 export type * from './picks';
+export type * from './prompt';
 export type * from './record';
 export type * from './result';
 export type * from './settings';

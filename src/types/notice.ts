@@ -1,8 +1,10 @@
 import type { ManifestFailure, ManifestNotice, Prefixes } from './manifest';
 import type { SideName } from './result';
 
-/** A host's caveat about the folders that it reads. It hands them to a job when the job starts. */
-export type HostNotice = { kind: 'mediaLocationDenied' | 'browserLimits' };
+/** A host's caveat, or the user's answer to what it could not tell. A job gets them as it starts. */
+export type HostNotice = {
+  kind: 'mediaLocationDenied' | 'browserLimits' | 'saidDifferentPlaces' | 'saidSameFolder';
+};
 
 /** Something that a job found which belongs to no single result. `lang` has the words. */
 export type Notice =
@@ -12,10 +14,15 @@ export type Notice =
   | { kind: 'leadingFolder'; prefixes: Prefixes }
   /** A folder side holds the other side's files one or more levels down. */
   | { kind: 'deeperFolder'; side: SideName; prefix: string }
-  | { kind: 'hiddenLeftOut' | 'systemLeftOut'; count: number }
+  | { kind: 'hiddenLeftOut' | 'systemLeftOut' | 'outsideList'; count: number }
+  | { kind: 'manifestsLeftOut'; count: number; paths: string[] }
+  | { kind: 'emptyFolders'; side: SideName | null; count: number; paths: string[] }
   | { kind: 'onlySystemFilesDiffer' }
-  | { kind: 'maybeSameSource' }
+  /** Likewise, but `count` of them lie in a trash or recovery folder. */
+  | { kind: 'discardedFilesDiffer'; count: number; folders: string[] }
+  | { kind: 'maybeSameSource' | 'keptChanging' }
   | { kind: 'moved'; pairs: number; duplicates: number; noCopy: number; unchecked: number }
+  /** Only jobs stored by version 1.0 have the second. */
   | { kind: 'hashesReused' | 'oldHashesReused'; time: number }
   | { kind: 'baseIncomplete' }
   | { kind: 'extended'; added: number; carried: number; gone: number };
@@ -28,6 +35,6 @@ export type Failure =
       name: string;
     }
   | { kind: 'baseMisaligned'; name: string; prefix: string }
-  | { kind: 'tooManyEntries' | 'tooDeep'; name: string }
-  | { kind: 'sameSource' | 'outputIsBase' | 'historyFull' | 'historyDamaged' }
+  | { kind: 'tooManyEntries' | 'tooDeep' | 'nothingToHash' | 'fileChanged'; name: string }
+  | { kind: 'sameSource' | 'outputIsBase' | 'historyFull' | 'historyDamaged' | 'stalled' }
   | { kind: 'unexpected'; detail: string };

@@ -14,7 +14,16 @@ export interface Side {
   ref: FolderRef | FileRef;
 }
 
+export type PickKind = Side['kind'] | 'file' | 'output';
+
 export interface Filters {
   includeHidden: boolean;
   ignoreSystem: boolean;
+}
+
+export interface Stamp {
+  /** Null when unknown, never 0. */
+  size: number | null;
+  /** Milliseconds since 1970; null when unknown. */
+  modified: number | null;
 }

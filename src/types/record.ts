@@ -1,5 +1,33 @@
+import type { HashAlgorithm } from './manifest';
 import type { Failure, HostNotice, Notice } from './notice';
-import type { Counts, LogRef, SkipEntry } from './result';
+import type { Stamp } from './picks';
+import type { Counts, LogRef, SideName, SkipEntry } from './result';
+
+/** When the files of one folder were really read. */
+export interface Reading {
+  first: number;
+  last: number;
+  /** The host measured that every byte came from the drive and not from a cache. */
+  fromDrive: boolean;
+}
+
+export interface ManifestFacts {
+  /** Of the manifest's own bytes. Null if it could not be read a second time, as a pipe cannot. */
+  sha256: string | null;
+  entries: number;
+  algorithms: HashAlgorithm[];
+  modified: number | null;
+}
+
+/**
+ * What a job has done to its output. `marked`: it starts with a line that says it is incomplete.
+ * `unmarked`: a write that could not keep that line may have been cut short.
+ */
+export type OutputState = 'untouched' | 'marked' | 'unmarked' | 'partial' | 'whole';
+
+/** The action on an older job that started a job. */
+export type FollowUp =
+  'runAgain' | 'verify' | 'findMoved' | 'ignoreSystem' | 'stripPrefix' | 'addNewFiles';
 
 /** How far a job is. Everything here is covered by `log`. */
 export interface Progress {
@@ -18,6 +46,8 @@ export interface Progress {
   /** The first paths that a hash job skipped. `counts.error` counts them all; the log has them. */
   skipped: SkipEntry[];
   notices: Notice[];
+  readings: Partial<Record<SideName, Reading>>;
+  manifests: Partial<Record<SideName, ManifestFacts>>;
   log: LogRef;
   /** Logs that reach past `cursor`, newest first. Their hashes serve files that are unchanged. */
   earlierLogs: LogRef[];
@@ -46,8 +76,14 @@ export interface JobRecord extends Progress {
   /** Why the job is paused, when the user did not ask for it. */
   pausedBy: 'interruption' | 'timeLimit' | 'mediaLocation' | null;
   hostNotices: HostNotice[];
-  /** For a job that takes hashes from the comparison it refines: when they were computed. */
+  /** For a job that borrows another's hashes: a time before which none of them was read. */
   hashesFrom: number | null;
+  outputState: OutputState;
+  /** The size and time that the output had when the user agreed to lose its content. */
+  replaces: Stamp | null;
+  followUp: FollowUp | null;
+  /** The user's own name for the job. */
+  label: string | null;
   pinned: boolean;
 }
 

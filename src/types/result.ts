@@ -32,10 +32,17 @@ export interface Result {
   leftModified: number | null;
   rightModified: number | null;
   note: Note | null;
+  /** When the older of its hashes was read from a folder. */
+  readAt?: number;
+  /** The start of the hash of the left file's head, with which a search for copies reads less. */
+  head?: string;
 }
 
 /** A result as reports give it, with its note in words. */
-export interface CompareItem extends Omit<Result, 'leftModified' | 'rightModified' | 'note'> {
+export interface CompareItem extends Pick<
+  Result,
+  'path' | 'status' | 'leftHash' | 'rightHash' | 'leftSize' | 'rightSize'
+> {
   jobId: string;
   message: string | null;
 }

@@ -36,11 +36,14 @@ describe.each(Object.entries(sides))('with a %s on the right', (_, side) => {
     run(compareJob(storage.folder('sd/card', PHOTOS), side('usb/copy', files), changes));
 
   test('system files are differences by default, and the result says that they are all there is', async () => {
+    expect((await compare({ ...PHOTOS, '.DS_Store': '' })).notices).toEqual([
+      { kind: 'onlySystemFilesDiffer' }
+    ]);
+    expect((await compare({ ...PHOTOS, ...CLUTTER, 'real.jpg': '' })).notices).toEqual([]);
     expect(await compare({ ...PHOTOS, ...CLUTTER })).toMatchObject({
       counts: counts({ match: 5, rightOnly: 11 }),
-      notices: [{ kind: 'onlySystemFilesDiffer' }]
+      notices: [{ kind: 'discardedFilesDiffer', count: 4 }]
     });
-    expect((await compare({ ...PHOTOS, ...CLUTTER, 'real.jpg': '' })).notices).toEqual([]);
   });
 
   test('ignoring them leaves out those and no others, and the verdict says how many', async () => {

@@ -25,7 +25,10 @@ test('crypto-es gives the known hash of nothing', () => {
 
 test('an accelerated digest is used only if it agrees with crypto-es', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
-  expect(await chooseHasher(host.hasher, storage)).toBe(host.hasher);
+  const start = jest.spyOn(host.hasher, 'start');
+  host.hasher = await chooseHasher(host.hasher, storage);
+  await run(hashJob(left, output));
+  expect(start).toHaveBeenCalledTimes(4);
   host.hasher = await chooseHasher(
     { ...host.hasher, start: null, digestSample: async () => '0'.repeat(64) },
     storage

@@ -1,11 +1,9 @@
 import { isUnderWay } from '@/engine';
 import * as app from '@/store';
 import { delay, forever, launch, until, useVirtualTime, wait } from '../support/app';
-import { outcomeOf, SCENARIOS } from './scenarios';
+import { outcomeOf, SCENARIOS, WRITES } from './scenarios';
 
 useVirtualTime();
-
-const WRITES = ['truncate', 'append', 'commit', 'multiSet', 'multiRemove'];
 
 // SQLite writes a row whole or not at all. Job records rely on that; pages are torn all the same.
 const canTear = target => !String(target).includes(':job:');

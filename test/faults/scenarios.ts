@@ -61,5 +61,15 @@ export const SCENARIOS = Object.entries({
 export async function outcomeOf(phone, id) {
   const { state, counts, notices, filesDone, output } = await phone.ended(id);
   const manifest = output && phone.storage.text(output.uri);
-  return { state, counts, notices, filesDone, manifest, results: await phone.storedResults(id) };
+  const results = await phone.storedResults(id);
+  return {
+    state,
+    counts,
+    notices: notices.map(notice => ({ ...notice, time: undefined })),
+    filesDone,
+    manifest,
+    results
+  };
 }
+
+export const WRITES = ['truncate', 'append', 'cover', 'commit', 'multiSet', 'multiRemove'];

@@ -11,6 +11,13 @@ export class MemoryStorage {
   unplugged = new Set();
   /** The largest file that fits. */
   capacity = Infinity;
+  /** False for a provider that takes its writes through a pipe. */
+  seeks = true;
+  /** Drives whose reads are known not to come from a cache. */
+  uncached = new Set();
+  /** False for a host that cannot say where a pick is. */
+  knowsPlaces = true;
+  bytesRead = 0;
   chunkBytes = CHUNK_BYTES;
   /** Every operation so far, as [name, uri]. */
   calls = [];
@@ -29,6 +36,10 @@ export class MemoryStorage {
   file(uri, content = '') {
     this.#attach(uri, { bytes: Buffer.from(content), modified: (this.#clock += 2000) });
     return { uri, displayName: uri.split('/').pop() };
+  }
+
+  hardLink(uri, target) {
+    this.#attach(uri, { ...this.nodes.get(target), linkTo: target });
   }
 
   remove(uri) {
@@ -58,8 +69,9 @@ export class MemoryStorage {
   }
 
   async describe(uri) {
-    await this.#reach('describe', uri);
-    return { ...this.#stamp(uri), drive: driveOf(uri) };
+    const { linkTo = uri } = await this.#reach('describe', uri);
+    const where = this.knowsPlaces && { device: driveOf(uri), id: linkTo, place: uri };
+    return { ...this.#stamp(uri), drive: driveOf(uri), ...where };
   }
 
   async read(uri) {
@@ -67,6 +79,7 @@ export class MemoryStorage {
     this.openReaders++;
     let offset = 0;
     return {
+      fromDrive: this.uncached.has(driveOf(uri)) || undefined,
       next: async () => {
         const { bytes } = await this.#reach('next', uri);
         const chunk = new Uint8Array(bytes.subarray(offset, offset + this.chunkBytes));
@@ -90,6 +103,12 @@ export class MemoryStorage {
         await this.#reach('append', uri, () => append(bytes.subarray(0, bytes.length >> 1)));
         append(bytes);
       },
+      cover: this.seeks
+        ? async start => {
+            const { bytes } = await this.#reach('cover', uri);
+            this.file(uri, Buffer.concat([start, bytes.subarray(start.length)]));
+          }
+        : undefined,
       commit: async () => void (await this.#reach('commit', uri)),
       abort: async () => {}
     };

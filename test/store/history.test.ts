@@ -126,6 +126,11 @@ test('a damaged page or record harms only its job, which says so and exports no 
   await phone.act(app.exportReport(hurt));
   expect(phone.prompts).toEqual([{ kind: 'problem', failure: { kind: 'historyDamaged' } }]);
   expect(phone.storage.text('usb/report.txt')).toBe('');
+
+  expect(phone.state().session.damagedJobs).toEqual([lost.id]);
+  await phone.act(app.deleteDamagedJob(lost.id));
+  expect(phone.state().session.damagedJobs).toEqual([]);
+  expect([...phone.history.rows.keys()].join()).not.toContain(lost.id);
 });
 
 test('a failed write is logged, leaves the state in memory right, and can be retried', async () => {
@@ -164,6 +169,7 @@ test('deleting a job frees its pages, and the grants that nothing else uses', as
   const picked = await compareMany(phone, 1, '2');
   await phone.act(app.deleteJob(first.id));
   await phone.act(app.deleteJob(picked.id));
+  await wait(10_000);
   expect(pageKeys(phone.history)).toEqual(Array(2).fill(expect.stringContaining(sharing.id)));
   expect([...phone.documents.kept].sort()).toEqual([
     'sd/left1.sha256',
@@ -171,4 +177,15 @@ test('deleting a job frees its pages, and the grants that nothing else uses', as
     'sd/right2.sha256',
     'usb/b'
   ]);
+});
+
+test('Undo brings a deleted job back whole', async () => {
+  const phone = await launch();
+  const job = await compareMany(phone, 600);
+  await phone.act(app.deleteJob(job.id));
+  await wait(3000);
+  expect(phone.jobs()).toEqual([]);
+  await phone.act(app.undoDelete());
+  await wait(10_000);
+  expect(await (await launch(phone)).storedResults(job.id)).toHaveLength(600);
 });

@@ -76,6 +76,7 @@ test('cancelling a paused job writes its partial manifest, unless a newer one is
 
 test('cancelling marks a manifest that a pulled cable cut short', async () => {
   const { storage, hash, ended, act } = await launch();
+  storage.seeks = false;
   let appends = 0;
   storage.before = operation =>
     void (operation === 'append' && ++appends === 3 && storage.unplugged.add('usb'));
@@ -177,4 +178,10 @@ test('no storm of taps runs two jobs, leaves one stuck or spoils an output', () 
     }),
     { ...SEEDED, numRuns: 60 }
   );
+});
+
+test('the queue is listed in the order that it runs', async () => {
+  const { start, jobs } = await slowPhone();
+  const ids = [await start('a'), await start('b'), await start('c')];
+  expect(jobs().map(({ id }) => id)).toEqual(ids);
 });

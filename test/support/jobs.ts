@@ -1,4 +1,4 @@
-import { JobControl, newJob, runJob, wholeLog } from '@/engine';
+import { inPlaceOutput, JobControl, newJob, runJob, wholeLog } from '@/engine';
 import { memoryHasher } from '../standins/memoryHasher';
 import { MemoryStorage } from '../standins/memoryStorage';
 
@@ -46,7 +46,8 @@ export const compareJob = (left, right, changes = {}) =>
 export async function resultsOf(job, pages) {
   const results = [];
   for await (const page of wholeLog(pages, job.log)) results.push(...page);
-  return results;
+  // Two runs never read at the same moment.
+  return results.map(result => ({ ...result, readAt: undefined }));
 }
 
 export const statusesOf = results =>
@@ -64,10 +65,12 @@ export function memoryEngine(hasherOptions) {
   const host = { storage, pages, hasher: memoryHasher(storage, hasherOptions) };
 
   async function run(job, control = new JobControl(), observe = () => {}) {
-    const { progress, ...ending } = await runJob(job, host, control, {
+    // As if the user had agreed to lose whatever the output holds.
+    const { bytes, modified } = storage.nodes.get(job.output?.uri) ?? {};
+    const replaces = { size: bytes?.length, modified };
+    const { progress, ...ending } = await runJob({ ...job, replaces }, host, control, {
       observe,
-      checkpoint() {},
-      mayOverwrite: true
+      output: inPlaceOutput(storage, pages)
     });
     return { ...job, ...progress, ...ending, results: await resultsOf(progress, pages) };
   }

@@ -7,6 +7,8 @@ export class Stopped extends Error {}
 /** The caller's handle on one attempt at a job. */
 export class JobControl {
   request: 'pause' | 'cancel' | null = null;
+  /** Set once every file is read. A pause then lets the job complete. */
+  finishing = false;
   readonly changed = new Signal();
   private readonly cancelled = new Signal();
   private ended = false;
@@ -36,6 +38,7 @@ export class JobControl {
   /** Every long loop awaits this between batches. */
   async proceed(): Promise<void> {
     await yieldToUi();
-    if (this.request || this.ended) throw new Stopped();
+    const stops = this.request === 'cancel' || (this.request === 'pause' && !this.finishing);
+    if (stops || this.ended) throw new Stopped();
   }
 }

@@ -1,4 +1,6 @@
-import type { HashAlgorithm, Result, SkipReason } from '@/types';
+import type { HashAlgorithm, Result, SkipReason, Stamp } from '@/types';
+
+export type { Stamp };
 
 /** Files are read and hashed this many bytes at a time. */
 export const CHUNK_BYTES = 1024 * 1024;
@@ -16,18 +18,13 @@ export class StorageError extends Error {
   }
 }
 
-export interface Stamp {
-  /** Null when unknown, never 0. */
-  size: number | null;
-  /** Milliseconds since 1970; null when unknown. */
-  modified: number | null;
-}
-
 export interface Child extends Stamp {
   name: string;
   uri: string;
   /** `special`: a link, device or pipe. `badName`: a name that is not valid text. */
   kind: 'file' | 'folder' | 'special' | 'badName';
+  /** Set on a file that a snapshot still names, but that has gone or changed since the pick. */
+  fault?: SkipReason;
 }
 
 export interface Description extends Stamp {
@@ -63,7 +60,15 @@ export interface Writer {
   abort(): Promise<void>;
 }
 
-/** The user's files. `test/contract/storage.ts` holds every host to these duties. */
+/**
+ * The user's files. `test/contract/storage.ts` holds every host to these duties.
+ *
+ * A pick with `pickedAt` is a snapshot: a fixed set of files. `list` shows no empty folder and no
+ * file added since, and gives a `fault` for a file that has gone, where other hosts leave it out or
+ * reject its folder. It repeats a listing until the pick is described again. `describe` really
+ * reads a file, and rejects if it has gone or changed since it was listed. A pick whose files have
+ * all gone counts as a removed drive.
+ */
 export interface Storage {
   /** Every child, in any order. Rejects rather than return a short or empty list. */
   list(folderUri: string): Promise<Child[]>;

@@ -10,8 +10,8 @@ function startAlike(a: Uint8Array, b: Uint8Array, length: number): boolean {
   return true;
 }
 
-/** `cutShort`: the first stream is the start of the second. */
-type Likeness = 'same' | 'cutShort' | 'other';
+/** `shorter` and `longer` say of the first stream that one is the start of the other. */
+type Likeness = 'same' | 'shorter' | 'longer' | 'other';
 
 async function compareBytes(...streams: AsyncGenerator<Uint8Array>[]): Promise<Likeness> {
   let [a, b]: (Uint8Array | undefined)[] = [];
@@ -19,8 +19,8 @@ async function compareBytes(...streams: AsyncGenerator<Uint8Array>[]): Promise<L
     for (;;) {
       if (!a?.length) a = (await streams[0].next()).value;
       if (!b?.length) b = (await streams[1].next()).value;
-      if (!a) return b ? 'cutShort' : 'same';
-      if (!b) return 'other';
+      if (!a) return b ? 'shorter' : 'same';
+      if (!b) return 'longer';
       const length = Math.min(a.length, b.length, COMPARE_BYTES);
       if (!startAlike(a, b, length)) return 'other';
       a = a.subarray(length);
@@ -38,10 +38,9 @@ export const compareWithText = (storage: Storage, uri: string, text: TextChunks)
 export const holdsText = async (storage: Storage, uri: string, text: TextChunks) =>
   (await compareWithText(storage, uri, text)) === 'same';
 
+export const haveSameBytes = async (storage: Storage, uri: string, other: string) =>
+  (await compareBytes(readChunks(storage, uri), readChunks(storage, other))) === 'same';
+
 /** Tells a file by identity, or by its content where the host cannot. */
-export async function isSameFile(storage: Storage, uri: string, other: string): Promise<boolean> {
-  const same = await storage.same(uri, other);
-  return (
-    same ?? (await compareBytes(readChunks(storage, uri), readChunks(storage, other))) === 'same'
-  );
-}
+export const isSameFile = async (storage: Storage, uri: string, other: string) =>
+  (await storage.same(uri, other)) ?? haveSameBytes(storage, uri, other);

@@ -6,7 +6,11 @@ export const storageGone = (ref: FileRef) =>
   new JobError({ kind: 'storageGone', name: ref.displayName });
 
 export const describePick = (storage: Storage, ref: FileRef): Promise<Description> =>
-  storage.describe(ref.uri).catch(() => Promise.reject(storageGone(ref)));
+  storage
+    .describe(ref.uri)
+    .catch((error: unknown) =>
+      Promise.reject(error instanceof JobError ? error : storageGone(ref))
+    );
 
 export const isReachable = (storage: Storage, ref: FileRef) =>
   storage.describe(ref.uri).then(

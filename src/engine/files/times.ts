@@ -1,5 +1,9 @@
+import type { Stamp } from '@/types';
+
 /** Whether two times could be one file's. Another provider may round its time, or not know it. */
 export function timesAlike(a: number | null, b: number | null): boolean {
   if (a === b || a === null || b === null) return true;
   return (a % 1000 === 0 || b % 1000 === 0) && Math.abs(a - b) < 2000;
 }
+
+export const sameStamp = (a: Stamp, b: Stamp) => a.size === b.size && a.modified === b.modified;

@@ -1,9 +1,15 @@
 import type { Cause } from '@/types';
 import { faultOf } from '../core/errors';
-import { CHUNK_BYTES, type Digest, type Hasher } from '../core/ports';
+import { CHUNK_BYTES, HEAD_BYTES, type Digest, type Hasher } from '../core/ports';
 import type { Entry } from '../sides/entry';
 import type { Root } from '../sides/root';
 import { DriveLanes, type Read } from './lanes';
+
+/** A head only ever rules a file out, so a short one risks no more than a needless read. */
+const HEAD_DIGITS = 12;
+
+/** Below this size, reading a head first would save next to nothing. */
+export const isWorthAHead = (size: number | null) => size === null || size > 8 * HEAD_BYTES;
 
 export interface FileRead extends Read {
   entry: Entry;
@@ -12,7 +18,7 @@ export interface FileRead extends Read {
 
 export interface PoolListener<R> {
   /** The read's entry now has its hash, or the cause of having none. */
-  settled(read: R): void;
+  settled(read: R, fromDrive: boolean): void;
   advanced(drive: string, bytes: number, files: number): void;
   /** Follows each group of the calls above. */
   changed(): void;
@@ -69,9 +75,9 @@ export class HashPool<R extends FileRead> {
 
   private digested(read: R, digest: Digest): void {
     // One chunk of the listed size is one read, so it is the file as it was at one moment.
-    if ('hash' in digest && digest.bytes === read.size && digest.bytes <= CHUNK_BYTES) {
+    const oneRead = 'hash' in digest && digest.bytes === read.size && digest.bytes <= CHUNK_BYTES;
+    if (oneRead || ('hash' in digest && read.head === 'only'))
       return this.settle(read, digest, null);
-    }
     checkDigest(read, digest).then(
       cause => {
         this.settle(read, digest, cause);
@@ -84,11 +90,14 @@ export class HashPool<R extends FileRead> {
   private settle(read: R, digest: Digest, cause: Cause | null): void {
     const { entry } = read;
     entry.cause = cause;
-    if (cause === null && 'hash' in digest) {
+    if (cause !== null || 'fault' in digest) return this.listener.settled(read, false);
+    if (digest.head) entry.head = digest.head.slice(0, HEAD_DIGITS);
+    if (read.head !== 'only') {
       entry.hash = digest.hash;
       entry.size = digest.bytes;
+      entry.readAt = Date.now();
     }
-    this.listener.settled(read);
+    this.listener.settled(read, digest.fromDrive === true);
   }
 }
 

@@ -9,7 +9,7 @@ const SEEKLESS_PROOF = 2 * 1024 * 1024;
 const FIRST_SAMPLE_WORK = 8 * 1024 * 1024;
 const SAMPLE_MS = 250;
 const FIRST_STEP_MS = 2;
-const LONGEST_STEP_MS = 200;
+export const LONGEST_STEP_MS = 200;
 /** More lanes must gain this much to stay. */
 const GAIN = 1.05;
 const SHIFT = 1.5;

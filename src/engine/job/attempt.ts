@@ -2,6 +2,7 @@ import type { Activity, Failure, Job, Progress } from '@/types';
 import { Stopped, type JobControl } from '../core/control';
 import { failureOf } from '../core/errors';
 import { Meter } from './meter';
+import { progressOf } from './record';
 
 const REPORT_MS = 250;
 
@@ -10,6 +11,14 @@ export interface Snapshot extends Pick<Activity, 'phase' | 'currentPath' | 'file
   /** Read in this attempt. */
   bytesRead: number;
 }
+
+export const snapshotBeforeWork = (job: Job): Snapshot => ({
+  phase: 'preparing',
+  progress: progressOf(job),
+  currentPath: null,
+  filesFound: job.filesTotal ?? job.filesDone,
+  bytesRead: 0
+});
 
 /** What a job does in one attempt. */
 export interface Work {

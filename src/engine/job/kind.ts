@@ -1,22 +1,27 @@
-import type { FileRef, Grade, Job, LineEnding, Side, SideName } from '@/types';
+import type { FileRef, Grade, Job, LineEnding, LogRef, PickKind, Reading, SideName } from '@/types';
 import type { JobControl } from '../core/control';
 import type { Host, PageStore } from '../core/ports';
 import type { Work } from './attempt';
 
 export interface JobPick {
   ref: FileRef;
-  kind: Side['kind'] | 'output';
+  kind: PickKind;
   side?: SideName;
+  reading?: Reading;
 }
+
+export type Ending = 'completed' | 'cancelled';
 
 /** A manifest that a job writes from its log. */
 export interface ManifestOutput {
-  jobId: string;
+  job: Job;
   file: FileRef;
   /** The manifest that it is made from, which is never written to. */
   base: FileRef | null;
   lineEnding: LineEnding;
-  text(ending: 'completed' | 'cancelled', pages: PageStore): AsyncIterable<string>;
+  /** Whether the job has found a file yet. */
+  hasFiles: boolean;
+  text(ending: Ending, pages: PageStore): AsyncIterable<string>;
 }
 
 /** All that the engine knows about one kind of job. */
@@ -27,6 +32,8 @@ export interface JobKind<Kind extends Job> {
   withPicks(job: Kind, refs: FileRef[]): Kind;
   work(job: Kind, host: Host, control: JobControl): Work;
   output(job: Kind): ManifestOutput | null;
+  /** Other jobs' logs that it reads, beside `earlierLogs`. They are kept for as long as it is. */
+  needsLogs?(job: Kind): LogRef[];
   /** Whether its review adds notes that rows show, so that they need loading again. */
   addsNotesLate?(job: Kind): boolean;
   /** What a completed job comes to. */

@@ -13,6 +13,8 @@ const noProgress = (log: LogRef): Progress => ({
   counts: noCounts(),
   skipped: [],
   notices: [],
+  readings: {},
+  manifests: {},
   log,
   earlierLogs: []
 });
@@ -33,6 +35,10 @@ export function newJob<Request extends JobRequest>(
     pausedBy: null,
     hostNotices: [],
     hashesFrom: null,
+    outputState: 'untouched',
+    replaces: null,
+    followUp: null,
+    label: null,
     pinned: false,
     ...noProgress(emptyLog(id))
   };
@@ -56,6 +62,16 @@ export const progressOf = (job: Job): Progress => ({
   counts: job.counts,
   skipped: job.skipped,
   notices: job.notices,
+  readings: job.readings,
+  manifests: job.manifests,
   log: job.log,
   earlierLogs: job.earlierLogs
+});
+
+/** Lets a new job use another's hashes, for files that are unchanged and were read within the hour. */
+export const borrowingFrom = (other: Job) => ({
+  earlierLogs: [other.log],
+  hashesFrom: other.hashesFrom ?? other.createdAt,
+  readings: other.readings,
+  hostNotices: other.hostNotices
 });

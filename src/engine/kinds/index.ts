@@ -21,10 +21,15 @@ export const outputOf = (job: Job) => kindOf(job).output(job);
 export const gradeOf = (job: Job): Grade =>
   job.state === 'completed' ? kindOf(job).grade(job) : 'unfinished';
 
+export const logsOf = (job: Job) => [
+  job.log,
+  ...job.earlierLogs,
+  ...(kindOf(job).needsLogs?.(job) ?? [])
+];
+
 export const addsNotesLate = (job: Job) => kindOf(job).addsNotesLate?.(job) ?? false;
 
 export function withHostNotices(job: Job, notices: HostNotice[]): Job {
-  if (!readsFolder(job)) return job;
   const kinds = new Set([...job.hostNotices, ...notices].map(({ kind }) => kind));
   return { ...job, hostNotices: [...kinds].map(kind => ({ kind })) };
 }

@@ -1,4 +1,4 @@
-import type { Counts, SideName, Status } from '@/types';
+import type { Counts, Result, SideName, Status } from '@/types';
 
 export const SIDES: SideName[] = ['left', 'right'];
 
@@ -12,3 +12,6 @@ export const noCounts = (): Counts => ({
   differ: 0,
   error: 0
 });
+
+/** The hash on a path's line, in the log of a job that writes a manifest; null if it has no line. */
+export const writtenHash = ({ leftHash, rightHash }: Result) => rightHash ?? leftHash;

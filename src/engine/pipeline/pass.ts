@@ -1,10 +1,11 @@
-import type { Progress } from '@/types';
+import type { Job, LogRef, Progress, SideName } from '@/types';
 import { algorithmOf } from '../core/algorithms';
 import { Stopped, type JobControl } from '../core/control';
 import { BATCH_SIZE } from '../core/limits';
 import type { Host } from '../core/ports';
-import { HashPool } from '../hashing/pool';
+import { HashPool, isWorthAHead } from '../hashing/pool';
 import type { Snapshot } from '../job/attempt';
+import { joinReadings, ReadingTally } from '../job/readings';
 import { nextLog } from '../log/ref';
 import { SIDES } from '../log/statuses';
 import { LogWriter } from '../log/write';
@@ -18,7 +19,7 @@ import { yieldToUi } from '../util/yieldToUi';
 import { isHashed, leftOutOf, resultOf, type Plan } from './plan';
 import { ReusableHashes } from './reusableHashes';
 import { Tally } from './tally';
-import { PathWindow, type SlotRead } from './window';
+import { PathWindow, type Slot, type SlotRead } from './window';
 import { Workload } from './workload';
 
 const QUICK_JOB_MS = 1000;
@@ -30,7 +31,8 @@ const QUICK_FILES_PER_MS = 10;
  * Pausing. Results leave in path order, so only an unbroken stretch of paths can be logged. A pause
  * sets `lastWanted` to the furthest path that the slowest drive has begun. Reads up to it finish
  * and are logged, and reads past it are abandoned. A cancel or a failure sets it to -1, which
- * abandons every read within a chunk. Either way, `run` logs what is ready and then throws.
+ * abandons every read within a chunk. Either way, `run` logs what is ready and then throws,
+ * unless a pause finds that every path is logged.
  */
 export class Pass {
   /** `rechecking` lasts until the new log has something that the old one lacks. */
@@ -43,6 +45,7 @@ export class Pass {
   /** Known once either the feed or a second listing has seen every path. */
   private total: Workload | null = null;
   private readonly reusable: ReusableHashes;
+  private readonly readings = { left: new ReadingTally(), right: new ReadingTally() };
   private readonly window = new PathWindow();
   private readonly pool: HashPool<SlotRead>;
   private readonly room = new Signal();
@@ -54,17 +57,19 @@ export class Pass {
   private failure: { error: unknown } | null = null;
 
   constructor(
-    private readonly before: Progress,
+    private readonly before: Job,
     readonly sides: Sides,
     private readonly plan: Plan,
     host: Host,
     private readonly control: JobControl
   ) {
-    const logs = [before.log, ...before.earlierLogs].filter(log => log.pages > 0);
-    this.reusable = new ReusableHashes(host.pages, logs);
+    this.reusable = new ReusableHashes(before, sides, plan, host.pages);
     this.log = new LogWriter(host.pages, nextLog(before.log).id);
     this.pool = new HashPool<SlotRead>(host.hasher, {
-      settled: ({ slot }) => slot.unread--,
+      settled: ({ slot, entry, side }, fromDrive) => {
+        slot.unread--;
+        this.readings[side].add(entry, fromDrive);
+      },
       advanced: (drive, bytes, files) => this.done.addReading(drive, bytes, files),
       changed: () => this.wake(),
       failed: error => this.fail(error)
@@ -91,8 +96,10 @@ export class Pass {
           await yieldToUi();
         } else if (this.failure) {
           throw this.failure.error;
-        } else if (this.awaitedPath === null && (control.request || this.fed)) {
-          return await control.proceed();
+        } else if (this.fed && !window.first && control.request !== 'cancel') {
+          return;
+        } else if (this.awaitedPath === null && control.request) {
+          throw new Stopped();
         } else {
           await control.changed.wait();
         }
@@ -103,8 +110,16 @@ export class Pass {
     }
   }
 
-  snapshot(): Snapshot {
-    const { tally, total, done, sides } = this;
+  /** `final` is for a pass that has logged every path, and so needs no earlier log any more. */
+  snapshot(final = false): Snapshot {
+    const { tally, total, done, sides, reusable } = this;
+    const earlierLogs = final ? [] : reusable.reachingPast(tally.cursor);
+    const notices = [
+      ...SIDES.flatMap(side => sides[side].source.notices()),
+      ...tally.leftOutNotices()
+    ];
+    if (reusable.borrowedFrom !== null)
+      notices.push({ kind: 'hashesReused', time: reusable.borrowedFrom });
     return {
       phase: this.phase,
       currentPath: this.awaitedPath ?? (tally.cursor || null),
@@ -119,11 +134,28 @@ export class Pass {
         fraction: this.fraction,
         counts: { ...tally.counts, error: tally.counts.error + this.badLines },
         skipped: this.plan.listsSkips ? [...tally.skipped] : [],
-        notices: [...SIDES.flatMap(side => sides[side].source.notices()), ...tally.filterNotices()],
+        notices,
+        readings: this.readingsWith(earlierLogs),
+        manifests: {},
         log: this.log.ref,
-        earlierLogs: this.reusable.reachingPast(tally.cursor)
+        earlierLogs
       }
     };
+  }
+
+  /** While earlier logs may still serve, a reading speaks for their hashes too. */
+  private readingsWith(earlierLogs: LogRef[]): Progress['readings'] {
+    const readings = earlierLogs.length > 0 ? { ...this.before.readings } : {};
+    for (const side of SIDES) {
+      const { reading } = this.readings[side];
+      const unknown = earlierLogs.length > 0 && !readings[side];
+      if (reading)
+        readings[side] = joinReadings(readings[side], {
+          ...reading,
+          fromDrive: reading.fromDrive && !unknown
+        });
+    }
+    return readings;
   }
 
   private get fraction(): number | null {
@@ -185,27 +217,26 @@ export class Pass {
     const { left, right } = this.sides;
     for (const pair of pairs) {
       const slot = this.window.add(pair);
-      if (left.root) this.request(slot, pair.left, left.root, pair.right);
-      if (right.root) this.request(slot, pair.right, right.root, pair.left);
+      if (left.root) this.request(slot, 'left', left.root, pair.right);
+      if (right.root) this.request(slot, 'right', right.root, pair.left);
     }
     this.pool.pump();
   }
 
-  private request(
-    slot: SlotRead['slot'],
-    entry: Entry | null,
-    root: Root,
-    other: Entry | null
-  ): void {
+  private request(slot: Slot, side: SideName, root: Root, other: Entry | null): void {
+    const entry = slot.pair[side];
     if (!isHashed(this.plan, entry, slot.pair)) return;
     const { uri, size, hash } = entry;
     // A list decides the algorithm of each file that it names.
     const algorithm = (other?.uri === null && other.hash && algorithmOf(other.hash)) || 'SHA-256';
-    if (hash !== null && algorithmOf(hash) === algorithm)
+    if (hash !== null && algorithmOf(hash) === algorithm) {
+      this.readings[side].add(entry, this.before.readings[side]?.fromDrive ?? false);
       return this.done.addReading(root.drive, size ?? 0, 1);
+    }
     entry.hash = null;
     slot.unread++;
-    this.pool.add({ uri, size, algorithm, position: slot.position, slot, entry, root });
+    const head = this.plan.keepsHeads && isWorthAHead(size) ? 'also' : undefined;
+    this.pool.add({ uri, size, algorithm, head, position: slot.position, slot, side, entry, root });
   }
 
   private logReady(): void {
@@ -214,7 +245,7 @@ export class Pass {
       this.entriesLogged += pair.left && pair.right ? 2 : 1;
       const leftOut = leftOutOf(pair);
       if (leftOut) {
-        tally.leaveOut(leftOut);
+        tally.leaveOut(leftOut, pair.path);
       } else {
         const result = resultOf(plan, pair);
         tally.add(result, log.append(result));

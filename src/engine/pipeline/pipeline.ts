@@ -1,53 +1,67 @@
 import type { Job, Notice } from '@/types';
 import type { JobControl } from '../core/control';
 import type { Host } from '../core/ports';
-import type { Snapshot, Work } from '../job/attempt';
+import { snapshotBeforeWork, type Snapshot, type Work } from '../job/attempt';
+import type { JobKind } from '../job/kind';
 import { progressOf } from '../job/record';
 import { SIDES } from '../log/statuses';
 import { FinishedLog } from '../review/finishedLog';
 import type { Sides } from '../sides/open';
+import { manifestFactsOf } from './manifestFacts';
 import { Pass } from './pass';
 import type { Plan } from './plan';
+import { foldersChanged, RELIST_AFTER_MS } from './relist';
 
-/** What a kind of job gives the pipeline. */
-export interface Setup {
+/** A folder that changes during this many passes is being written to. */
+const MAX_PASSES = 3;
+
+/** Notices, and any fields of its own that a kind of job fills in at the end. */
+export type Findings<Kind extends Job> = Partial<Kind> & { notices: Notice[] };
+
+/** What a kind of job gives the pipeline for one pass. */
+export interface Setup<Kind extends Job> {
   sides: Sides;
   plan: Plan;
   /** What can be said only once every path is logged. It may add notes, and changes no status. */
-  review(log: FinishedLog, pass: Pass): Promise<Notice[]>;
+  review(log: FinishedLog, pass: Pass): Promise<Findings<Kind>>;
+}
+
+export interface Steps<Kind extends Job> extends Pick<JobKind<Kind>, 'grade'> {
+  prepare(job: Kind, host: Host, control: JobControl): Promise<Setup<Kind>>;
 }
 
 type State =
   | { phase: 'preparing' }
-  | { phase: 'passing' | 'finishing'; pass: Pass }
-  | { phase: 'done'; pass: Pass; findings: Notice[] };
+  | { phase: 'passing' | 'reviewing' | 'relisting'; pass: Pass }
+  | { phase: 'done'; pass: Pass; progress: Snapshot['progress'] };
 
-/** The work of a job that merges two sides. `run` takes it through its phases, in order. */
-export class Pipeline implements Work {
+/**
+ * The work of a job that merges two sides. It goes through the phases of `State` in order, and back
+ * to the first if a folder has changed by the time that the job would end clean.
+ */
+export class Pipeline<Kind extends Job> implements Work {
   private state: State = { phase: 'preparing' };
 
   constructor(
-    private readonly job: Job,
-    private readonly prepare: () => Promise<Setup>,
+    private job: Kind,
+    private readonly steps: Steps<Kind>,
     private readonly host: Host,
     private readonly control: JobControl
   ) {}
 
   async run(): Promise<void> {
-    const { job, host, control } = this;
-    const { sides, plan, review } = await control.unlessCancelled(this.prepare());
-
-    const pass = new Pass(job, sides, plan, host, control);
-    this.state = { phase: 'passing', pass };
-    await pass.run();
-
-    this.state = { phase: 'finishing', pass };
-    // A drive on its way out can answer with short listings before anything fails.
-    await control.unlessCancelled(
-      Promise.all(SIDES.map(side => sides[side].root?.assertPresent()))
-    );
-    const log = new FinishedLog(pass.log, pass.tally.oneSidedPages, host.pages, control);
-    this.state = { phase: 'done', pass, findings: await review(log, pass) };
+    for (let passes = 1; ; passes++) {
+      // The wall clock, since the other stands still while a device sleeps.
+      const began = Date.now();
+      const { pass, progress } = await this.passOnce();
+      const changed = await this.relist(pass, progress, Math.abs(Date.now() - began));
+      if (!changed || passes === MAX_PASSES) {
+        if (changed) progress.notices.push({ kind: 'keptChanging' });
+        this.state = { phase: 'done', pass, progress };
+        return;
+      }
+      this.job = { ...this.job, ...progress, notices: [] };
+    }
   }
 
   publish(): void {
@@ -57,24 +71,69 @@ export class Pipeline implements Work {
   snapshot(): Snapshot {
     const { state } = this;
     const before = progressOf(this.job);
-    if (state.phase === 'preparing') {
-      const filesFound = before.filesTotal ?? 0;
-      return { phase: 'preparing', progress: before, currentPath: null, filesFound, bytesRead: 0 };
-    }
+    if (state.phase === 'preparing') return snapshotBeforeWork(this.job);
     const now = state.pass.snapshot();
     switch (state.phase) {
       case 'passing':
         // Until the new log has caught up with the old one, the old one is the better record.
         return now.phase === 'rechecking'
-          ? { ...now, progress: before, filesFound: before.filesTotal ?? now.filesFound }
+          ? {
+              ...now,
+              progress: before,
+              filesFound: before.filesTotal ?? Math.max(before.filesDone, now.filesFound)
+            }
           : now;
-      case 'finishing':
+      case 'reviewing':
+      case 'relisting':
         return { ...now, phase: 'finishing' };
-      case 'done': {
-        const notices = [...state.findings, ...now.progress.notices];
-        const progress = { ...now.progress, fraction: 1, notices, earlierLogs: [] };
-        return { ...now, phase: 'finishing', progress };
-      }
+      case 'done':
+        return { ...now, phase: 'finishing', progress: state.progress };
     }
+  }
+
+  private async passOnce() {
+    const { job, host, control } = this;
+    this.state = { phase: 'preparing' };
+    control.finishing = false;
+    const { sides, plan, review } = await control.unlessCancelled(
+      this.steps.prepare(job, host, control)
+    );
+    const manifests = manifestFactsOf(sides, host, control);
+
+    const pass = new Pass(job, sides, plan, host, control);
+    this.state = { phase: 'passing', pass };
+    await pass.run();
+
+    this.state = { phase: 'reviewing', pass };
+    control.finishing = true;
+    // A drive on its way out can answer with short listings before anything fails.
+    await control.unlessCancelled(
+      Promise.all(SIDES.map(side => sides[side].root?.assertPresent()))
+    );
+    const log = new FinishedLog(pass.log, pass.tally.oneSidedPages, host.pages, control);
+    const findings = await control.unlessCancelled(review(log, pass));
+    const logged = pass.snapshot(true).progress;
+    const progress = {
+      ...logged,
+      manifests: await control.unlessCancelled(manifests),
+      ...findings,
+      fraction: 1,
+      notices: [...findings.notices, ...logged.notices]
+    };
+    return { pass, progress };
+  }
+
+  /** A verdict is about the folders as they are when it is given. Resolves with whether they changed. */
+  private async relist(pass: Pass, progress: Snapshot['progress'], ms: number): Promise<boolean> {
+    const { job, steps, host, control } = this;
+    if (
+      ms <= RELIST_AFTER_MS ||
+      steps.grade({ ...job, ...progress, state: 'completed' }) !== 'clean'
+    )
+      return false;
+    this.state = { phase: 'relisting', pass };
+    return control.unlessCancelled(
+      foldersChanged(pass.sides, progress.log, ms, host.pages, control)
+    );
   }
 }

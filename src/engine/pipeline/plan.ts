@@ -8,6 +8,10 @@ export interface Plan {
   needs(entry: Entry, pair: Pair): boolean;
   /** The status of a path that both sides have, once the needed hashes are in. */
   judge(left: Entry, right: Entry): Status;
+  /** Whether another job's result serves whatever its age, as it decides nothing. */
+  acceptsOld?(old: Result, pair: Pair): boolean;
+  /** The heads of the left side's files are logged, for a later search for their copies. */
+  keepsHeads?: boolean;
   /** The job's record names its first unread files. */
   listsSkips?: boolean;
   /** Making the plan took a listing of both sides, so totals do not get another. */
@@ -36,7 +40,7 @@ function failureNote({ left, right }: Pair): Note | null {
 export function resultOf(plan: Plan, pair: Pair): Result {
   const { path, left, right } = pair;
   const note = failureNote(pair);
-  return {
+  const result: Result = {
     path,
     status: note ? 'error' : !right ? 'leftOnly' : !left ? 'rightOnly' : plan.judge(left, right),
     leftHash: left && left.hash,
@@ -47,4 +51,10 @@ export function resultOf(plan: Plan, pair: Pair): Result {
     rightModified: right && right.modified,
     note
   };
+  if (left?.uri || right?.uri) {
+    const readAt = Math.min(left?.readAt ?? Infinity, right?.readAt ?? Infinity);
+    if (readAt !== Infinity) result.readAt = readAt;
+    if (left?.head) result.head = left.head;
+  }
+  return result;
 }

@@ -1,27 +1,27 @@
-import type { LogRef, Result } from '@/types';
+import type { Job, LogRef, Result } from '@/types';
 import type { PageStore } from '../core/ports';
+import { isRecent } from '../job/readings';
 import { readPage } from '../log/read';
+import { SIDES } from '../log/statuses';
 import type { Entry } from '../sides/entry';
 import type { Pair } from '../sides/merge';
+import type { Sides } from '../sides/open';
+import type { Root } from '../sides/root';
 import { precedes } from '../util/paths';
-
-function reuse(
-  entry: Entry | null,
-  hash: string | null,
-  size: number | null,
-  modified: number | null
-) {
-  if (!entry || entry.uri === null || entry.cause || entry.size === null || entry.modified === null)
-    return;
-  if (entry.size === size && entry.modified === modified) entry.hash = hash;
-}
+import type { Plan } from './plan';
 
 /**
- * What earlier attempts logged. A resumed job lists everything again, since the card may have
- * been back in the camera, and takes from here only the hashes of files whose path, size and time
- * are unchanged. Verdicts are never reused, and a damaged page costs only a second read.
+ * What earlier attempts logged. A resumed job lists everything again, since the card may have been
+ * back in the camera, and takes from here only the hashes of files whose path, size and time are
+ * unchanged. Statuses are never reused, and a damaged page costs only a second read.
+ *
+ * A job's own hashes survive any pause. Those read before it was created are another job's, also
+ * once they stand in its own log, and serve only for an hour.
  */
 export class ReusableHashes {
+  /** When the oldest hash that was taken from another job was read. */
+  borrowedFrom: number | null = null;
+  private readonly logs: LogRef[];
   private logIndex = 0;
   private nextPage = 0;
   private results: Result[] = [];
@@ -30,14 +30,24 @@ export class ReusableHashes {
   private readonly lastPaths = new Map<LogRef, string>();
 
   constructor(
-    private readonly pages: PageStore,
-    private readonly logs: LogRef[]
-  ) {}
+    private readonly job: Job,
+    private readonly sides: Sides,
+    private readonly plan: Plan,
+    private readonly pages: PageStore
+  ) {
+    this.logs = [job.log, ...job.earlierLogs].filter(log => log.pages > 0);
+  }
 
   /** Fills in the hashes that still hold. Pairs must come in path order. */
   async fill(pairs: Pair[]): Promise<void> {
+    if (this.logs.length === 0) return;
     let done = this.fillFromPage(pairs, 0);
     while (done < pairs.length && (await this.turnPage())) done = this.fillFromPage(pairs, done);
+    for (const side of SIDES) {
+      const { root } = this.sides[side];
+      if (root?.ref.pickedAt !== undefined)
+        await Promise.all(pairs.map(pair => prove(pair[side], root)));
+    }
   }
 
   /** The logs that may know a path after `cursor`. */
@@ -49,22 +59,40 @@ export class ReusableHashes {
   }
 
   private fillFromPage(pairs: Pair[], from: number): number {
+    const now = Date.now();
     let next = from;
     while (next < pairs.length && this.at < this.results.length) {
-      const { path, left, right } = pairs[next];
+      const pair = pairs[next];
       const old = this.results[this.at];
-      if (old.path === path) {
-        reuse(left, old.leftHash, old.leftSize, old.leftModified);
-        reuse(right, old.rightHash, old.rightSize, old.rightModified);
+      if (old.path === pair.path) {
+        this.reuse(pair, old, now);
         this.at++;
         next++;
-      } else if (precedes(old.path, path)) {
+      } else if (precedes(old.path, pair.path)) {
         this.at++;
       } else {
         next++;
       }
     }
     return next;
+  }
+
+  private reuse(pair: Pair, old: Result, now: number): void {
+    const { createdAt, hashesFrom } = this.job;
+    const { left, right } = pair;
+    const readAt = old.readAt ?? hashesFrom ?? createdAt;
+    const borrowed = hashesFrom !== null && readAt < createdAt;
+    if (borrowed && !isRecent(readAt, now) && !this.plan.acceptsOld?.(old, pair)) return;
+    let used = false;
+    if (old.leftHash !== null && isUnchanged(left, old.leftSize, old.leftModified)) {
+      Object.assign(left, { hash: old.leftHash, readAt, head: old.head });
+      used = true;
+    }
+    if (old.rightHash !== null && isUnchanged(right, old.rightSize, old.rightModified)) {
+      Object.assign(right, { hash: old.rightHash, readAt });
+      used = true;
+    }
+    if (used && borrowed) this.borrowedFrom = Math.min(this.borrowedFrom ?? readAt, readAt);
   }
 
   private async turnPage(): Promise<boolean> {
@@ -80,4 +108,23 @@ export class ReusableHashes {
     }
     return true;
   }
+}
+
+const isUnchanged = (
+  entry: Entry | null,
+  size: number | null,
+  modified: number | null
+): entry is Entry =>
+  entry !== null &&
+  entry.uri !== null &&
+  !entry.cause &&
+  size !== null &&
+  modified !== null &&
+  entry.size === size &&
+  entry.modified === modified;
+
+/** A snapshot lists a file as it once was, so only the file itself can show that it is unchanged. */
+async function prove(entry: Entry | null, root: Root): Promise<void> {
+  if (!entry?.hash || !entry.uri || (await root.stillHas(entry.uri, entry))) return;
+  Object.assign(entry, { hash: null, readAt: undefined, head: undefined });
 }

@@ -1,9 +1,10 @@
 import type { Cause, Notice, Result, SkipEntry, SkipReason } from '@/types';
 import { MAX_LISTED } from '../core/limits';
+import { PathList } from '../core/pathList';
 import { timesAlike } from '../files/times';
 import { noCounts } from '../log/statuses';
 import type { LeftOut } from '../sides/entry';
-import { isSystemPath } from '../sides/filters';
+import { discardedIn, isSystemPath } from '../sides/filters';
 import { truncatePath } from '../util/paths';
 
 const reasonFor = (cause: Cause): SkipReason =>
@@ -19,10 +20,14 @@ export class Tally {
   cursor = '';
   stampsAlike = true;
   onlySystemFilesDiffer = true;
-  private readonly leftOut = { hidden: 0, system: 0, own: 0 };
+  /** The user's own files among those, by the system folder that holds them. */
+  readonly discarded = new Map<string, number>();
+  private readonly leftOut = { hidden: 0, system: 0, outside: 0, own: 0 };
+  private readonly manifests = new PathList();
 
-  leaveOut(reason: LeftOut): void {
-    this.leftOut[reason]++;
+  leaveOut(reason: LeftOut, path: string): void {
+    if (reason === 'manifest') this.manifests.add(path);
+    else this.leftOut[reason]++;
   }
 
   add(result: Result, page: number): void {
@@ -34,6 +39,8 @@ export class Tally {
       status === 'match' && timesAlike(result.leftModified, result.rightModified);
     if (status === 'match') return;
     this.onlySystemFilesDiffer &&= isSystemPath(path);
+    const folder = this.onlySystemFilesDiffer && discardedIn(path);
+    if (folder) this.discarded.set(folder, (this.discarded.get(folder) ?? 0) + 1);
     if (status === 'leftOnly' || status === 'rightOnly') this.oneSidedPages.add(page);
     if (note?.kind === 'failed' && this.skipped.length < MAX_LISTED) {
       this.skipped.push({
@@ -44,10 +51,12 @@ export class Tally {
     }
   }
 
-  filterNotices(): Notice[] {
+  leftOutNotices(): Notice[] {
     const notices = [
       { kind: 'hiddenLeftOut', count: this.leftOut.hidden },
-      { kind: 'systemLeftOut', count: this.leftOut.system }
+      { kind: 'systemLeftOut', count: this.leftOut.system },
+      { kind: 'outsideList', count: this.leftOut.outside },
+      { kind: 'manifestsLeftOut', ...this.manifests.summary }
     ] as const;
     return notices.filter(({ count }) => count > 0);
   }

@@ -1,3 +1,4 @@
+import type { SideName } from '@/types';
 import type { FileRead } from '../hashing/pool';
 import type { Pair } from '../sides/merge';
 import { Queue } from '../util/queue';
@@ -5,7 +6,7 @@ import { Queue } from '../util/queue';
 /** How many paths may be in hand while one long video holds up the results. */
 const LOOK_AHEAD = 20_000;
 
-interface Slot {
+export interface Slot {
   pair: Pair;
   position: number;
   /** How many of its files are still to be hashed. */
@@ -50,4 +51,5 @@ export class PathWindow {
 
 export interface SlotRead extends FileRead {
   slot: Slot;
+  side: SideName;
 }

@@ -1,6 +1,7 @@
 import type { LogRef, Note, Result } from '@/types';
 import type { JobControl } from '../core/control';
 import type { PageStore } from '../core/ports';
+import { LogCursor } from '../log/cursor';
 import { wholePage } from '../log/read';
 import type { LogWriter } from '../log/write';
 
@@ -18,6 +19,10 @@ export class FinishedLog {
   ) {
     log.publish();
     this.ref = log.ref;
+  }
+
+  cursor(): LogCursor {
+    return new LogCursor(this.pages, this.ref);
   }
 
   async each(visit: (result: Result) => void): Promise<void> {

@@ -1,8 +1,11 @@
-import type { Cause, HashAlgorithm, Notice } from '@/types';
-import type { Stamp } from '../core/ports';
+import type { Cause, HashAlgorithm, Notice, Stamp } from '@/types';
 
-/** `own`: the job's own manifest, found inside the folder. */
-export type LeftOut = 'hidden' | 'system' | 'own';
+/**
+ * `own`: the job's own manifest, found inside the folder. `manifest`: a copy of that, or an older
+ * one. `outside`: a file that the manifest does not speak for. The last two yield to a manifest
+ * that lists the file.
+ */
+export type LeftOut = 'hidden' | 'system' | 'own' | 'manifest' | 'outside';
 
 /** One path of one side. A file has neither `hash` nor `cause` until it has been read. */
 export interface Entry extends Stamp {
@@ -15,6 +18,9 @@ export interface Entry extends Stamp {
   hash: string | null;
   cause: Cause | null;
   leftOut: LeftOut | null;
+  /** These two are as in `Result`. */
+  readAt?: number;
+  head?: string;
 }
 
 export const newEntry = (key: string, path: string, hash: string | null = null): Entry => ({
@@ -42,6 +48,8 @@ export interface Source {
   algorithms?: HashAlgorithm[];
   /** For a manifest that speaks for only part of a folder: whether a path lies outside that part. */
   ignores?(path: string): boolean;
+  /** For a folder: how many entries its first walk gave, less those left out. */
+  walked?: number;
   notices(): Notice[];
   /** Promises that `entries` will not be called again, so that memory can go as it is read. */
   release(): void;

@@ -1,4 +1,5 @@
 import type { Filters } from '@/types';
+import { nameOf } from '../util/paths';
 import type { Entry } from './entry';
 
 // Each pattern matches one whole segment, with the `/` after it if that segment is a folder.
@@ -6,7 +7,15 @@ const HIDDEN = /(^|\/)\.(?!\.?\/)[^/]*\/?/;
 const SYSTEM =
   /(^|\/)(\.DS_Store|\._[^/]*|\.Spotlight-V100|\.Trashes|\.fseventsd|Thumbs\.db|desktop\.ini|System Volume Information|\$RECYCLE\.BIN|LOST\.DIR)(\/|$)/i;
 
+const DISCARDED = /(?:^|\/)(\.Trashes|\$RECYCLE\.BIN|LOST\.DIR)\//i;
+
+export const NO_FILTERS: Filters = { includeHidden: true, ignoreSystem: false };
+
 export const isSystemPath = (path: string) => SYSTEM.test(path);
+
+/** The system folder in which a user's own file lies, deleted or recovered, if it does. */
+export const discardedIn = (path: string) =>
+  isSystemPath(nameOf(path)) ? undefined : DISCARDED.exec(path)?.[1];
 
 function endOfMatch(pattern: RegExp, path: string): number {
   const match = pattern.exec(path);
@@ -27,3 +36,6 @@ export function applyFilters(entry: Entry, { includeHidden, ignoreSystem }: Filt
   entry.path = entry.path.slice(0, end);
   entry.key = entry.key.slice(0, end);
 }
+
+export const isFilteredOut = (path: string, { includeHidden, ignoreSystem }: Filters) =>
+  (ignoreSystem && SYSTEM.test(path)) || (!includeHidden && HIDDEN.test(path));

@@ -1,19 +1,21 @@
-import type { FileRef, Filters } from '@/types';
+import type { Filters, SideName } from '@/types';
+import { Stopped } from '../core/control';
 import { faultOf } from '../core/errors';
-import type { Child, Stamp } from '../core/ports';
-import { isSameFile } from '../files/compare';
+import type { Child } from '../core/ports';
 import { sortKey } from '../util/paths';
 import { BLOCK_SIZE, byKey, cursorOver, mergeBlocks, type Cursor } from '../util/sorting';
 import { yieldToUi } from '../util/yieldToUi';
 import { newEntry, type Entry } from './entry';
 import { applyFilters } from './filters';
+import type { OwnManifests } from './ownManifests';
 import type { Root } from './root';
 
 export interface ListingRules {
   root: Root;
   filters: Filters;
-  /** The job's own manifest, to leave out if it lies in the folder. */
-  own: (FileRef & Partial<Stamp>) | null;
+  own: OwnManifests;
+  /** For its notices; null where a job has one folder. */
+  side: SideName | null;
 }
 
 const LONE_SURROGATE = /[\ud800-\udbff](?![\udc00-\udfff])|(^|[^\ud800-\udbff])[\udc00-\udfff]/;
@@ -37,6 +39,8 @@ function entryOf(child: Child, name: string, parent: Entry): Entry {
   entry.uri = child.uri;
   if (name !== child.name || child.kind === 'badName' || (!plain && LONE_SURROGATE.test(name))) {
     entry.cause = 'badName';
+  } else if (child.fault) {
+    entry.cause = child.fault;
   } else if (child.kind === 'special') {
     entry.cause = 'special';
   } else if (child.kind === 'file') {
@@ -46,17 +50,9 @@ function entryOf(child: Child, name: string, parent: Entry): Entry {
   return entry;
 }
 
-function mayBeOwn(child: Child, own: ListingRules['own']): boolean {
-  if (!own || child.kind !== 'file') return false;
-  // The stamp finds it under another name, as when it was reached through a link or a descriptor.
-  const sameStamp =
-    child.modified !== null && child.modified === own.modified && child.size === own.size;
-  return sameStamp || child.name === own.displayName;
-}
-
 class Listing {
   readonly blocks: Cursor<Entry>[] = [];
-  readonly ownCandidates: [Entry, string][] = [];
+  readonly ownCandidates: [Entry, Child][] = [];
   private readonly byName = new Map<string, Entry>();
 
   constructor(
@@ -65,39 +61,44 @@ class Listing {
   ) {}
 
   addBlock(children: Child[]): void {
+    const { own, filters } = this.rules;
     const entries = children.map(child => {
       const name = segmentFor(child.name);
       const entry = entryOf(child, name, this.folder);
       const namesake = this.byName.get(name);
       if (namesake) namesake.cause = entry.cause = 'duplicateName';
       this.byName.set(name, entry);
-      applyFilters(entry, this.rules.filters);
-      if (!entry.cause && mayBeOwn(child, this.rules.own))
-        this.ownCandidates.push([entry, child.uri]);
+      applyFilters(entry, filters);
+      if (entry.cause || child.kind !== 'file') return entry;
+      if (own.suspects(child, entry.path)) this.ownCandidates.push([entry, child]);
+      if (own.isOutside(entry.path)) entry.leftOut ??= 'outside';
       return entry;
     });
     this.blocks.push(cursorOver(entries.sort(byKey)));
   }
 }
 
-/** A folder's children in path order. A subfolder sorts as `name/`, where its files belong. */
+/** A folder's children in path order, or null if it has none. A subfolder sorts as `name/`, where its files belong. */
 export async function listFolder(
   folder: Entry,
   uri: string,
   rules: ListingRules
-): Promise<Cursor<Entry>> {
+): Promise<Cursor<Entry> | null> {
   const { root, own } = rules;
   const children = await root.storage.list(uri);
+  if (children.length === 0) return null;
   const listing = new Listing(folder, rules);
   for (let start = 0; start < children.length; start += BLOCK_SIZE) {
     if (start > 0) await yieldToUi();
     listing.addBlock(children.slice(start, start + BLOCK_SIZE));
   }
-  for (const [entry, candidate] of listing.ownCandidates) {
-    if (!own || entry.cause) continue;
+  for (const [entry, child] of listing.ownCandidates) {
+    if (entry.cause) continue;
     try {
-      if (await isSameFile(root.storage, candidate, own.uri)) entry.leftOut = 'own';
+      const leftOut = await own.judge(child, entry.path);
+      if (leftOut === 'own' || !entry.leftOut) entry.leftOut = leftOut;
     } catch (error) {
+      if (error instanceof Stopped) throw error;
       entry.cause = faultOf(error);
     }
   }

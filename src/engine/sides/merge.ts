@@ -52,6 +52,10 @@ class Feed {
   }
 }
 
+function takeInIfListed(entry: Entry): void {
+  if (entry.leftOut === 'manifest' || entry.leftOut === 'outside') entry.leftOut = null;
+}
+
 /** Pairs entries until a side needs its next batch. */
 function pairUp(left: Feed, right: Feed): Pair[] {
   const pairs: Pair[] = [];
@@ -59,6 +63,8 @@ function pairUp(left: Feed, right: Feed): Pair[] {
     const a: Entry | undefined = left.batch[left.at];
     const b: Entry | undefined = right.batch[right.at];
     if (a && b && a.key === b.key) {
+      if (a.leftOut) takeInIfListed(a);
+      if (b.leftOut) takeInIfListed(b);
       pairs.push({ path: a.path, left: left.take(), right: right.take() });
     } else if (a && (b ? a.key < b.key : right.ended)) {
       pairs.push({ path: a.path, left: left.take(), right: right.lacking(a) });

@@ -1,9 +1,12 @@
-import type { FileRef, Side, SideName } from '@/types';
+import type { FileRef, FolderRef, Side, SideName, Stamp } from '@/types';
 import type { JobControl } from '../core/control';
 import type { Storage } from '../core/ports';
+import { describePick } from '../files/reach';
 import type { Source } from './entry';
+import type { ListingRules } from './listing';
 import { manifestSource, type ManifestRules } from './manifestSource';
 import { merge, type Pair } from './merge';
+import { OwnManifests } from './ownManifests';
 import { Root } from './root';
 import { folderSource } from './walk';
 
@@ -11,42 +14,64 @@ export interface OpenSide {
   source: Source;
   /** Null for a manifest. */
   root: Root | null;
+  /** For a manifest: its file, and its stamp from before it was read. */
+  file?: { ref: FileRef; stamp: Stamp };
 }
 
 export type Sides = Record<SideName, OpenSide>;
-
-export interface SideRules extends Omit<ManifestRules, 'ref'> {
-  /** The job's own manifest, to leave out if it lies in the folder. */
-  own: FileRef | null;
-}
 
 export const NO_SIDE: OpenSide = {
   root: null,
   source: { async *entries() {}, size: 0, badLines: 0, notices: () => [], release: () => {} }
 };
 
-export async function openSide(
+export interface FolderRules extends Pick<ListingRules, 'side' | 'filters'> {
+  /** The job's output, and the side that the folder is held against. Either may lie inside it. */
+  output?: FileRef | null;
+  against?: OpenSide;
+}
+
+export async function openFolder(
+  ref: FolderRef,
+  { output = null, against, ...rules }: FolderRules,
+  storage: Storage,
+  control: JobControl
+): Promise<OpenSide & { root: Root }> {
+  const root = await Root.open(storage, ref);
+  const listed = against?.file ? { ref: against.file.ref, source: against.source } : null;
+  const own = await OwnManifests.open(storage, control, output, listed);
+  return { root, source: folderSource({ ...rules, root, own }, control) };
+}
+
+export async function openManifest(
+  rules: ManifestRules,
+  storage: Storage,
+  control: JobControl
+): Promise<OpenSide> {
+  const { ref } = rules;
+  const stamp = await describePick(storage, ref);
+  return {
+    root: null,
+    file: { ref, stamp },
+    source: await manifestSource(storage, rules, control)
+  };
+}
+
+export function openSide(
   { kind, ref }: Side,
-  rules: SideRules,
+  rules: Omit<ManifestRules, 'ref'> & Omit<FolderRules, 'side'>,
   storage: Storage,
   control: JobControl
 ): Promise<OpenSide> {
   switch (kind) {
     case 'manifest':
-      return { root: null, source: await manifestSource(storage, { ...rules, ref }, control) };
-    case 'folder': {
-      const root = await Root.open(storage, ref);
-      // The command's output does not exist until the job ends, so it may have no stamp.
-      const own = rules.own && {
-        ...rules.own,
-        ...(await storage.describe(rules.own.uri).catch(() => null))
-      };
-      return { root, source: folderSource({ root, filters: rules.filters, own }, control) };
-    }
+      return openManifest({ ...rules, ref }, storage, control);
+    case 'folder':
+      return openFolder(ref, rules, storage, control);
   }
 }
 
-/** `last` promises that the sides will not be listed again, so their memory can go meanwhile. */
+/** `last` promises that the sides will not be merged again, so their memory can go meanwhile. */
 export async function* pairsOf(
   sides: Sides,
   control: JobControl,

@@ -1,22 +1,34 @@
-import type { FileRef } from '@/types';
-import type { Storage } from '../core/ports';
+import type { FileRef, Stamp } from '@/types';
+import type { Description, Storage } from '../core/ports';
 import { describePick, storageGone } from '../files/reach';
 
-/** A picked folder, and the drive that it was on when the attempt began. */
+/** A picked folder, and where it was when the attempt began. */
 export class Root {
+  readonly drive: string;
+
   private constructor(
     readonly storage: Storage,
     readonly ref: FileRef,
-    readonly drive: string
-  ) {}
+    readonly description: Description
+  ) {
+    this.drive = description.drive;
+  }
 
   static async open(storage: Storage, ref: FileRef): Promise<Root> {
-    return new Root(storage, ref, (await describePick(storage, ref)).drive);
+    return new Root(storage, ref, await describePick(storage, ref));
   }
 
   /** Tells one bad file from a removed drive, whose mount point may remain on another drive. */
   async assertPresent(): Promise<void> {
     if ((await describePick(this.storage, this.ref)).drive !== this.drive)
       throw storageGone(this.ref);
+  }
+
+  /** Asks the drive whether a file is still there with this stamp. */
+  stillHas(uri: string, stamp: Stamp): Promise<boolean> {
+    return this.storage.describe(uri).then(
+      now => now.modified === stamp.modified && (now.size ?? stamp.size) === stamp.size,
+      () => false
+    );
   }
 }

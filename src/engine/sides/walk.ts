@@ -2,6 +2,7 @@ import type { SkipReason } from '@/types';
 import type { JobControl } from '../core/control';
 import { faultOf, JobError } from '../core/errors';
 import { BATCH_SIZE, MAX_DEPTH, MAX_ENTRIES, MAX_LINE_BYTES } from '../core/limits';
+import { PathList } from '../core/pathList';
 import { utf8 } from '../files/text';
 import { formatLine } from '../manifest/line';
 import { Queue } from '../util/queue';
@@ -12,7 +13,13 @@ import { listFolder, type ListingRules } from './listing';
 /** Sibling folders listed ahead of the walk, which hides a slow provider's delay. */
 const LIST_AHEAD = 8;
 
-type PendingListing = Promise<Cursor<Entry> | SkipReason>;
+type PendingListing = Promise<Cursor<Entry> | SkipReason | null>;
+
+/** What a walk sees besides its entries. */
+interface Seen {
+  entries: number;
+  emptyFolders: PathList;
+}
 
 /** A folder that the walk is inside. */
 class Level {
@@ -64,10 +71,12 @@ const fitsALine = (path: string) =>
 const refusal = (kind: 'tooDeep' | 'tooManyEntries' | 'unreadable', { root }: ListingRules) =>
   new JobError({ kind, name: root.ref.displayName });
 
-async function* walk(rules: ListingRules, control: JobControl): Entries {
+async function* walk(rules: ListingRules, control: JobControl, seen: Seen): Entries {
   const { root } = rules;
   const top = await listFolder(newEntry('', ''), root.ref.uri, rules).catch(faultOf);
+  if (top === null) return;
   if (typeof top === 'string') {
+    await control.proceed();
     await root.assertPresent();
     throw refusal('unreadable', rules);
   }
@@ -80,6 +89,7 @@ async function* walk(rules: ListingRules, control: JobControl): Entries {
     const stop = levels[levels.length - 1].advance(batch);
     count += batch.length;
     if (count > MAX_ENTRIES) throw refusal('tooManyEntries', rules);
+    for (const entry of batch) if (!entry.leftOut) seen.entries++;
     if (batch.length > 0) yield batch;
     if (stop === 'end') levels.pop();
     if (typeof stop === 'string') continue;
@@ -87,8 +97,13 @@ async function* walk(rules: ListingRules, control: JobControl): Entries {
     if (levels.length > MAX_DEPTH) throw refusal('tooDeep', rules);
     const [folder, pending] = stop;
     const listing = await pending;
-    if (typeof listing === 'string') {
+    if (listing === null) {
+      // A provider may list a folder that it cannot read as empty, so the user gets to see these.
+      if (!rules.own.isOutside(folder.path)) seen.emptyFolders.add(folder.path);
+    } else if (typeof listing === 'string') {
+      await control.proceed();
       await root.assertPresent();
+      seen.entries++;
       yield [{ ...folder, cause: listing }];
     } else {
       levels.push(new Level(listing, rules));
@@ -96,10 +111,23 @@ async function* walk(rules: ListingRules, control: JobControl): Entries {
   }
 }
 
-export const folderSource = (rules: ListingRules, control: JobControl): Source => ({
-  entries: () => walk(rules, control),
-  size: null,
-  badLines: 0,
-  notices: () => [],
-  release: () => {}
-});
+export function folderSource(rules: ListingRules, control: JobControl): Source {
+  let first: Seen | undefined;
+  return {
+    entries() {
+      const seen = { entries: 0, emptyFolders: new PathList() };
+      first ??= seen;
+      return walk(rules, control, seen);
+    },
+    get walked() {
+      return first?.entries;
+    },
+    size: null,
+    badLines: 0,
+    notices: () =>
+      first?.emptyFolders.count
+        ? [{ kind: 'emptyFolders', side: rules.side, ...first.emptyFolders.summary }]
+        : [],
+    release: () => {}
+  };
+}

@@ -1,9 +1,19 @@
-import type { Cause, Failure, LineProblem, Note, Notice, OtherAlgorithm } from '@/types';
+import type { Cause, Failure, LineProblem, Note, Notice, OtherAlgorithm, Prompt } from '@/types';
 
 /** A sentence for each kind of a union, so that a new kind cannot go unworded. */
-export type ByKind<Union extends { kind: string }> = {
-  [Kind in Union['kind']]: (value: Union & { kind: Kind }) => string;
+export type ByKind<Union extends { kind: string }, Text = string> = {
+  [Kind in Union['kind']]: (value: Union & { kind: Kind }) => Text;
 };
+
+/** A dialog, with a label for each answer that it offers. */
+export interface PromptText {
+  title: string;
+  body: string;
+  yes?: string;
+  anyway?: string;
+}
+
+export type Questions = ByKind<Exclude<Prompt, { kind: 'problem' }>, PromptText>;
 
 export type Causes = Record<Cause, string>;
 export type LineProblems = Record<Exclude<LineProblem, OtherAlgorithm>, string>;
@@ -23,9 +33,9 @@ export interface Sentences extends Findings<Notice, Failure> {
 
 export const isAlgorithm = (problem: string): problem is OtherAlgorithm => /\d/.test(problem);
 
-export function say<Union extends { kind: string }>(
-  sentences: ByKind<Union>,
+export function say<Union extends { kind: string }, Text>(
+  sentences: ByKind<Union, Text>,
   value: Union
-): string {
+): Text {
   return sentences[value.kind as Union['kind']](value);
 }

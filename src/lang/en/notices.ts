@@ -5,6 +5,9 @@ import { manifests } from './manifests';
 
 const { count, dateAndTime, number, plural } = formats.en;
 
+const namesIn = ({ count, paths }: { count: number; paths: string[] }) =>
+  paths.join(', ') + (count > paths.length ? ` and ${number(count - paths.length)} more` : '');
+
 const cause: Causes = {
   unreadable: 'could not be read',
   vanished: 'vanished before it could be read',
@@ -44,8 +47,22 @@ export const sentences: Sentences = {
       `${count(notice.count, 'system file or folder was', 'system files or folders were')} left out.`,
     onlySystemFilesDiffer: () =>
       'All the differences are system files, which computers and phones leave on drives by themselves.',
+    discardedFilesDiffer: notice =>
+      `${count(notice.count, 'difference is a recovered or deleted file', 'differences are recovered or deleted files')}, in ${notice.folders.join(' and ')}. Look there before you format: such folders can hold your own photos. Any other differences are system files.`,
+    outsideList: notice =>
+      `${count(notice.count, 'file that the list does not cover was', 'files that the list does not cover were')} left out.`,
+    manifestsLeftOut: notice =>
+      `${count(notice.count, 'manifest of this folder was', 'manifests of this folder were')} left out: ${namesIn(notice)}`,
+    emptyFolders: notice =>
+      `${count(notice.count, 'empty folder', 'empty folders')}${notice.side ? ` on the ${notice.side}` : ''}: ${namesIn(notice)}`,
+    keptChanging: () =>
+      'Files kept changing while they were read. Run again once nothing is writing to the folder.',
     maybeSameSource: () =>
-      'Both sides have the same names, sizes and times throughout, so this may be one folder or file picked twice. To rule that out, rename one of them and compare again.',
+      'Both sides have the same names, sizes and times throughout, so this may be one folder or file picked twice.',
+    saidDifferentPlaces: () =>
+      'Samesum could not tell where the two sides are. The user said that they are in different places.',
+    saidSameFolder: () =>
+      'A folder was picked again to resume this job. The user said that it is the very same one.',
     mediaLocationDenied: () =>
       'Photo and video hashes may be wrong: without access to photo locations, Android can alter these files as they are read.',
     browserLimits: () =>
@@ -82,6 +99,9 @@ export const sentences: Sentences = {
     unreadable: 'It could not be read',
     baseMisaligned: 'This manifest does not line up with the folder',
     outputChanged: 'The output file has changed',
+    nothingToHash: 'Nothing to hash',
+    stalled: 'The drive does not answer',
+    fileChanged: 'The file has changed',
     tooManyEntries: 'Too many files',
     tooDeep: 'Folders are nested too deeply',
     sameSource: 'Both sides are the same folder or file',
@@ -100,6 +120,11 @@ export const sentences: Sentences = {
       `The paths in “${name}” and in the folder differ by “${prefix}”. Use the folder that the manifest’s paths start from.`,
     outputChanged: ({ name }) =>
       `Something else has written to “${name}”, so it was left as it is. Resume asks before replacing it.`,
+    nothingToHash: ({ name }) =>
+      `With no files found to read in “${name}”, no manifest was written. Check that it is the right folder and that its drive is connected.`,
+    stalled: () => 'Replug the drive, or check the app that provides it, and try again.',
+    fileChanged: ({ name }) =>
+      `“${name}” has changed or gone since it was listed. Run the job again.`,
     tooManyEntries: ({ name }) =>
       `“${name}” is over the limit of ${number(MAX_ENTRIES)} entries. Work on its folders one at a time.`,
     tooDeep: ({ name }) =>

@@ -1,40 +1,67 @@
-export const prompts = {
-  queue: {
+import type { Questions } from '../common/sentences';
+import { results } from './results';
+
+const AGAIN = {
+  folder: 'Pick the folder again',
+  manifest: 'Pick the manifest again',
+  file: 'Pick the file again',
+  output: 'Create the output again'
+};
+
+export const prompts: Questions = {
+  queue: () => ({
     title: 'Another job is running',
     body: 'Samesum runs one job at a time. This one can start as soon as its turn comes.',
     yes: 'Add to queue'
-  },
-  overwrite: {
+  }),
+  overwrite: ({ name }) => ({
     title: 'Replace this file?',
-    body: (name: string) => `“${name}” is not empty. What it holds now will be lost.`,
+    body: `“${name}” is not empty. What it holds now will be lost.`,
     yes: 'Replace'
-  },
-  mediaLocation: {
+  }),
+  mediaLocation: () => ({
     title: 'Read photos unaltered',
-    body: 'Android blanks the location inside photos and videos unless an app may see it, which changes their hashes. When it asks about photos and videos, choose “Allow all”. Nothing leaves this device.',
+    body: 'Android blanks the location inside photos and videos unless an app may see it, which changes their hashes. When it asks about photos and videos, choose “Allow”, or “Allow all” from Android 14. Nothing leaves this device.',
     yes: 'Continue'
-  },
-  mediaLocationRefused: {
+  }),
+  mediaLocationRefused: () => ({
     title: 'Hashes may be wrong',
     body: 'Without this permission, photos and videos may be altered as they are read, and Samesum cannot call a copy identical.',
     yes: 'Allow access',
     anyway: 'Go on without it'
-  },
-  pickAgain: {
-    title: {
-      folder: 'Pick the folder again',
-      manifest: 'Pick the manifest again',
-      output: 'Create the output again'
-    },
-    body: (name: string) =>
-      `Samesum can no longer reach “${name}”. Connect its drive if you removed it, then choose it again.`,
-    forgotten: (name: string) =>
-      `A browser forgets its folders when the page closes. Pick “${name}” again. A comparison then starts over, as this could be another copy.`,
-    stale: (name: string) =>
-      `A browser sees a folder only as it was when you picked it. Pick “${name}” again to check it as it is now.`
-  },
-  wrongPick: {
+  }),
+  pickAgain: ({ name, what, why, side }) => ({
+    title: (side ? `${results.side[side]}: ` : '') + AGAIN[what],
+    body: {
+      outOfReach: `Samesum can no longer reach “${name}”. Connect its drive if you removed it, then choose it again.`,
+      forgotten: `A browser loses a pick when the page closes, or when it is changed, moved or unplugged. Pick “${name}” again.`,
+      stale: `A browser sees a ${what === 'folder' ? 'folder' : 'file'} only as it was when you picked it. Pick “${name}” again to check it as it is now.`
+    }[why],
+    yes: what === 'output' ? 'Create' : 'Pick'
+  }),
+  sameFolder: ({ name }) => ({
+    title: 'Is this the very same folder?',
+    body: `A browser cannot tell “${name}” from a copy of it. If it is the one that this job was reading, the files that are done need not be read again.`,
+    yes: 'Yes, the same folder',
+    anyway: 'Read everything again'
+  }),
+  otherPick: ({ name, picked }) => ({
+    title: 'Use this one instead?',
+    body: `The earlier job read “${name}”, and you picked “${picked}”. Go on if it has been renamed, moved or emptied since.`,
+    yes: 'Use this one'
+  }),
+  differentPlaces: ({ name }) => ({
+    title: 'Are these in different places?',
+    body: `Both sides are named “${name}”, and a browser does not say where a pick is. Anything matches itself, so go on only if one is the original and the other its copy. The report records your answer.`,
+    yes: 'Yes, different places'
+  }),
+  deleteUnmarked: ({ name }) => ({
+    title: 'Its manifest may be cut short',
+    body: `“${name}” was being written when this job stopped, and may look whole although it lacks files. Resume or cancel the job to put that right. If you delete the job, delete that file too.`,
+    yes: 'Delete anyway'
+  }),
+  wrongPick: ({ name }) => ({
     title: 'That is not the same one',
-    body: (name: string) => `This job needs “${name}”. To use something else, start a new job.`
-  }
+    body: `This job needs “${name}”. To use something else, start a new job.`
+  })
 };

@@ -1,3 +1,4 @@
+import type { SideName } from '@/types';
 import { formats } from '../common/format';
 import { report } from './report';
 
@@ -48,14 +49,30 @@ export const results = {
     unproven: 'Not proven',
     incomplete: 'Incomplete'
   },
+  followUp: {
+    runAgain: 'Run again',
+    verify: 'Verify',
+    findMoved: 'Moved files',
+    ignoreSystem: 'Without system files',
+    stripPrefix: 'Without leading folder',
+    addNewFiles: 'Add new files'
+  },
+  reading: {
+    span: (first: string, last: string) => `read ${first} to ${last}`,
+    fromDrive: 'Every file was read from the drive, not from memory.',
+    maybeCached: (names: string[]) =>
+      `${names.join(' and ')} may have been read from memory. To be sure, replug ${names.length > 1 ? 'their drives' : 'its drive'} and run again.`,
+    name: (name: string, side?: SideName) => `“${name}”${side ? ` (${side})` : ''}`
+  },
   notification: {
     progressChannel: 'Job progress',
     outcomeChannel: 'Finished jobs',
     files: (done: number, total: number | null) =>
       total === null
-        ? count(done, 'file', 'files')
+        ? `${count(done, 'file', 'files')}, still counting`
         : `${number(done)} of ${count(total, 'file', 'files')}`
   },
+  cutReport: 'UNFINISHED: this report was cut short while it was written.',
   pausedBy: {
     interruption: 'Samesum was closed before this job finished. Tap Resume to finish it.',
     timeLimit: 'Android limits how long an app may work in the background. Open Samesum to resume.',

@@ -1,5 +1,4 @@
 import { formats } from '../common/format';
-import { prompts } from './prompts';
 
 const { count } = formats.en;
 
@@ -76,7 +75,6 @@ export const tabScreens = {
     nothingToClear: 'There is nothing to clear. Pinned and unfinished jobs are always kept.',
     confirmClear: 'Clear'
   },
-  prompts,
   fallback: {
     opening: 'Opening your jobs…',
     otherTab: 'Samesum works in one tab at a time. If it is open in another, close that one.',

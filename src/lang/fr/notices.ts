@@ -6,6 +6,10 @@ import { cite, SIDE } from './phrases';
 
 const { count, dateAndTime, number, plural } = formats.fr;
 
+const namesIn = ({ count: total, paths }: { count: number; paths: string[] }) =>
+  paths.join(', ') +
+  (total > paths.length ? ` et ${count(total - paths.length, 'autre', 'autres')}` : '');
+
 const cause: Causes = {
   unreadable: 'n’a pas pu être lu',
   vanished: 'a disparu avant d’être lu',
@@ -49,7 +53,21 @@ export const sentences: Sentences = {
     onlySystemFilesDiffer: () =>
       'Toutes les différences sont des fichiers système, que les ordinateurs et les téléphones déposent d’eux-mêmes sur les disques.',
     maybeSameSource: () =>
-      'Les deux côtés ont partout les mêmes noms, tailles et dates. Le même dossier ou fichier a peut-être été choisi deux fois. Pour l’exclure, renommez l’un des deux et comparez de nouveau.',
+      'Les deux côtés ont partout les mêmes noms, tailles et dates. Le même dossier ou fichier a peut-être été choisi deux fois.',
+    discardedFilesDiffer: notice =>
+      `${count(notice.count, 'différence est un fichier récupéré ou supprimé', 'différences sont des fichiers récupérés ou supprimés')}, dans ${notice.folders.join(' et ')}. Regardez-y avant de formater\u00a0: de tels dossiers peuvent contenir vos photos. Les autres différences éventuelles sont des fichiers système.`,
+    outsideList: notice =>
+      `${count(notice.count, 'fichier que la liste ne couvre pas a été écarté', 'fichiers que la liste ne couvre pas ont été écartés')}.`,
+    manifestsLeftOut: notice =>
+      `${count(notice.count, 'manifeste de ce dossier a été écarté', 'manifestes de ce dossier ont été écartés')}\u00a0: ${namesIn(notice)}`,
+    emptyFolders: notice =>
+      `${count(notice.count, 'dossier vide', 'dossiers vides')}${notice.side ? ` à ${SIDE[notice.side]}` : ''}\u00a0: ${namesIn(notice)}`,
+    keptChanging: () =>
+      'Des fichiers n’ont cessé de changer pendant la lecture. Relancez quand plus rien n’écrit dans le dossier.',
+    saidDifferentPlaces: () =>
+      'Samesum n’a pas pu situer les deux côtés. L’utilisateur a indiqué qu’ils sont à des endroits différents.',
+    saidSameFolder: () =>
+      'Un dossier a été choisi à nouveau pour reprendre cette tâche. L’utilisateur a indiqué que c’est bien le même.',
     mediaLocationDenied: () =>
       'Les empreintes des photos et vidéos peuvent être fausses. Sans accès à la position des photos, Android peut altérer ces fichiers à la lecture.',
     browserLimits: () =>
@@ -87,6 +105,9 @@ export const sentences: Sentences = {
     unreadable: 'Lecture impossible',
     baseMisaligned: 'Ce manifeste ne s’aligne pas sur le dossier',
     outputChanged: 'Le fichier de sortie a changé',
+    nothingToHash: 'Aucune empreinte à calculer',
+    stalled: 'Le disque ne répond pas',
+    fileChanged: 'Le fichier a changé',
     tooManyEntries: 'Trop de fichiers',
     tooDeep: 'Les dossiers sont trop imbriqués',
     sameSource: 'Les deux côtés sont le même dossier ou fichier',
@@ -108,6 +129,12 @@ export const sentences: Sentences = {
       `Les chemins de ${cite(name)} et ceux du dossier diffèrent de ${cite(prefix)}. Utilisez le dossier d’où partent les chemins du manifeste.`,
     outputChanged: ({ name }) =>
       `${cite(name)} a été modifié entre-temps et a donc été laissé tel quel. La reprise demandera avant de le remplacer.`,
+    nothingToHash: ({ name }) =>
+      `Faute de fichier lisible dans ${cite(name)}, aucun manifeste n’a été écrit. Vérifiez que c’est le bon dossier et que son disque est branché.`,
+    stalled: () =>
+      'Rebranchez le disque, ou vérifiez l’application qui le fournit, puis réessayez.',
+    fileChanged: ({ name }) =>
+      `${cite(name)} a changé ou disparu depuis qu’il a été listé. Relancez la tâche.`,
     tooManyEntries: ({ name }) =>
       `${cite(name)} dépasse la limite de ${number(MAX_ENTRIES)} d’entrées. Traitez ses dossiers un par un.`,
     tooDeep: ({ name }) =>

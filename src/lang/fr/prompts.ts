@@ -1,43 +1,68 @@
-import type { prompts as english } from '../en/prompts';
+import type { Questions } from '../common/sentences';
+import { cite } from './phrases';
+import { results } from './results';
 
-export const prompts: typeof english = {
-  queue: {
+const AGAIN = {
+  folder: 'Choisissez à nouveau le dossier',
+  manifest: 'Choisissez à nouveau le manifeste',
+  file: 'Choisissez à nouveau le fichier',
+  output: 'Recréez le fichier de sortie'
+};
+
+export const prompts: Questions = {
+  queue: () => ({
     title: 'Une autre tâche est en cours',
     body: 'Samesum traite une tâche à la fois. Celle-ci peut démarrer dès que son tour viendra.',
     yes: 'Mettre en attente'
-  },
-  overwrite: {
+  }),
+  overwrite: ({ name }) => ({
     title: 'Remplacer ce fichier\u00a0?',
-    body: name => `«\u00a0${name}\u00a0» n’est pas vide. Son contenu actuel sera perdu.`,
+    body: `${cite(name)} n’est pas vide. Son contenu actuel sera perdu.`,
     yes: 'Remplacer'
-  },
-  mediaLocation: {
+  }),
+  mediaLocation: () => ({
     title: 'Lire les photos sans altération',
-    body: 'Android efface la position inscrite dans les photos et vidéos si l’application ne peut pas la voir, ce qui change leur empreinte. À sa question sur les photos et vidéos, répondez «\u00a0Tout autoriser\u00a0». Rien ne quitte cet appareil.',
+    body: `Android efface la position inscrite dans les photos et vidéos si l’application ne peut pas la voir, ce qui change leur empreinte. À sa question sur les photos et vidéos, répondez ${cite('Autoriser')}, ou ${cite('Tout autoriser')} depuis Android 14. Rien ne quitte cet appareil.`,
     yes: 'Continuer'
-  },
-  mediaLocationRefused: {
+  }),
+  mediaLocationRefused: () => ({
     title: 'Les empreintes peuvent être fausses',
     body: 'Sans cette autorisation, les photos et vidéos peuvent être altérées à la lecture, et Samesum ne peut pas déclarer une copie identique.',
     yes: 'Autoriser l’accès',
     anyway: 'Continuer sans'
-  },
-  pickAgain: {
-    title: {
-      folder: 'Choisissez à nouveau le dossier',
-      manifest: 'Choisissez à nouveau le manifeste',
-      output: 'Recréez le fichier de sortie'
-    },
-    body: name =>
-      `Samesum n’a plus accès à «\u00a0${name}\u00a0». Rebranchez son disque si vous l’avez retiré, puis choisissez-le à nouveau.`,
-    forgotten: name =>
-      `Un navigateur oublie ses dossiers quand la page se ferme. Choisissez à nouveau «\u00a0${name}\u00a0». Une comparaison repart alors du début, car ce pourrait être une autre copie.`,
-    stale: name =>
-      `Un navigateur ne voit un dossier que tel qu’il était quand vous l’avez choisi. Choisissez à nouveau «\u00a0${name}\u00a0» pour le vérifier tel qu’il est.`
-  },
-  wrongPick: {
+  }),
+  pickAgain: ({ name, what, why, side }) => ({
+    title: (side ? `${results.side[side]}\u00a0: ` : '') + AGAIN[what],
+    body: {
+      outOfReach: `Samesum n’a plus accès à ${cite(name)}. Rebranchez son disque si vous l’avez retiré, puis choisissez-le à nouveau.`,
+      forgotten: `Un navigateur perd un choix quand la page se ferme, ou quand l’élément est modifié, déplacé ou débranché. Choisissez à nouveau ${cite(name)}.`,
+      stale: `Un navigateur ne voit un ${what === 'folder' ? 'dossier' : 'fichier'} que tel qu’il était quand vous l’avez choisi. Choisissez à nouveau ${cite(name)} pour le vérifier tel qu’il est.`
+    }[why],
+    yes: what === 'output' ? 'Créer' : 'Choisir'
+  }),
+  sameFolder: ({ name }) => ({
+    title: 'Est-ce bien le même dossier\u00a0?',
+    body: `Un navigateur ne distingue pas ${cite(name)} d’une de ses copies. Si c’est celui que cette tâche lisait, les fichiers déjà traités n’ont pas à être relus.`,
+    yes: 'Oui, le même dossier',
+    anyway: 'Tout relire'
+  }),
+  otherPick: ({ name, picked }) => ({
+    title: 'Utiliser celui-ci à la place\u00a0?',
+    body: `La tâche précédente lisait ${cite(name)}, et vous avez choisi ${cite(picked)}. Continuez s’il a été renommé, déplacé ou vidé depuis.`,
+    yes: 'Utiliser celui-ci'
+  }),
+  differentPlaces: ({ name }) => ({
+    title: 'Sont-ils à des endroits différents\u00a0?',
+    body: `Les deux côtés s’appellent ${cite(name)}, et un navigateur ne dit pas où ils se trouvent. Tout est conforme à soi-même\u00a0: ne continuez que si l’un est l’original et l’autre sa copie. Le rapport consigne votre réponse.`,
+    yes: 'Oui, deux endroits'
+  }),
+  deleteUnmarked: ({ name }) => ({
+    title: 'Son manifeste est peut-être tronqué',
+    body: `${cite(name)} était en cours d’écriture quand cette tâche s’est arrêtée, et peut sembler entier alors qu’il lui manque des fichiers. Reprenez ou annulez la tâche pour y remédier. Si vous la supprimez, supprimez aussi ce fichier.`,
+    yes: 'Supprimer quand même'
+  }),
+  wrongPick: ({ name }) => ({
     title: 'Ce n’est pas le même',
-    body: name =>
-      `Cette tâche a besoin de «\u00a0${name}\u00a0». Pour autre chose, lancez une nouvelle tâche.`
-  }
+    body: `Cette tâche a besoin de ${cite(name)}. Pour autre chose, lancez une nouvelle tâche.`
+  })
 };

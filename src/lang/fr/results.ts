@@ -1,5 +1,6 @@
 import { formats } from '../common/format';
 import type { results as english } from '../en/results';
+import { cite, SIDE } from './phrases';
 import { report } from './report';
 
 const { count, number } = formats.fr;
@@ -47,12 +48,31 @@ export const results: typeof english = {
     unproven: 'Non prouvé',
     incomplete: 'Incomplet'
   },
+  followUp: {
+    runAgain: 'Relance',
+    verify: 'Vérification',
+    findMoved: 'Fichiers déplacés',
+    ignoreSystem: 'Sans fichiers système',
+    stripPrefix: 'Sans dossier de tête',
+    addNewFiles: 'Ajout de fichiers'
+  },
+  reading: {
+    span: (first, last) => `lu du ${first} au ${last}`,
+    fromDrive: 'Chaque fichier a été lu sur le disque, et non en mémoire.',
+    maybeCached: names =>
+      names.length > 1
+        ? `${names.join(' et ')} ont pu être lus en mémoire. Par précaution, rebranchez leurs disques et relancez.`
+        : `${names[0]} a pu être lu en mémoire. Par précaution, rebranchez son disque et relancez.`,
+    name: (name, side) => `${cite(name)}${side ? ` (à ${SIDE[side]})` : ''}`
+  },
   notification: {
     progressChannel: 'Avancement des tâches',
     outcomeChannel: 'Tâches terminées',
     files: (done, total) =>
-      count(done, 'fichier', 'fichiers') + (total === null ? '' : ` sur ${number(total)}`)
+      count(done, 'fichier', 'fichiers') +
+      (total === null ? ', décompte en cours' : ` sur ${number(total)}`)
   },
+  cutReport: 'INACHEVÉ\u00a0: ce rapport a été tronqué pendant son écriture.',
   pausedBy: {
     interruption:
       'Samesum a été fermé avant la fin de cette tâche. Touchez Reprendre pour la terminer.',

@@ -1,6 +1,5 @@
 import { formats } from '../common/format';
 import type { tabScreens as english } from '../en/tabScreens';
-import { prompts } from './prompts';
 
 const { count } = formats.fr;
 
@@ -77,7 +76,6 @@ export const tabScreens: typeof english = {
     nothingToClear: 'Il n’y a rien à effacer. Les tâches épinglées ou inachevées restent toujours.',
     confirmClear: 'Effacer'
   },
-  prompts,
   fallback: {
     opening: 'Ouverture de vos tâches…',
     otherTab: 'Samesum fonctionne dans un seul onglet. S’il est ouvert dans un autre, fermez-le.',

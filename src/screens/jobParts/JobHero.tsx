@@ -9,12 +9,13 @@ import { isFinished } from '@/engine';
 import { useAppSelector } from '@/hooks/useStore';
 import { useWords } from '@/hooks/useWords';
 import { printable } from '@/lang';
+import { selectStopping } from '@/store';
 import type { Job } from '@/types';
 
 /** A job's name and standing, and what the user should know about the state that it is in. */
 export function JobHero({ job, subtitle }: { job: Job; subtitle: string }) {
   const t = useWords();
-  const stopping = useAppSelector(state => state.session.stopping);
+  const stopping = useAppSelector(state => selectStopping(state, job));
   const notificationsDenied = useAppSelector(state => state.session.notificationsDenied);
   const { state, failure, pausedBy } = job;
   return (

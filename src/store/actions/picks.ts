@@ -1,11 +1,8 @@
-import type { FolderRef, SideName } from '@/types';
+import type { FolderRef, PickKind, SideName } from '@/types';
 import type { Documents } from '../ports';
 import { hashDraftChanged, sideChanged } from '../state/drafts';
+import { fileNameFor, localDate } from './fileNames';
 import { userAction } from './prompts';
-
-/** Makes a display name fit for a new file on any drive, FAT included. */
-export const fileNameFor = (name: string, extension: string) =>
-  `${[...name.replace(/[^ -\uffff]|["*/:<>?\\|]/g, '_')].slice(0, 60).join('')}.${extension}`;
 
 export function createManifestFor(
   documents: Documents,
@@ -13,22 +10,29 @@ export function createManifestFor(
   extending: boolean
 ) {
   // The date keeps the picker from offering the name of the manifest being extended.
-  const date = extending ? ` ${new Date().toISOString().slice(0, 10)}` : '';
+  const date = extending ? ` ${localDate(new Date())}` : '';
   return documents.create(
     fileNameFor((source?.displayName ?? 'checksums') + date, 'sha256'),
     'manifest'
   );
 }
 
-export const pickOfKind = (documents: Documents, kind: 'folder' | 'manifest') =>
+export const pickOfKind = (documents: Documents, kind: Exclude<PickKind, 'output'>) =>
   kind === 'folder' ? documents.pickFolder() : documents.pickManifest();
 
 // A cancelled picker gives null, and the earlier choice stays.
 
 export const pickSource = () =>
-  userAction(async (dispatch, _, { platform }) => {
+  userAction(async (dispatch, getState, { platform }) => {
     const source = await platform.documents.pickFolder();
-    if (source) dispatch(hashDraftChanged({ source }));
+    if (!source) return;
+    const { source: old, output } = getState().drafts.hash;
+    // An output that is named after the old folder would mislead about the new one.
+    const misnamed =
+      old !== null &&
+      old.displayName !== source.displayName &&
+      output?.displayName.startsWith(fileNameFor(old.displayName, '').slice(0, -1));
+    dispatch(hashDraftChanged({ source, output: misnamed ? null : output }));
   });
 
 export const createOutput = () =>

@@ -1,11 +1,17 @@
 import { failureOf, picksOf } from '@/engine';
-import { sessionChanged, type Answer, type Prompt } from '../state/session';
+import type { Answer, Prompt } from '@/types';
+import { picksInDrafts } from '../state/drafts';
+import { sessionChanged } from '../state/session';
 import type { AppThunk } from './thunk';
+
+/** A tap this long into a wait for a drive is a new wish, not half of a double tap. */
+const ABANDON_AFTER_MS = 2000;
 
 export const ask =
   (prompt: Prompt): AppThunk<Promise<Answer>> =>
   (dispatch, _, { interaction }) =>
     new Promise(resolve => {
+      if (interaction.abandoned) return resolve('no');
       interaction.answer = resolve;
       dispatch(sessionChanged({ prompt }));
     });
@@ -24,22 +30,18 @@ export const answerPrompt =
     resolve?.(answer);
   };
 
+export const showProblem = (error: unknown) =>
+  sessionChanged({ prompt: { kind: 'problem', failure: failureOf(error) } });
+
 /** Android keeps few grants for an app, so those that no job or current pick uses are given up. */
 export const releaseUnusedPicks =
   (): AppThunk<Promise<void>> =>
   async (_, getState, { platform, interaction }) => {
     // A pick made during a user action is not in the state yet. That action releases when it ends.
-    if (interaction.busy) return;
-    const { jobs, drafts } = getState();
-    const { source, output, base } = drafts.hash;
-    const { left, right } = drafts.compare;
-    const picks = [source, output, base, left.folder, left.manifest, right.folder, right.manifest];
-    const used = [
-      ...picks,
-      ...Object.values(jobs.byId)
-        .flatMap(picksOf)
-        .map(({ ref }) => ref)
-    ];
+    if (interaction.current) return;
+    const { jobs, drafts, session } = getState();
+    const kept = Object.values(jobs.byId).concat(session.deletedJob ?? []);
+    const used = [...picksInDrafts(drafts), ...kept.flatMap(picksOf).map(({ ref }) => ref)];
     await platform.documents
       .keepOnly(new Set(used.flatMap(ref => (ref ? [ref.uri] : []))))
       .catch(error => console.warn('Could not release unused picks', error));
@@ -48,19 +50,26 @@ export const releaseUnusedPicks =
 /**
  * Wraps what a tap starts when that involves pickers or prompts. Only one runs at a time, so a
  * double tap does nothing twice, and a failure is shown. It resolves with null in both cases.
+ * One that is waiting for a stalled drive gives way to the next.
  */
 export const userAction =
   <Value>(steps: AppThunk<Promise<Value>>): AppThunk<Promise<Value | null>> =>
-  async (dispatch, _, { interaction }) => {
-    if (interaction.busy) return null;
-    interaction.busy = true;
-    try {
-      return await dispatch(steps);
-    } catch (error) {
-      dispatch(sessionChanged({ prompt: { kind: 'problem', failure: failureOf(error) } }));
-      return null;
-    } finally {
-      interaction.busy = false;
-      void dispatch(releaseUnusedPicks());
+  async (dispatch, _, { interaction, storage }) => {
+    if (interaction.current) {
+      if (interaction.abandoned || !storage.giveUpAfter(ABANDON_AFTER_MS)) return null;
+      interaction.abandoned = true;
+      await interaction.current;
+      interaction.abandoned = false;
     }
+    const action = (async () => dispatch(steps))()
+      .catch((error: unknown) => {
+        if (!interaction.abandoned) dispatch(showProblem(error));
+        return null;
+      })
+      .finally(() => {
+        interaction.current = null;
+        void dispatch(releaseUnusedPicks());
+      });
+    interaction.current = action;
+    return action;
   };

@@ -1,41 +1,81 @@
-import { fromScratch, isReachable, picksOf, withPicks, type JobPick } from '@/engine';
-import type { FileRef, Job } from '@/types';
+import {
+  fromScratch,
+  isReachable,
+  picksOf,
+  withHostNotices,
+  withPicks,
+  type JobPick
+} from '@/engine';
+import type { FileRef, HostNotice, Job } from '@/types';
 import { pickOfKind } from './picks';
 import { agrees, ask } from './prompts';
 import type { Step } from './thunk';
 
-/** The pick itself while it is in reach, and otherwise the same one picked again. */
-const restorePick =
-  ({ ref, kind: what, side }: JobPick, afresh: boolean): Step<FileRef> =>
-  async (dispatch, _, { platform: { documents, storage } }) => {
+/** Asks for a pick again, and resolves with what the user chose for it. */
+const pickAgain =
+  ({ ref, kind: what, side }: JobPick, stale: boolean, afresh: boolean): Step<FileRef> =>
+  async (dispatch, _, { platform: { documents }, storage }) => {
     const name = ref.displayName;
-    const reachable = await isReachable(storage, ref);
-    const stale = reachable && afresh && ref.pickedAt !== undefined;
-    if (reachable && !stale) return ref;
-    if (!(await dispatch(agrees({ kind: 'pickAgain', name, what, stale, side })))) return null;
+    const why = stale ? 'stale' : ref.pickedAt === undefined ? 'outOfReach' : 'forgotten';
+    if (!(await dispatch(agrees({ kind: 'pickAgain', name, what, why, side })))) return null;
     if (what === 'output') return documents.create(name, 'manifest');
 
     const picked = await pickOfKind(documents, what);
     if (!picked || picked.uri === ref.uri) return picked;
     const same = await storage.same(picked.uri, ref.uri).catch(() => false);
     if (same ?? picked.displayName === name) return picked;
+    // A new job reads everything, so it can take a folder that was renamed or emptied.
+    if (afresh)
+      return (await dispatch(agrees({ kind: 'otherPick', name, picked: picked.displayName })))
+        ? picked
+        : null;
     await dispatch(ask({ kind: 'wrongPick', name }));
     return null;
+  };
+
+/** A snapshot of a file stops reading once the file is edited, as when a manifest is corrected. */
+export const refreshFilePick =
+  (pick: JobPick): Step<FileRef> =>
+  async (dispatch, _, { storage }) => {
+    const { kind, ref } = pick;
+    if (kind === 'folder' || ref.pickedAt === undefined || (await isReachable(storage, ref)))
+      return ref;
+    return dispatch(pickAgain(pick, true, true));
+  };
+
+/** Another copy has the same names, sizes and times, and would inherit the job's hashes unread. */
+const confirmFolder =
+  (job: Job, old: FileRef, picked: FileRef): Step<Job> =>
+  async (dispatch, _, { storage }) => {
+    const hasHashes = [job.log, ...job.earlierLogs].some(log => log.pages > 0);
+    if (!hasHashes || (await storage.same(picked.uri, old.uri))) return job;
+    if (picked.pickedAt === undefined) return fromScratch(job);
+    const answer = await dispatch(ask({ kind: 'sameFolder', name: old.displayName }));
+    if (answer === 'no') return null;
+    return answer === 'yes' ? withHostNotices(job, [{ kind: 'saidSameFolder' }]) : fromScratch(job);
   };
 
 /** Gets every pick of a job back in reach. `afresh` refuses a listing taken for an older job. */
 export const restorePicks =
   (job: Job, afresh: boolean): Step<Job> =>
-  async (dispatch, _, { platform: { storage } }) => {
+  async (dispatch, _, { storage }) => {
     const refs = [];
-    let certain = true;
+    let restored: Job | null = job;
     for (const pick of picksOf(job)) {
-      const ref = await dispatch(restorePick(pick, afresh));
+      const { kind, ref: old } = pick;
+      const reachable = await isReachable(storage, old);
+      const stale = reachable && afresh && kind === 'folder' && old.pickedAt !== undefined;
+      const ref = reachable && !stale ? old : await dispatch(pickAgain(pick, stale, afresh));
       if (!ref) return null;
       refs.push(ref);
-      // Another copy has the same name, sizes and times, and would inherit a verdict unread.
-      if (pick.side && pick.kind === 'folder' && ref.uri !== pick.ref.uri)
-        certain &&= (await storage.same(ref.uri, pick.ref.uri)) === true;
+      if (ref.uri === old.uri || kind === 'output') continue;
+      // That answer was about the old picks.
+      const hostNotices: HostNotice[] = restored.hostNotices.filter(
+        ({ kind }) => kind !== 'saidDifferentPlaces'
+      );
+      restored = { ...restored, hostNotices };
+      if (kind === 'folder') restored = await dispatch(confirmFolder(restored, old, ref));
+      if (!restored) return null;
     }
-    return withPicks(certain ? job : fromScratch(job), refs);
+    return withPicks(restored, refs);
   };

@@ -1,4 +1,13 @@
-import { outputOf, ownsOutput, protectBase, withHostNotices } from '@/engine';
+import {
+  describePick,
+  hasNotice,
+  outputContent,
+  outputOf,
+  picksOf,
+  protectBase,
+  readsFolder,
+  withHostNotices
+} from '@/engine';
 import type { HostNotice, Job } from '@/types';
 import { lacksMediaLocation, MEDIA_LOCATION_DENIED } from '../queue/mediaLocation';
 import { selectRunningJob } from '../state/selectors';
@@ -19,24 +28,46 @@ const askForMediaLocation =
     return answer === 'anyway' ? [MEDIA_LOCATION_DENIED] : null;
   };
 
+/** Resolves with the job as it is once the user has agreed to lose what its output holds. */
+const askToOverwrite =
+  (job: Job): Step<Job> =>
+  async (dispatch, _, { storage, pages }) => {
+    const output = outputOf(job);
+    if (!output) return job;
+    await protectBase(output, storage);
+    if ((await outputContent(output, storage, pages)) !== 'other') return job;
+    const { size, modified } = await describePick(storage, output.file);
+    const agreed = await dispatch(agrees({ kind: 'overwrite', name: output.file.displayName }));
+    return agreed ? { ...job, replaces: { size, modified } } : null;
+  };
+
+/** Snapshots do not say where they were taken, so only the user knows a copy from its original. */
+const askAboutPlaces =
+  (job: Job): Step<HostNotice[]> =>
+  async (dispatch, _, { storage }) => {
+    const [left, right] = picksOf(job).filter(
+      ({ side, ref }) => side && ref.pickedAt !== undefined
+    );
+    if (!right || left.kind !== right.kind || hasNotice(job.hostNotices, 'saidDifferentPlaces'))
+      return [];
+    if ((await storage.same(left.ref.uri, right.ref.uri)) !== null) return [];
+    const differ = await dispatch(agrees({ kind: 'differentPlaces', name: left.ref.displayName }));
+    return differ ? [{ kind: 'saidDifferentPlaces' }] : null;
+  };
+
 /** Asks what must be asked before a job starts or resumes, queues it, and resolves with its id. */
 export const submitJob =
   (job: Job): Step<string> =>
-  async (dispatch, getState, { platform, pages, queue }) => {
-    const { storage } = platform;
-    const output = outputOf(job);
-    if (output) await protectBase(output, storage);
-    const overwrites = output !== null && !(await ownsOutput(output, { storage, pages }));
-    if (
-      overwrites &&
-      !(await dispatch(agrees({ kind: 'overwrite', name: output.file.displayName })))
-    )
-      return null;
+  async (dispatch, getState, { platform, queue }) => {
+    const agreed = await dispatch(askToOverwrite(job));
+    const places = agreed && (await dispatch(askAboutPlaces(job)));
+    if (!agreed || !places) return null;
     if (selectRunningJob(getState()) && !(await dispatch(agrees({ kind: 'queue' })))) return null;
-    const notices = await dispatch(askForMediaLocation(job));
-    if (!notices) return null;
+    const access = await dispatch(askForMediaLocation(job));
+    if (!access) return null;
     const notifies = await platform.permissions.requestNotifications().catch(() => false);
     dispatch(sessionChanged({ notificationsDenied: !notifies }));
-    queue.submit(withHostNotices(job, [...notices, ...platform.notices]), overwrites);
+    const caveats = readsFolder(job) ? platform.notices : [];
+    queue.submit(withHostNotices(agreed, [...access, ...places, ...caveats]));
     return job.id;
   };

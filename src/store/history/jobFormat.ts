@@ -1,6 +1,7 @@
 import * as v from 'valibot';
-import { STATUSES_BY_GRAVITY, withHostNotices } from '@/engine';
+import { STATUSES_BY_GRAVITY } from '@/engine';
 import type { HostNotice, Job } from '@/types';
+import { upgrade, type FirstJob } from './upgrade';
 
 const count = v.pipe(v.number(), v.minValue(0));
 const kinded = v.looseObject({ kind: v.string() });
@@ -24,6 +25,13 @@ const record = v.looseObject({
   earlierLogs: v.array(log)
 });
 
+const additions = v.looseObject({
+  hostNotices: v.array(kinded),
+  readings: v.record(v.string(), v.object({ first: v.number(), last: v.number() })),
+  manifests: v.record(v.string(), v.looseObject({ algorithms: v.array(v.string()) })),
+  label: v.nullable(v.string())
+});
+
 const REQUESTS = {
   hash: v.looseObject({ type: v.literal('hash'), source: ref, output: ref, base: v.nullable(ref) }),
   compare: v.looseObject({
@@ -36,15 +44,12 @@ const REQUESTS = {
 
 const request = v.variant('type', Object.values(REQUESTS));
 
-/** A record of version 1.0 has a flag in place of `hostNotices`. */
-type StoredJob = Job & { mediaLocationDenied?: boolean };
-
 /** Throws if the record is damaged. `hostNotices` are those that this host gives every job. */
 export function decodeJob(text: string, hostNotices: HostNotice[]): Job {
   const parsed: unknown = JSON.parse(text);
   for (const schema of [record, request]) v.parse(schema, parsed);
-  const { mediaLocationDenied, ...job } = parsed as StoredJob;
-  if (mediaLocationDenied === undefined) return job;
-  const own: HostNotice[] = mediaLocationDenied ? [{ kind: 'mediaLocationDenied' }] : [];
-  return withHostNotices({ ...job, hostNotices: own }, hostNotices);
+  const stored = parsed as Job | FirstJob;
+  const job = 'mediaLocationDenied' in stored ? upgrade(stored, hostNotices) : stored;
+  v.parse(additions, job);
+  return job;
 }

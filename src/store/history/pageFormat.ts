@@ -15,6 +15,10 @@ interface StoredPage {
   /** For each result its left and right size, then time. Empty if neither side is a folder. */
   stamps: Figure[];
   notes: Record<number, Note>;
+  /** Left out if no file was read, as these two are in pages of version 1.0. */
+  readTimes?: Figure[];
+  /** Like `leftHashes`. */
+  heads?: string;
 }
 
 const STATUSES: Status[] = ['match', 'leftOnly', 'rightOnly', 'differ', 'error'];
@@ -45,6 +49,9 @@ export function encodePage(results: Result[]): string {
       : [],
     notes
   };
+  if (stamped) page.readTimes = results.map(result => result.readAt ?? null);
+  if (stamped && results.some(result => result.head))
+    page.heads = results.map(result => result.head).join();
   return JSON.stringify(page);
 }
 
@@ -56,19 +63,21 @@ function hashOf(field: string): string | null {
 
 /** Throws if the page is damaged. */
 export function decodePage(text: string): Result[] {
-  const { paths, statuses, leftHashes, rightHashes, stamps, notes } = JSON.parse(
+  const { paths, statuses, leftHashes, rightHashes, stamps, notes, readTimes, heads } = JSON.parse(
     text
   ) as StoredPage;
   const lefts = leftHashes.split(',');
   const rights = rightHashes.split(',');
+  const headList = heads?.split(',');
   const whole =
-    [statuses, lefts, rights].every(column => column.length === paths.length) &&
-    [0, paths.length * 4].includes(stamps.length);
+    [statuses, lefts, rights, readTimes ?? paths, headList ?? paths].every(
+      column => column.length === paths.length
+    ) && [0, paths.length * 4].includes(stamps.length);
   if (!whole || /[^0-4]/.test(statuses)) throw new Error('The columns do not agree');
   return paths.map((path, at) => {
     const leftHash = hashOf(lefts[at]);
     const right = rights[at];
-    return {
+    const result: Result = {
       path,
       status: STATUSES[Number(statuses[at])],
       leftHash,
@@ -79,5 +88,8 @@ export function decodePage(text: string): Result[] {
       rightModified: stamps[at * 4 + 3] ?? null,
       note: notes[at] ?? null
     };
+    if (readTimes?.[at]) result.readAt = readTimes[at];
+    if (headList?.[at]) result.head = headList[at];
+    return result;
   });
 }

@@ -11,7 +11,9 @@ import type { StoredPages } from './storedPages';
 
 interface Hooks {
   troubled(trouble: HistoryTrouble): void;
-  jobExists(jobId: string): boolean;
+  damaged(jobIds: string[]): void;
+  /** The jobs in memory, stored or not. */
+  liveJobs(): Job[];
 }
 
 const SETTINGS_KEY = `${KEY_PREFIX}settings`;
@@ -34,7 +36,7 @@ function parseSettings(text: string | null): object {
  */
 export function createPersistence(platform: Platform, pages: StoredPages, hooks: Hooks) {
   const rows = platform.history;
-  const storedJobs = new StoredJobs(rows, pages, hooks.jobExists);
+  const storedJobs = new StoredJobs(rows, pages, hooks.liveJobs);
   const retried = new Signal();
   const failedSaves = new Map<string, () => Promise<void>>();
 
@@ -86,6 +88,7 @@ export function createPersistence(platform: Platform, pages: StoredPages, hooks:
     'jobs',
     async () => {
       const loaded = Object.entries(await storedJobs.load(platform.notices));
+      hooks.damaged([...storedJobs.damaged]);
       return { byId: Object.fromEntries(loaded.map(([id, job]) => [id, interrupted(job)])) };
     },
     ({ byId }) => storedJobs.save(byId)
@@ -100,6 +103,12 @@ export function createPersistence(platform: Platform, pages: StoredPages, hooks:
     // Progress is stored once a second. Every other change to a job is flushed at once.
     jobs: persistReducer({ ...jobs, throttle: 1000 }, jobsSlice.reducer),
     settings: persistReducer(settings, settingsSlice.reducer),
+    sweep: () =>
+      storedJobs.sweepNow().catch(error => console.warn('Could not free old results', error)),
+    async removeDamaged(id: string): Promise<void> {
+      await storedJobs.removeDamaged(id);
+      hooks.damaged([...storedJobs.damaged]);
+    },
     async retry(): Promise<void> {
       retried.fire();
       for (const save of [...failedSaves.values()]) await save();

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { splitLogId } from '@/engine';
+import { logsOf, splitLogId } from '@/engine';
 import type { HostNotice, Job } from '@/types';
 import type { KeyValueStore } from '../ports';
 import type { JobsById } from '../state/jobs';
@@ -24,14 +24,15 @@ function parseJob(key: string, text: string | null, hostNotices: HostNotice[]): 
  */
 export class StoredJobs {
   private readonly stored = new Map<string, Job>();
-  private readonly damagedKeys = new Set<string>();
+  /** The ids of records that cannot be read. They and their pages stay until the user deletes them. */
+  readonly damaged = new Set<string>();
   private readonly oneAtATime = pLimit(1);
   private sweepDue = true;
 
   constructor(
     private readonly rows: KeyValueStore,
     private readonly pages: StoredPages,
-    private readonly exists: (jobId: string) => boolean
+    private readonly liveJobs: () => Job[]
   ) {}
 
   async load(hostNotices: HostNotice[]): Promise<JobsById> {
@@ -39,7 +40,7 @@ export class StoredJobs {
     for (const [key, text] of keys.length > 0 ? await this.rows.multiGet(keys) : []) {
       const job = parseJob(key, text, hostNotices);
       if (job) this.stored.set(job.id, job);
-      else this.damagedKeys.add(key);
+      else this.damaged.add(key.slice(JOB_PREFIX.length));
     }
     return Object.fromEntries(this.stored);
   }
@@ -53,6 +54,20 @@ export class StoredJobs {
       await this.writeChanged(jobs);
       await this.sweep();
     });
+  }
+
+  sweepNow(): Promise<void> {
+    return this.oneAtATime(() => {
+      this.sweepDue = true;
+      return this.sweep();
+    });
+  }
+
+  async removeDamaged(id: string): Promise<void> {
+    if (!this.damaged.has(id)) return;
+    await this.rows.multiRemove([jobKey(id)]);
+    this.damaged.delete(id);
+    await this.sweepNow();
   }
 
   private async removeDeleted(jobs: JobsById): Promise<void> {
@@ -81,20 +96,25 @@ export class StoredJobs {
 
   private async flushLogs(job: Job): Promise<number> {
     let unstored = 0;
-    for (const log of [job.log, ...job.earlierLogs]) unstored += await this.pages.flush(log.id);
+    for (const log of logsOf(job)) unstored += await this.pages.flush(log.id);
     return unstored;
   }
 
   /** Frees the pages of deleted jobs, and of attempts that a later attempt has overtaken. */
   private async sweep(): Promise<void> {
     if (!this.sweepDue) return;
-    await this.pages.remove(logId => {
-      const { jobId, attempt } = splitLogId(logId);
-      const job = this.stored.get(jobId);
-      if (!job) return !this.exists(jobId) && !this.damagedKeys.has(jobKey(jobId));
-      return (
-        attempt < splitLogId(job.log.id).attempt && !job.earlierLogs.some(log => log.id === logId)
-      );
+    const needed = () =>
+      [...this.stored.values(), ...this.liveJobs()].flatMap(logsOf).map(log => log.id);
+    await this.pages.remove(() => {
+      const logIds = new Set(needed());
+      const liveIds = new Set(this.liveJobs().map(job => job.id));
+      return logId => {
+        if (logIds.has(logId)) return false;
+        const { jobId, attempt } = splitLogId(logId);
+        const job = this.stored.get(jobId);
+        if (!job) return !liveIds.has(jobId) && !this.damaged.has(jobId);
+        return attempt < splitLogId(job.log.id).attempt;
+      };
     });
     this.sweepDue = false;
   }

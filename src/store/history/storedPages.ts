@@ -51,16 +51,19 @@ export class StoredPages implements PageStore {
     });
   }
 
-  remove(isObsolete: (logId: string) => boolean): Promise<void> {
-    const matches = (key: string) => {
-      const logId = logIdOf(key);
-      return logId !== null && isObsolete(logId);
-    };
+  /** `findObsolete` is called at the last moment, since a job may start while this waits its turn. */
+  remove(findObsolete: () => (logId: string) => boolean): Promise<void> {
     return this.oneAtATime(async () => {
+      const stored = await this.rows.getAllKeys();
+      const isObsolete = findObsolete();
+      const matches = (key: string) => {
+        const logId = logIdOf(key);
+        return logId !== null && isObsolete(logId);
+      };
       for (const held of [this.unstored, this.recent]) {
         for (const key of [...held.keys()].filter(matches)) held.delete(key);
       }
-      const keys = (await this.rows.getAllKeys()).filter(matches);
+      const keys = stored.filter(matches);
       if (keys.length > 0) await this.rows.multiRemove(keys);
     });
   }

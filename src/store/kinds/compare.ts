@@ -1,9 +1,19 @@
-import { areRecent, hashOutput, holdsManifest, newJob, SIDES } from '@/engine';
-import type { CompareJob, CompareRequest, HashJob, Prefixes, Side } from '@/types';
-import { userAction } from '../actions/prompts';
+import { borrowingFrom, newJob, SIDES, withMissingHashes, type JobControl } from '@/engine';
+import type {
+  CompareJob,
+  CompareRequest,
+  HashJob,
+  Prefixes,
+  Result,
+  Side,
+  SideName
+} from '@/types';
+import { showProblem, userAction } from '../actions/prompts';
+import { refreshFilePick } from '../actions/restorePicks';
 import { filtersFor, filtersOf, followUp } from '../actions/start';
 import { submitJob } from '../actions/submit';
-import { sideChanged, type SideDraft } from '../state/drafts';
+import type { Step } from '../actions/thunk';
+import { includeHiddenChanged, sideChanged } from '../state/drafts';
 
 // Each of these resolves with the new job's id, or with null if no job was started.
 
@@ -14,76 +24,103 @@ const PLAIN_COMPARE = {
   unchangedSince: null
 } as const;
 
-function sideOf(draft: SideDraft): Side | null {
-  const ref = draft[draft.kind];
-  return ref && { kind: draft.kind, ref };
-}
+const sideFromDraft =
+  (side: SideName): Step<Side> =>
+  async (dispatch, getState) => {
+    const { kind, [kind]: picked } = getState().drafts.compare[side];
+    const ref = picked && (await dispatch(refreshFilePick({ kind, ref: picked, side })));
+    if (ref && ref !== picked) dispatch(sideChanged({ side, [kind]: ref }));
+    return ref && { kind, ref };
+  };
 
 export const startCompare = () =>
   userAction(async (dispatch, getState, { platform }) => {
-    const state = getState();
-    const left = sideOf(state.drafts.compare.left);
-    const right = sideOf(state.drafts.compare.right);
+    const left = await dispatch(sideFromDraft('left'));
+    const right = left && (await dispatch(sideFromDraft('right')));
     if (!left || !right) return null;
-    const request = { ...PLAIN_COMPARE, left, right, ...filtersFor(state, 'compare') };
+    const request = { ...PLAIN_COMPARE, left, right, ...filtersFor(getState(), 'compare') };
     const id = await dispatch(submitJob(newJob(platform.newId(), request)));
+    if (id === null) return null;
+    dispatch(includeHiddenChanged({ tab: 'compare', value: null }));
     for (const side of SIDES) {
-      const isSnapshot = state.drafts.compare[side].folder?.pickedAt !== undefined;
-      if (id !== null && isSnapshot) dispatch(sideChanged({ side, folder: null }));
+      if (getState().drafts.compare[side].folder?.pickedAt !== undefined)
+        dispatch(sideChanged({ side, folder: null }));
     }
     return id;
   });
 
-function compareAgain(previous: CompareJob, afresh: boolean, changes: Partial<CompareJob> = {}) {
-  const { left, right, stripPrefix, unchangedSince } = previous;
-  const request: CompareRequest = {
-    ...PLAIN_COMPARE,
-    ...filtersOf(previous),
-    left,
-    right,
-    stripPrefix,
-    unchangedSince
-  };
-  return userAction((dispatch, _, { platform }) =>
-    dispatch(followUp({ ...newJob(platform.newId(), request), ...changes }, afresh))
-  );
-}
+const compareAgain = (previous: CompareJob, afresh: boolean, changes: Partial<CompareJob>) =>
+  userAction((dispatch, getState, { platform }) => {
+    const { left, right, stripPrefix, writtenBy, keepsIgnoring, label } = previous;
+    const request: CompareRequest = {
+      ...PLAIN_COMPARE,
+      ...filtersOf(previous),
+      left,
+      right,
+      stripPrefix,
+      writtenBy,
+      keepsIgnoring
+    };
+    if (afresh) request.ignoreSystem = keepsIgnoring || getState().settings.ignoreSystem;
+    return dispatch(followUp({ ...newJob(platform.newId(), request), label, ...changes }, afresh));
+  });
 
-/**
- * Looks at a comparison another way, without reading again the files that it has just hashed.
- * A search for moved files uses older hashes too, as it does not hope for "Identical".
- */
-function refine(previous: CompareJob, changes: Partial<CompareRequest>) {
-  const { log, hostNotices } = previous;
-  const hashesFrom = previous.hashesFrom ?? previous.updatedAt;
-  const reuses = previous.bytesDone > 0 && (changes.findMoved || areRecent(hashesFrom, Date.now()));
-  const reused = reuses ? { earlierLogs: [log], hashesFrom, hostNotices } : {};
-  return compareAgain(previous, false, { ...changes, ...reused });
-}
+/** Looks at a comparison another way, without reading again the files that it has just hashed. */
+const refine = (previous: CompareJob, changes: Partial<CompareJob>) =>
+  compareAgain(previous, false, { ...borrowingFrom(previous), ...changes });
 
-export const runAgain = (job: CompareJob) => compareAgain(job, true);
-export const findMovedFiles = (job: CompareJob) => refine(job, { findMoved: true });
-export const ignoreSystemFiles = (job: CompareJob) => refine(job, { ignoreSystem: true });
+export const runAgain = (job: CompareJob) =>
+  compareAgain(job, true, { followUp: job.followUp === 'verify' ? 'verify' : 'runAgain' });
+
+export const findMovedFiles = (job: CompareJob) =>
+  refine(job, { findMoved: true, followUp: 'findMoved' });
+
+export const ignoreSystemFiles = (job: CompareJob) =>
+  refine(job, { ignoreSystem: true, keepsIgnoring: true, followUp: 'ignoreSystem' });
+
 export const compareWithoutPrefix = (job: CompareJob, stripPrefix: Prefixes) =>
-  refine(job, { stripPrefix });
+  refine(job, { stripPrefix, followUp: 'stripPrefix' });
+
+/** The user's answer to the notice `maybeSameSource`. */
+export const confirmDifferentPlaces = (job: CompareJob) =>
+  refine(job, {
+    followUp: 'runAgain',
+    hostNotices: [...job.hostNotices, { kind: 'saidDifferentPlaces' }]
+  });
 
 export const canFindMoved = ({ state, findMoved, counts }: CompareJob) =>
   state === 'completed' && !findMoved && counts.leftOnly > 0 && counts.rightOnly > 0;
 
 /** Compares a hash job's manifest with its folder. */
 export const verify = (job: HashJob) =>
-  userAction(async (dispatch, _, { platform, pages }) => {
-    // The job's date says nothing about a manifest that has been replaced since.
-    const intact = await holdsManifest(hashOutput(job), 'completed', {
-      storage: platform.storage,
-      pages
-    }).catch(() => false);
+  userAction((dispatch, getState, { platform }) => {
     const request: CompareRequest = {
       ...PLAIN_COMPARE,
-      ...filtersOf(job),
+      includeHidden: job.includeHidden,
+      ignoreSystem: job.ignoreSystem || getState().settings.ignoreSystem,
+      keepsIgnoring: job.ignoreSystem,
       left: { kind: 'manifest', ref: job.output },
       right: { kind: 'folder', ref: job.source },
-      unchangedSince: intact ? job.updatedAt : null
+      writtenBy: { log: job.log, time: job.updatedAt }
     };
-    return dispatch(followUp(newJob(platform.newId(), request), true));
+    const record = { followUp: 'verify', label: job.label } as const;
+    return dispatch(followUp({ ...newJob(platform.newId(), request), ...record }, true));
   });
+
+/** Hashes a file that its comparison did not need to read. Resolves with null if it could not. */
+export const computeHashes =
+  (
+    job: CompareJob,
+    result: Result,
+    control: JobControl,
+    advanced: (bytes: number) => void
+  ): Step<Result> =>
+  async (dispatch, _, { queue }) => {
+    try {
+      return await withMissingHashes(job, result, await queue.host(), control, advanced);
+    } catch (error) {
+      if (!control.request) dispatch(showProblem(error));
+      control.cancel();
+      return null;
+    }
+  };

@@ -2,15 +2,18 @@ import { newJob } from '@/engine';
 import type { HashJob } from '@/types';
 import { createManifestFor } from '../actions/picks';
 import { userAction } from '../actions/prompts';
-import { filtersFor, filtersOf, followUp } from '../actions/start';
+import { refreshFilePick } from '../actions/restorePicks';
+import { filtersFor, followUp } from '../actions/start';
 import { submitJob } from '../actions/submit';
 import { hashDraftChanged } from '../state/drafts';
 
 export const startHash = () =>
   userAction(async (dispatch, getState, { platform }) => {
     const state = getState();
-    const { source, output, base } = state.drafts.hash;
+    const { source, output, base: picked } = state.drafts.hash;
     if (!source || !output) return null;
+    const base = picked && (await dispatch(refreshFilePick({ kind: 'manifest', ref: picked })));
+    if (picked && !base) return null;
     const { lineEnding } = state.settings;
     const request = {
       type: 'hash',
@@ -20,27 +23,35 @@ export const startHash = () =>
       lineEnding,
       ...filtersFor(state, 'hash')
     } as const;
-    const id = await dispatch(submitJob(newJob(platform.newId(), request)));
+    const id = await dispatch(
+      submitJob({ ...newJob(platform.newId(), request), followUp: base && 'addNewFiles' })
+    );
     if (id === null) return null;
     // Forgetting the output means that a second tap cannot overwrite this manifest.
     const kept = source.pickedAt === undefined ? source : null;
-    dispatch(hashDraftChanged({ source: kept, output: null, base: null }));
+    dispatch(hashDraftChanged({ source: kept, output: null, base: null, includeHidden: null }));
     return id;
   });
 
 /** Writes a new manifest: a hash job's lines, and the files that its folder has gained since. */
 export const addNewFiles = (job: HashJob) =>
-  userAction(async (dispatch, _, { platform }) => {
+  userAction(async (dispatch, getState, { platform }) => {
     const { source, lineEnding } = job;
     const output = await createManifestFor(platform.documents, source, true);
     if (!output) return null;
     const request = {
       type: 'hash',
-      ...filtersOf(job),
+      includeHidden: job.includeHidden,
+      ignoreSystem: job.ignoreSystem || getState().settings.ignoreSystem,
       source,
       output,
       base: job.output,
       lineEnding
     } as const;
-    return dispatch(followUp(newJob(platform.newId(), request), true));
+    const record = { followUp: 'addNewFiles', label: job.label } as const;
+    return dispatch(followUp({ ...newJob(platform.newId(), request), ...record }, true));
   });
+
+/** Puts a job's picks back in the draft, so that starting again keeps the manifest that it extended. */
+export const redraftHash = ({ source, base }: HashJob) =>
+  hashDraftChanged({ source: source.pickedAt === undefined ? source : null, base });

@@ -1,13 +1,18 @@
 import pLimit from 'p-limit';
 import {
+  cancelIdleJob,
   chooseHasher,
+  inPlaceOutput,
   isResumable,
   JobControl,
-  leavePartialOutput,
   outputOf,
   portableHasher,
   runJob,
+  WatchedStorage,
   type Hasher,
+  type Host,
+  type JobEnd,
+  type OutputPort,
   type PageStore
 } from '@/engine';
 import { words } from '@/lang';
@@ -19,6 +24,10 @@ import { selectJob } from '../state/selectors';
 import { sessionChanged } from '../state/session';
 import { lacksMediaLocation } from './mediaLocation';
 import { Notifier } from './notifier';
+
+/** How long an output may take over one call, such as a sync, and how long once the user has cancelled. */
+const OUTPUT_LIMIT_MS = 60_000;
+const CANCEL_LIMIT_MS = 5000;
 
 interface Running {
   id: string;
@@ -32,11 +41,11 @@ interface Running {
  */
 export class JobQueue {
   private readonly notifier: Notifier;
-  /** A cancelled job's partial output is written before the next job may claim the same file. */
+  private readonly output: OutputPort;
+  /** A cancelled job's partial output is written before the next job may open the same file. */
   private readonly outputs = pLimit(1);
+  private readonly cancelling = new Map<string, Promise<void>>();
   private waiting: string[] = [];
-  /** Consent to replace an output holds for one attempt. */
-  private readonly mayOverwrite = new Set<string>();
   private running: Running | null = null;
   private draining = false;
   private checkedHasher: Promise<Hasher> | undefined;
@@ -48,13 +57,17 @@ export class JobQueue {
     private readonly flush: () => Promise<void>
   ) {
     this.notifier = new Notifier(platform.service, store.getState);
+    const limitMs = () =>
+      this.cancelling.size > 0 || this.running?.control.request === 'cancel'
+        ? CANCEL_LIMIT_MS
+        : OUTPUT_LIMIT_MS;
+    this.output = inPlaceOutput(new WatchedStorage(platform.storage, limitMs), pages);
   }
 
   /** Queues a new job, or one that can be resumed. */
-  submit(job: Job, mayOverwrite = false): void {
+  submit(job: Job): void {
     const known = this.job(job.id);
-    if (known && !isResumable(known)) return;
-    this.mayOverwrite[mayOverwrite ? 'add' : 'delete'](job.id);
+    if ((known && !isResumable(known)) || this.cancelling.has(job.id)) return;
     this.store.dispatch(jobSaved({ ...job, ...moveTo('queued') }));
     this.waiting = [...this.waiting.filter(id => id !== job.id), job.id];
     if (!this.draining) void this.drain();
@@ -75,10 +88,16 @@ export class JobQueue {
     if (this.running?.id === id) {
       this.running.control.cancel();
       await this.showStopping(this.running);
-    } else if (job && (job.state === 'queued' || isResumable(job))) {
-      this.change(id, moveTo('cancelled'));
-      await Promise.all([this.leaveOutput(job), this.flush().then(() => this.tidyNotification())]);
+    } else if (job && (job.state === 'queued' || isResumable(job)) && !this.cancelling.has(id)) {
+      this.cancelling.set(id, this.cancelIdle(job));
+      this.showCancelling();
     }
+    await this.settled(id);
+  }
+
+  /** Resolves once no cancel is writing this job's output. */
+  async settled(id: string): Promise<void> {
+    await this.cancelling.get(id);
   }
 
   async handle({ jobId, action }: ServiceEvent): Promise<void> {
@@ -99,10 +118,18 @@ export class JobQueue {
     if (!this.draining) await this.notifier.rest(jobId);
   }
 
+  async host(): Promise<Host> {
+    const { accelerated, storage } = this.platform;
+    const hasher = this.store.getState().settings.accelerated
+      ? await (this.checkedHasher ??= chooseHasher(accelerated, storage))
+      : portableHasher(storage);
+    return { storage, hasher, pages: this.pages };
+  }
+
   private async drain(): Promise<void> {
     this.draining = true;
     for (let id; (id = this.waiting.shift());) {
-      if (this.job(id)?.state !== 'queued') continue;
+      if (this.job(id)?.state !== 'queued' || this.cancelling.has(id)) continue;
       await this.run(id);
       // Timers stop with the service, so nothing may be left for redux-persist to do later.
       await this.flush();
@@ -118,67 +145,68 @@ export class JobQueue {
     this.running = running;
     this.change(id, moveTo('running'));
     await this.notifier.show(this.current(running));
-    const outcome = await this.attempt(running);
+    const end = await this.attempt(running);
     this.running = null;
-    this.change(id, outcome);
     this.store.dispatch(sessionChanged({ activity: null, stopping: null }));
-
-    const job = this.job(id);
-    if (job?.state === 'completed' || job?.state === 'cancelled') await this.deliver(job);
+    const ended = this.end(id, end, end.state === 'paused' ? running.pausedBy : null);
     // A cancel can arrive after the engine has already stopped for a pause or a failure.
-    else if (running.control.request === 'cancel') await this.cancel(id);
+    await Promise.all([ended, running.control.request === 'cancel' && this.cancel(id)]);
   }
 
-  private async attempt(running: Running): Promise<Partial<JobRecord>> {
-    const { storage, permissions } = this.platform;
+  private async attempt(running: Running): Promise<Partial<JobEnd> & Pick<JobEnd, 'state'>> {
+    const { id, control } = running;
     const job = this.current(running);
-    if (await lacksMediaLocation(job, permissions)) {
-      return { ...moveTo('paused'), pausedBy: 'mediaLocation' };
+    if (await lacksMediaLocation(job, this.platform.permissions)) {
+      running.pausedBy = 'mediaLocation';
+      return { state: 'paused' };
     }
-    const hasher = await this.outputs(() => this.hasher());
-    const host = { storage, hasher, pages: this.pages };
-    const { state, progress, failure } = await runJob(job, host, running.control, {
-      mayOverwrite: this.mayOverwrite.delete(job.id),
+    await this.outputs(() => {});
+    const host = await control.unlessCancelled(this.host()).catch(() => null);
+    if (!host) return { state: 'paused' };
+    return runJob(job, host, control, {
+      ...this.outputOptions(id),
       observe: (progress, activity) => {
-        this.store.dispatch(
-          jobProgressed({ id: job.id, progress, activity, updatedAt: Date.now() })
-        );
+        this.store.dispatch(jobProgressed({ id, progress, activity, updatedAt: Date.now() }));
         this.notifier.showProgress(this.current(running));
-      },
-      checkpoint: progress => {
-        this.change(job.id, progress);
-        return this.flush();
       }
     });
-    const pausedBy = state === 'paused' ? running.pausedBy : null;
-    return {
-      ...progress,
-      ...moveTo(state),
-      pausedBy,
-      failure,
-      error: failure && words.en.failureTitle(failure)
+  }
+
+  /** The state changes only after the write, so a crash in it leaves a job that can put it right. */
+  private async cancelIdle(job: Job): Promise<void> {
+    const end = await this.outputs(() => cancelIdleJob(job, this.outputOptions(job.id)));
+    await this.end(job.id, end);
+    this.cancelling.delete(job.id);
+    this.showCancelling();
+    await this.flush();
+    await this.tidyNotification();
+  }
+
+  private outputOptions(id: string) {
+    const checkpoint = (changes: Partial<JobRecord>) => {
+      this.change(id, changes);
+      return this.flush();
     };
+    return { output: this.output, checkpoint };
   }
 
-  private async hasher(): Promise<Hasher> {
-    const { accelerated, storage } = this.platform;
-    if (!this.store.getState().settings.accelerated) return portableHasher(storage);
-    return (this.checkedHasher ??= chooseHasher(accelerated, storage));
-  }
-
-  private async leaveOutput(job: Job): Promise<void> {
-    const output = outputOf(job);
-    const host = { storage: this.platform.storage, pages: this.pages };
-    if (output && (await this.outputs(() => leavePartialOutput(output, host))))
-      await this.deliver(job);
-  }
-
-  private async deliver(job: Job): Promise<void> {
-    const output = outputOf(job);
-    if (!output) return;
+  private async end(
+    id: string,
+    { state, progress, failure = null, ...rest }: Partial<JobEnd> & Pick<JobEnd, 'state'>,
+    pausedBy: Job['pausedBy'] = null
+  ): Promise<void> {
+    const error = failure && words.en.failureTitle(failure);
+    this.change(id, { ...progress, ...rest, ...moveTo(state), pausedBy, failure, error });
+    const job = this.job(id);
+    const output = job && outputOf(job);
+    if (!output || (rest.outputState !== 'whole' && rest.outputState !== 'partial')) return;
     await this.platform.documents
       .deliver(output.file)
       .catch(error => console.warn('Could not deliver the output', error));
+  }
+
+  private showCancelling(): void {
+    this.store.dispatch(sessionChanged({ cancelling: [...this.cancelling.keys()] }));
   }
 
   private async showStopping(running: Running): Promise<void> {

@@ -1,7 +1,7 @@
 import type { Job } from '@/types';
 import type { JobAction, JobService } from '../ports';
 import type { RootState } from '../state/root';
-import { selectJob, selectWords } from '../state/selectors';
+import { selectJob, selectStopping, selectWords } from '../state/selectors';
 
 /** Each update restarts Android's service, which drops them if they come much faster. */
 const UPDATE_MS = 1000;
@@ -19,7 +19,7 @@ export class Notifier {
   async show(job: Job): Promise<void> {
     const state = this.getState();
     const words = selectWords(state);
-    const { stopping } = state.session;
+    const stopping = selectStopping(state, job);
     const working = job.state === 'running';
     const canToggle = working ? !stopping : !needsApp(job);
     const toggle: JobAction[] = canToggle ? [working ? 'pause' : 'resume'] : [];

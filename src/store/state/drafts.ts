@@ -49,7 +49,7 @@ export const draftsSlice = createSlice({
     },
     includeHiddenChanged(
       state,
-      action: PayloadAction<{ tab: 'hash' | 'compare'; value: boolean }>
+      action: PayloadAction<{ tab: 'hash' | 'compare'; value: boolean | null }>
     ) {
       state[action.payload.tab].includeHidden = action.payload.value;
     }
@@ -62,3 +62,8 @@ export const draftsSlice = createSlice({
 
 export const { hashDraftChanged, sideChanged, sidesSwapped, includeHiddenChanged } =
   draftsSlice.actions;
+
+export const picksInDrafts = ({ hash, compare: { left, right } }: Drafts) => [
+  ...[hash.source, hash.output, hash.base],
+  ...[left.folder, left.manifest, right.folder, right.manifest]
+];

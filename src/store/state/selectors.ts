@@ -20,9 +20,16 @@ export const selectJob = ({ jobs }: RootState, id: string | null): Job | undefin
 const rank = (job: Job) =>
   job.state === 'running' ? 3 : job.state === 'queued' ? 2 : Number(job.pinned);
 
-/** Running first, then queued, then pinned, and the newest first among equals. */
+const amongEquals = (a: Job, b: Job) =>
+  a.state === 'queued' ? a.updatedAt - b.updatedAt : b.createdAt - a.createdAt;
+
+/** What a job has been asked to do and has not yet done. */
+export const selectStopping = ({ session }: RootState, { id, state }: Job) =>
+  session.cancelling.includes(id) ? 'cancel' : state === 'running' ? session.stopping : null;
+
+/** Running first, then the queue in its order, then pinned, and otherwise the newest first. */
 export const selectJobs = createSelector([(state: RootState) => state.jobs.byId], byId =>
-  Object.values(byId).sort((a, b) => rank(b) - rank(a) || b.createdAt - a.createdAt)
+  Object.values(byId).sort((a, b) => rank(b) - rank(a) || amongEquals(a, b))
 );
 
 export const selectRunningJob = createSelector([(state: RootState) => state.jobs.byId], byId =>

@@ -1,32 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { JobPick } from '@/engine';
-import type { Activity, Failure, Language, SideName } from '@/types';
+import type { Activity, Job, Language, Prompt } from '@/types';
 import { jobProgressed } from './jobs';
-
-/** A question or a message that the store needs shown. Screens answer with `answerPrompt`. */
-export type Prompt =
-  /** Another job is running. */
-  | { kind: 'queue' }
-  /** The output already has content. */
-  | { kind: 'overwrite'; name: string }
-  /** Says why the permission is needed, before the system asks for it. */
-  | { kind: 'mediaLocation' }
-  /** `yes` asks again; `anyway` goes on without it. */
-  | { kind: 'mediaLocationRefused' }
-  /** `stale`: the pick is in reach but is a snapshot. Otherwise it is out of reach. */
-  | {
-      kind: 'pickAgain';
-      name: string;
-      what: JobPick['kind'];
-      stale: boolean;
-      side?: SideName;
-    }
-  /** Only informs: the new pick is not `name`. */
-  | { kind: 'wrongPick'; name: string }
-  /** Only informs. */
-  | { kind: 'problem'; failure: Failure };
-
-export type Answer = 'yes' | 'no' | 'anyway';
 
 export type HistoryTrouble = 'unread' | 'unsaved' | null;
 
@@ -37,6 +11,12 @@ export interface Session {
   activity: Activity | null;
   /** What the running job has been asked to do. */
   stopping: 'pause' | 'cancel' | null;
+  /** Jobs that are not running, and are cancelled once their partial output is written. */
+  cancelling: string[];
+  /** The ids of stored jobs whose record cannot be read. */
+  damagedJobs: string[];
+  /** The job that Undo would bring back. */
+  deletedJob: Job | null;
   notificationsDenied: boolean;
   prompt: Prompt | null;
   /** The job that a tapped notification asks to open. */
@@ -48,6 +28,9 @@ const initialState: Session = {
   historyTrouble: null,
   activity: null,
   stopping: null,
+  cancelling: [],
+  damagedJobs: [],
+  deletedJob: null,
   notificationsDenied: false,
   prompt: null,
   requestedJobId: null

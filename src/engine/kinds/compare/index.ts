@@ -1,44 +1,66 @@
-import type { CompareJob, Side, SideName } from '@/types';
+import type { CompareJob, SideName } from '@/types';
 import type { JobControl } from '../../core/control';
 import type { Host } from '../../core/ports';
 import type { JobKind } from '../../job/kind';
 import { SIDES } from '../../log/statuses';
 import { Pipeline, type Setup } from '../../pipeline/pipeline';
-import { openSide, pairsOf } from '../../sides/open';
+import { openSide, pairsOf, type OpenSide, type Sides } from '../../sides/open';
 import { movedPlan } from './moved';
 import { verdictOf } from './outcome';
 import { comparePlan } from './plan';
+import { provenDate } from './provenDate';
 import { reviewComparison } from './review';
 import { refuseSameSource } from './sameSource';
 
-async function prepare(job: CompareJob, { storage }: Host, control: JobControl): Promise<Setup> {
-  function open(side: SideName, other: Side) {
-    const own = other.kind === 'manifest' ? other.ref : null;
-    const rules = { side, own, prefix: job.stripPrefix[side], filters: job, isBase: false };
-    return openSide(job[side], rules, storage, control);
+async function openSides(job: CompareJob, { storage }: Host, control: JobControl): Promise<Sides> {
+  const open = (side: SideName, against?: OpenSide) =>
+    openSide(
+      job[side],
+      { side, against, prefix: job.stripPrefix[side], filters: job, isBase: false },
+      storage,
+      control
+    );
+  // A folder's walk depends on the manifest that it is held against.
+  if (job.left.kind === 'folder' && job.right.kind === 'manifest') {
+    const right = await open('right');
+    return { left: await open('left', right), right };
   }
+  const left = await open('left');
+  return { left, right: await open('right', left) };
+}
 
-  const maybeSame = await refuseSameSource(job, storage);
-  const sides = { left: await open('left', job.right), right: await open('right', job.left) };
+async function prepare(
+  job: CompareJob,
+  host: Host,
+  control: JobControl
+): Promise<Setup<CompareJob>> {
+  const maybeSame = await refuseSameSource(job, host.storage);
+  const sides = await openSides(job, host, control);
   return {
     sides,
     plan: job.findMoved ? await movedPlan(pairsOf(sides, control)) : comparePlan,
-    review: (log, pass) => reviewComparison(job, log, pass, maybeSame)
+    review: async (log, pass) => ({
+      notices: await reviewComparison(job, log, pass, maybeSame),
+      unchangedSince: await provenDate(job, log, pass, host.pages)
+    })
   };
 }
 
+const grade: JobKind<CompareJob>['grade'] = job => {
+  const verdict = verdictOf(job);
+  return verdict === 'identical' ? 'clean' : verdict === 'different' ? verdict : 'inconclusive';
+};
+
 export const compareKind: JobKind<CompareJob> = {
-  picks: job => SIDES.map(side => ({ ...job[side], side })),
+  picks: job => SIDES.map(side => ({ ...job[side], side, reading: job.readings[side] })),
   withPicks: (job, [left, right]) => ({
     ...job,
     left: { ...job.left, ref: left },
     right: { ...job.right, ref: right }
   }),
-  work: (job, host, control) => new Pipeline(job, () => prepare(job, host, control), host, control),
+  work: (job, host, control) => new Pipeline(job, { prepare, grade }, host, control),
   output: () => null,
+  needsLogs: ({ writtenBy }) => (writtenBy ? [writtenBy.log] : []),
   addsNotesLate: job => job.findMoved,
-  grade(job) {
-    const verdict = verdictOf(job);
-    return verdict === 'identical' ? 'clean' : verdict === 'different' ? verdict : 'inconclusive';
-  }
+  grade
 };

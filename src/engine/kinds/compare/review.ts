@@ -1,6 +1,7 @@
 import type { CompareJob, Notice, Prefixes } from '@/types';
 import { SIDES } from '../../log/statuses';
 import type { Pass } from '../../pipeline/pass';
+import type { Tally } from '../../pipeline/tally';
 import type { FinishedLog } from '../../review/finishedLog';
 import { reviewOneSided } from '../../review/oneSided';
 import { markMoved } from './moved';
@@ -15,6 +16,12 @@ function leadingFolderNotices(found: Prefixes, job: CompareJob): Notice[] {
   ];
 }
 
+function systemFilesNotice({ discarded }: Tally): Notice {
+  if (discarded.size === 0) return { kind: 'onlySystemFilesDiffer' };
+  const count = [...discarded.values()].reduce((sum, files) => sum + files);
+  return { kind: 'discardedFilesDiffer', count, folders: [...discarded.keys()].slice(0, 3) };
+}
+
 /** `maybeSame`: the host cannot rule out that both sides are one folder or one file. */
 export async function reviewComparison(
   job: CompareJob,
@@ -27,7 +34,7 @@ export async function reviewComparison(
   const notices = prefixes ? leadingFolderNotices(prefixes, job) : [];
   if (job.findMoved) notices.unshift(await markMoved(log, counts.error + badLines));
   if (tally.onlySystemFilesDiffer && counts.match < tally.total && badLines === 0)
-    notices.push({ kind: 'onlySystemFilesDiffer' });
+    notices.push(systemFilesNotice(tally));
   if (maybeSame && tally.stampsAlike && tally.total > 0) notices.push({ kind: 'maybeSameSource' });
   return notices;
 }

@@ -1,12 +1,13 @@
-import type { CompareRequest } from '@/types';
+import type { CompareJob } from '@/types';
 import { JobError } from '../../core/errors';
 import type { Storage } from '../../core/ports';
 import { describePick, toJobError } from '../../files/reach';
 import { timesAlike } from '../../files/times';
+import { hasNotice } from '../../job/notices';
 
 /** Anything matches itself, which proves nothing. Resolves with whether the sides may be one. */
 export async function refuseSameSource(
-  { left, right }: CompareRequest,
+  { left, right, hostNotices }: CompareJob,
   storage: Storage
 ): Promise<boolean> {
   if (left.kind !== right.kind) return false;
@@ -21,6 +22,7 @@ export async function refuseSameSource(
   if (same) throw new JobError({ kind: 'sameSource' });
   return (
     same === null &&
+    !hasNotice(hostNotices, 'saidDifferentPlaces') &&
     (left.kind === 'folder' ||
       ((a.size ?? b.size) === (b.size ?? a.size) && timesAlike(a.modified, b.modified)))
   );

@@ -2,14 +2,15 @@ import type { HashJob, Result } from '@/types';
 import type { PageStore } from '../../core/ports';
 import { noticesOf } from '../../job/notices';
 import { wholeLog } from '../../log/read';
+import { writtenHash } from '../../log/statuses';
 import { formatLine, incompleteLine, LINE_ENDS, UNPROVEN_MARK } from '../../manifest/line';
 import { hashCounts } from './outcome';
 
 function linesOf(results: Result[], end: string): string {
   const lines = [];
-  for (const { path, leftHash, rightHash } of results) {
-    const hash = rightHash ?? leftHash;
-    if (hash !== null) lines.push(formatLine(hash, path), end);
+  for (const result of results) {
+    const hash = writtenHash(result);
+    if (hash !== null) lines.push(formatLine(hash, result.path), end);
   }
   return lines.join('');
 }

@@ -1,0 +1,60 @@
+import type { LogRef, SideName } from '@/types';
+import type { JobControl } from '../core/control';
+import type { PageStore } from '../core/ports';
+import { LogCursor } from '../log/cursor';
+import { SIDES } from '../log/statuses';
+import type { Entry, Source } from '../sides/entry';
+import type { Sides } from '../sides/open';
+
+/** A job quicker than this has listings as fresh as a second look would be. */
+export const RELIST_AFTER_MS = 5000;
+
+/**
+ * A snapshot shows no new file, and a second look at each of the others costs about 0.2 ms. It gets
+ * one if that adds under a tenth to the job.
+ */
+const JOB_MS_PER_SNAPSHOT_FILE = 2;
+
+/** Whether a fresh listing of a folder side differs from what a log holds of it. */
+export async function listingDiffers(
+  source: Source,
+  side: SideName,
+  logged: { cursor: LogCursor; count: number | undefined },
+  control: JobControl
+): Promise<boolean> {
+  let count = 0;
+  for await (const batch of source.entries()) {
+    const entries = batch.filter(entry => !entry.leftOut);
+    const results = await logged.cursor.find(entries);
+    const differs = ({ size, modified, cause }: Entry, at: number) => {
+      const result = results[at];
+      if (!result || (cause && result.status !== 'error')) return true;
+      return (
+        modified !== result[`${side}Modified`] || (size !== null && size !== result[`${side}Size`])
+      );
+    };
+    if (entries.some(differs)) return true;
+    count += entries.length;
+    await control.proceed();
+  }
+  return count !== logged.count;
+}
+
+/** Whether any folder has changed since a pass over it that took `ms`. */
+export async function foldersChanged(
+  sides: Sides,
+  log: LogRef,
+  ms: number,
+  pages: PageStore,
+  control: JobControl
+): Promise<boolean> {
+  const changes = SIDES.map(side => {
+    const { root, source } = sides[side];
+    if (!root) return false;
+    const count = source.walked;
+    if (root.ref.pickedAt !== undefined && (count ?? 0) * JOB_MS_PER_SNAPSHOT_FILE > ms)
+      return false;
+    return listingDiffers(source, side, { cursor: new LogCursor(pages, log), count }, control);
+  });
+  return (await Promise.all(changes)).includes(true);
+}
