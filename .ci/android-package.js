@@ -132,12 +132,18 @@ test('the package is app.samesum, and stays out of cloud backups', () => {
   assert.match(read(app, 'src/main/AndroidManifest.xml'), /android:allowBackup="false"/);
 });
 
-test("Gradle has room for history, Notifee's core and icon, and no R8", () => {
+test("Notifee's core comes from its own package and from nowhere else", () => {
+  const binding =
+    /^allprojects \{\s+repositories \{\s+exclusiveContent \{[^"]+"\$rootDir\/(.+)"[^']+'app\.notifee'/m;
+  const [, repository] = binding.exec(read(app, '../build.gradle')) ?? assert.fail('Not bound');
+  assert.ok(fs.existsSync(path.join(app, '..', repository, 'app/notifee/core')));
+});
+
+test("Gradle has room for history, Notifee's icon, the DSL that Notifee needs, and no R8", () => {
   const lines = read(app, '../gradle.properties').matchAll(/^([\w.]+)=(.*)$/gm);
   const properties = Object.fromEntries([...lines].map(([, key, value]) => [key, value]));
   assert.ok(Number(properties.AsyncStorage_db_size_in_MB) >= 2048);
   assert.equal(properties['android.enableMinifyInReleaseBuilds'], 'false');
-  const [repository] = JSON.parse(properties['android.extraMavenRepos']);
-  assert.ok(fs.existsSync(path.join(app, repository.url, 'app/notifee/core')));
+  assert.equal(properties['android.newDsl'], 'false');
   assert.ok(fs.existsSync(path.join(app, 'src/main/res/drawable-xhdpi/notification_icon.png')));
 });
