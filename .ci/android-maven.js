@@ -46,7 +46,7 @@ const declaringNone = `
   com.facebook.fresco com.facebook.react com.google.android.material com.google.code.gson
   com.google.guava com.squareup.okhttp3 com.squareup.okio com.squareup.zstd commons-codec
   commons-io io.github.expo io.github.expo.kolibri io.github.expo.pika org.brotli org.greenrobot
-  org.jetbrains.kotlin org.jetbrains.kotlinx
+  org.jetbrains.kotlin org.jetbrains.kotlinx org.lz4
 `.match(/\S+/g);
 
 module.exports = { ...Object.fromEntries(declaringNone.map(group => [group, []])), ...declaring };

@@ -14,21 +14,24 @@ const TYPES = {
   ByteArray: 'Uint8Array',
   Double: 'number',
   Int: 'number',
+  'List<String>': 'string[]',
   String: 'string',
   'String?': 'string | null',
   Uri: 'string'
 };
 
 const functions = [
-  ...kotlin.matchAll(/AsyncFunction\S*\("(\w+)"\)(?: Coroutine)? \{(?: ([\w:?, ]+) ->)?/g)
+  ...kotlin.matchAll(/AsyncFunction\S*\("(\w+)"\)[^{]*\{(?: ([\w:?<>, ]+) ->)?/g)
 ].map(([, name, parameters = '']) => ({
   name,
-  parameters: parameters.replace(/: ([\w?]+)/g, (_, type) => `: ${TYPES[type]}`)
+  parameters: parameters.replace(/: ([\w?<>]+)/g, (_, type) => `: ${TYPES[type]}`)
 }));
 
 test('TypeScript declares the name, constant and functions that Kotlin defines', () => {
-  const declared = [...typescript.matchAll(/^ {2}(\w+)\((.*)\): Promise</gm)];
-  expect(declared.map(([, name, parameters]) => ({ name, parameters }))).toEqual(functions);
+  const declared = [...typescript.matchAll(/^ {2}(\w+)\(([^)]*)\): Promise</gm)];
+  expect(
+    declared.map(([, name, list]) => ({ name, parameters: list.trim().replace(/\s+/g, ' ') }))
+  ).toEqual(functions);
   expect(typescript).toContain(`('${/Name\("(\w+)"\)/.exec(kotlin)[1]}')`);
   expect(typescript).toContain(`readonly ${/Constant\("(\w+)"\)/.exec(kotlin)[1]}:`);
 });

@@ -162,6 +162,18 @@ test('a service that Android refuses to start asks for a pause', async () => {
   warn.mockRestore();
 });
 
+test('a refused job that ends over a minute later still lets the phone sleep', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  const app = phone.launch({ inFront: false });
+  await show(working);
+  jest.advanceTimersByTime(2 * MINUTE);
+  expect([app.tasks.size, app.awake]).toEqual([0, true]);
+  void platform.service.stop();
+  await settle();
+  expect([app.awake, phone.visible]).toEqual([false, []]);
+  warn.mockRestore();
+});
+
 describe('a result', () => {
   async function announce() {
     phone.launch();

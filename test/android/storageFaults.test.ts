@@ -15,6 +15,7 @@ beforeEach(() => {
 
 const faultOf = promise => promise.then(String, error => error.fault);
 const startHash = uri => platform.accelerated.start([{ uri, size: null }]);
+const firstChunk = uri => platform.storage.read(uri).then(reader => reader.next());
 const noneLeftOpen = () => eventually(() => expect(phone.resolver.descriptors.size).toBe(0));
 
 test.each([
@@ -27,7 +28,7 @@ test.each([
   const calls = [
     storage.list(folder),
     storage.describe(folder),
-    storage.read(file),
+    firstChunk(file),
     storage.write(file)
   ];
   expect(await Promise.all(calls.map(faultOf))).toEqual(Array(4).fill(fault));
@@ -40,7 +41,7 @@ test.each([
   ['ENOENT (No such file or directory)', 'vanished']
 ])('an open that fails with %s is %s', async (openError, fault) => {
   video.openError = openError;
-  expect(await faultOf(platform.storage.read(picked(video)))).toBe(fault);
+  expect(await faultOf(firstChunk(picked(video)))).toBe(fault);
 });
 
 describe('a listing', () => {
@@ -67,10 +68,22 @@ describe('a listing', () => {
 });
 
 describe('a read', () => {
-  test('never passes on the zeros that pad a file which shrank', async () => {
-    const reader = await platform.storage.read(picked(video));
+  test('for sharing never passes on the zeros that pad a file which shrank', async () => {
     video.beforeRead = () => video.store(Buffer.from('short'));
-    expect(await faultOf(reader.next())).toBe('unreadable');
+    const shared = platform.documents.share({ uri: picked(video), displayName: 'a' }, 'manifest');
+    expect(await faultOf(shared)).toBe('unreadable');
+  });
+
+  test.each([
+    ['a directly mounted drive', true, '\0hoto'],
+    ['FUSE', false, 'photo']
+  ])('on %s is confirmed: %s', async (_, direct, content) => {
+    phone.card.direct = direct;
+    video.store(Buffer.from('photo'));
+    video.damage();
+    const reader = await platform.storage.read(picked(video));
+    expect(Buffer.from(await reader.next()).toString()).toBe(content);
+    expect([await reader.next(), reader.fromDrive]).toEqual([null, direct]);
   });
 
   test('under way is not waited for by close', async () => {
@@ -100,10 +113,43 @@ describe('a read', () => {
   });
 });
 
+async function writeCovered(writer) {
+  await writer.write(Buffer.from('### lines'));
+  await writer.cover(Buffer.from('new'));
+  await writer.commit();
+}
+
 describe('a write', () => {
   test('is synced to the drive', async () => {
     await writeText(platform.storage, picked(phone.card.at('DCIM/out.sha256')), 'lines');
     expect(phone.synced).toEqual(['DCIM/out.sha256']);
+  });
+
+  test('is on the drive before its start is covered', async () => {
+    const entry = phone.card.at('DCIM/out.sha256');
+    const writer = await platform.storage.write(picked(entry));
+    const syncsBeforeWrite = [];
+    entry.beforeWrite = () => syncsBeforeWrite.push(phone.synced.length);
+    await writeCovered(writer);
+    expect([...syncsBeforeWrite, phone.synced.length]).toEqual([0, 1, 2]);
+    expect(entry.bytes.toString()).toBe('new lines');
+  });
+
+  test.each([true, false])('to a cloud drive has a cover unless piped (%s)', async pipes => {
+    phone.cloud.pipes = pipes;
+    const uri = picked(phone.remote.at('DCIM/out.sha256'), phone.cloud);
+    expect('cover' in (await platform.storage.write(uri))).toBe(!pipes);
+  });
+
+  test.each(['external', 'cloud'])('that stalls on %s is not waited for by abort', async name => {
+    const entry = (name === 'cloud' ? phone.remote : phone.card).at('DCIM/out.sha256');
+    const gate = entry.hold('beforeWrite');
+    const writer = await platform.storage.write(picked(entry, phone[name]));
+    void writer.write(Buffer.from('lines'));
+    await eventually(() => expect(gate.reached).toBe(true));
+    await writer.abort();
+    gate.release();
+    await noneLeftOpen();
   });
 
   test('to a full drive says so', async () => {
@@ -136,10 +182,16 @@ describe('a provider that cannot truncate', () => {
     }
   );
 
+  test('can still have its start covered', async () => {
+    await writeCovered(await platform.storage.write(uri));
+    expect(text()).toBe('new lines');
+  });
+
   test('refuses shorter text, and keeps the old', async () => {
     const writer = await platform.storage.write(uri);
     await writer.write(Buffer.from('short'));
-    await expect(writer.commit()).rejects.toThrow('Unsupported mode');
+    await expect(writer.cover(Buffer.from('s'))).rejects.toThrow('cannot shorten');
+    await expect(writer.commit()).rejects.toThrow('cannot shorten');
     await writer.abort();
     expect(text()).toBe('marker');
     await noneLeftOpen();
@@ -147,7 +199,7 @@ describe('a provider that cannot truncate', () => {
 
   test('refuses at once to replace a large file', async () => {
     const large = picked(phone.remote.at('DCIM/video.mp4'), phone.camera);
-    await expect(platform.storage.write(large)).rejects.toThrow('Unsupported mode');
+    await expect(platform.storage.write(large)).rejects.toThrow('cannot shorten');
     await noneLeftOpen();
   });
 });

@@ -1,36 +1,36 @@
-import type { AcceleratedHasher, Digest, FileToHash, HashBatch, HashStep } from '@/engine';
-import { native, NativeStream, skipReason } from './native';
+import type { AcceleratedHasher, Digest, FileToHash, HashBatch } from '@/engine';
+import type { HashAlgorithm } from '@/types';
+import { native, NativeHandle, skipReason, type NativeStep } from './native';
 
-function start(files: FileToHash[]): HashBatch {
-  const remaining = files.map(({ uri }) => ({ uri, stream: new NativeStream(), bytes: 0 }));
+const toDigest = (digest: NativeStep['digests'][number]): Digest =>
+  'error' in digest ? { fault: skipReason(digest.error) } : digest;
 
-  function finish(bytes: number, digest: Digest): HashStep {
-    remaining.shift();
-    return { bytes, digests: [digest] };
-  }
+function start(files: FileToHash[], algorithm: HashAlgorithm = 'SHA-256'): HashBatch {
+  const handle = new NativeHandle();
+  const uris = files.map(({ uri }) => uri);
+  const heads = files.map(({ head }) => head ?? 'none');
+  let unfinished = files.length;
+
+  const failRest = (error: unknown): NativeStep => ({
+    bytes: 0,
+    digests: Array.from({ length: unfinished }, () => ({ error: String(error) }))
+  });
 
   return {
     async advance(ms) {
-      const file = remaining.at(0);
-      if (!file) return { bytes: 0, digests: [] };
-      try {
-        const { bytes, hash } = await file.stream.step(
-          id => native.hash(id, file.uri, ms),
-          step => Boolean(step.hash)
-        );
-        file.bytes += bytes;
-        return hash ? finish(bytes, { hash, bytes: file.bytes }) : { bytes, digests: [] };
-      } catch (error) {
-        return finish(0, { fault: skipReason(error) });
-      }
+      const step = handle.use(id => native.hash(id, uris, heads, algorithm, ms));
+      const { bytes, digests } = await step.catch(failRest);
+      unfinished -= digests.length;
+      return { bytes, digests: digests.map(toDigest) };
     },
-    close: () => remaining.forEach(file => file.stream.close())
+    close: () => handle.close()
   };
 }
 
 export const accelerated: AcceleratedHasher = {
   maxLanes: native.cores,
-  filesPerBatch: 1,
+  // A pause waits for the batches in flight, and each file in one costs a call to its provider.
+  filesPerBatch: 32,
   start,
-  digestSample: bytes => native.hashBytes(bytes)
+  digestSample: (bytes, algorithm = 'SHA-256') => native.hashBytes(bytes, algorithm)
 };

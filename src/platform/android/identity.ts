@@ -1,57 +1,57 @@
-import type { Child } from '@/engine';
-import { inspect, list } from './listing';
-import { native } from './native';
-import {
-  CAMERAS,
-  isOnVolume,
-  isPrivate,
-  parseUri,
-  placeOfPath,
-  placeOfUri,
-  type Place
-} from './uris';
+import { File } from 'expo-file-system';
+import { StorageError, type Description } from '@/engine';
+import { inspect } from './listing';
+import { deviceOf, locate } from './places';
+import { driveOf, isCamera, isOnVolume, isPrivate, parseUri, placeOfUri, type Place } from './uris';
 
-/** Null unless both places are known. */
-function samePlace(place: Place | null, other: Place | null): boolean | null {
-  return place && other && place.volume === other.volume && place.path === other.path;
-}
+const pathOf = ({ volume, path }: Place) => (path ? `/${volume}/${path}` : `/${volume}`);
 
-/** Downloads and the media provider hide paths behind numbers, but an open file gives its own. */
-async function locate({ uri, kind }: Child): Promise<Place | null> {
-  const named = placeOfUri(uri);
-  // Opening another provider's file could download it.
-  if (named || !isOnVolume(uri)) return named;
-  if (kind !== 'folder') return native.realPath(uri).then(placeOfPath, () => null);
+/** Android's volumes have no links, and most of them ignore letter case. */
+const idOf = (place: Place) => pathOf(place).toLowerCase();
 
-  const children = await list(uri);
-  const child = children.find(each => each.kind === 'file') ?? children.at(0);
-  const inside = child ? await locate(child) : null;
-  return inside && { ...inside, path: inside.path.split('/').slice(0, -1).join('/') };
+function samePlace(place: Place, other: Place): boolean | null {
+  if (idOf(place) !== idOf(other)) return false;
+  return pathOf(place) === pathOf(other) || null;
 }
 
 export async function same(uri: string, otherUri: string): Promise<boolean | null> {
-  if (isPrivate(uri) || isPrivate(otherUri)) return uri === otherUri;
+  const uris = [uri, otherUri];
+  if (uris.some(isPrivate)) return uri === otherUri;
 
-  const [one, other] = [parseUri(uri), parseUri(otherUri)];
+  const [one, other] = uris.map(parseUri);
   if (one.authority === other.authority) {
     if (one.id === other.id) return true;
     // An id is unique within its provider. Only the system's give a file several.
     if (!isOnVolume(uri)) return false;
   }
-  // A camera serves one client at a time, so no other provider reaches its files.
-  if (one.authority === CAMERAS || other.authority === CAMERAS) return false;
+  if (uris.some(isCamera) && uris.some(isOnVolume)) return false;
 
-  const byId = samePlace(placeOfUri(uri), placeOfUri(otherUri));
-  if (byId !== null) return byId;
+  const [named, otherNamed] = uris.map(placeOfUri);
+  if (named && otherNamed) return samePlace(named, otherNamed);
 
-  const [first, second] = await Promise.all([inspect(uri), inspect(otherUri)]);
-  if (first.kind !== second.kind) return false;
-  const places = await Promise.all([locate(first), locate(second)]);
-  const byPath = samePlace(...places);
-  if (byPath !== null) return byPath;
-
-  // Each provider has its own name for a drive's root.
-  const namesDiffer = first.name !== second.name && places.every(place => place?.path !== '');
+  // Names prove nothing: each provider may call a file or a folder what it likes.
+  const [first, second] = await Promise.all(uris.map(inspect));
   const sizesDiffer = first.size !== null && second.size !== null && first.size !== second.size;
-  return namesDiffer || sizesDiffer ? false : null;
+  if (first.kind !== second.kind || sizesDiffer) return false;
+
+  const [place, otherPlace] = await Promise.all([locate(first), locate(second)]);
+  const byPath = place && otherPlace && samePlace(place, otherPlace);
+  // Another app may serve a copy that it made, so its path can show a match and rule none out.
+  return uris.every(isOnVolume) ? byPath : byPath || null;
+}
+
+export async function describe(uri: string): Promise<Description> {
+  if (isPrivate(uri)) return describePrivate(uri);
+  const document = await inspect(uri);
+  const description = { size: document.size, modified: document.modified, drive: driveOf(uri) };
+  const place = await locate(document);
+  if (!place) return description;
+  const device = isOnVolume(uri) && (await deviceOf(place.volume));
+  return { ...description, id: idOf(place), place: pathOf(place), ...(device && { device }) };
+}
+
+function describePrivate(uri: string): Description {
+  const { exists, size, modificationTime } = new File(uri).info();
+  if (!exists) throw new StorageError('vanished');
+  return { size: size ?? null, modified: modificationTime ?? null, drive: driveOf(uri) };
 }

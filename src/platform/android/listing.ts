@@ -1,7 +1,6 @@
-import { File } from 'expo-file-system';
-import { StorageError, type Child, type Description } from '@/engine';
+import { StorageError, type Child } from '@/engine';
 import { attempt, native, type DocumentRow } from './native';
-import { documentUri, driveOf, isPrivate } from './uris';
+import { documentUri } from './uris';
 
 const FOLDER_TYPE = 'vnd.android.document/directory';
 
@@ -41,15 +40,4 @@ export async function list(folderUri: string): Promise<Child[]> {
     if (!row.id) throw new StorageError('unreadable', 'The provider listed a file with no id');
     return toChild(row, documentUri(folderUri, row.id));
   });
-}
-
-export async function describe(uri: string): Promise<Description> {
-  const { size, modified } = isPrivate(uri) ? inspectPrivate(uri) : await inspect(uri);
-  return { size, modified, drive: driveOf(uri) };
-}
-
-function inspectPrivate(uri: string) {
-  const { exists, size, modificationTime } = new File(uri).info();
-  if (!exists) throw new StorageError('vanished');
-  return { size: size ?? null, modified: modificationTime ?? null };
 }

@@ -2,7 +2,7 @@ import { StorageError } from '@/engine';
 import type { SkipReason } from '@/types';
 import { native } from '../../../modules/samesum-native';
 
-export { native, type DocumentRow } from '../../../modules/samesum-native';
+export { native, type DocumentRow, type NativeStep } from '../../../modules/samesum-native';
 
 /** Every Java exception arrives under one error code, so only its text tells them apart. */
 export function skipReason(error: unknown): SkipReason {
@@ -24,24 +24,17 @@ export async function attempt<T>(calls: () => T | Promise<T>): Promise<T> {
   }
 }
 
-let lastStreamId = 0;
+let lastId = 0;
 
-/** One pass over a file in the Kotlin module, where a spent id would start the file again. */
-export class NativeStream {
-  private readonly id = ++lastStreamId;
-  private state: 'unopened' | 'open' | 'closed' = 'unopened';
+/** A reader, batch or output in the Kotlin module, where a freed id would start its file again. */
+export class NativeHandle {
+  private readonly id = ++lastId;
+  private state: 'unused' | 'open' | 'closed' = 'unused';
 
-  async step<T>(call: (id: number) => Promise<T>, isLast: (result: T) => boolean): Promise<T> {
-    if (this.state === 'closed') throw new Error('The file is closed');
+  use<T>(call: (id: number) => Promise<T>): Promise<T> {
+    if (this.state === 'closed') return Promise.reject(new Error('The file is closed'));
     this.state = 'open';
-    try {
-      const result = await call(this.id);
-      if (isLast(result)) this.state = 'closed';
-      return result;
-    } catch (error) {
-      this.state = 'closed';
-      throw error;
-    }
+    return call(this.id);
   }
 
   close(): void {

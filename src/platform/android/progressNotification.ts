@@ -6,6 +6,7 @@ import notifee, {
   type EventDetail
 } from '@notifee/react-native';
 import type { JobStatus, ServiceEvent } from '@/store/ports';
+import { native } from './native';
 
 // The ongoing notification and its foreground service. Notifee is archived, so no other file uses it.
 
@@ -87,7 +88,7 @@ export const removePaused = () => notifee.cancelDisplayedNotification(PAUSED);
 export async function stopService(): Promise<void> {
   if (!taskEnders) return;
   await notifee.stopForegroundService();
-  await new Promise(resolve => setTimeout(resolve, STOP_SETTLES_MS));
+  await native.sleep(STOP_SETTLES_MS);
   taskEnders.forEach(end => end());
   taskEnders = null;
 }
@@ -101,7 +102,7 @@ export function listen(handle: (event: ServiceEvent) => Promise<void>): void {
 
   async function onEvent({ type, detail }: Event) {
     if (type === EventType.PRESS || type === EventType.ACTION_PRESS) await onPress(detail);
-    // A job whose service was refused has only this task to get it as far as a pause.
+    // A job whose service was refused has timers only during this task, which lasts a minute at most.
     else if (type === EventType.DELIVERED && detail.notification?.id === PAUSED)
       await untilStopped();
   }

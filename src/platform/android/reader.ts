@@ -1,52 +1,45 @@
-import { File, FileMode } from 'expo-file-system';
+import { FileMode } from 'expo-file-system';
 import { CHUNK_BYTES, StorageError, type Reader } from '@/engine';
-import { attempt, native, NativeStream } from './native';
+import { LocalFile } from './localFile';
+import { attempt, native, NativeHandle } from './native';
 import { isOnVolume, isPrivate } from './uris';
 
-/**
- * expo-file-system needs a real file: it opens on the JavaScript thread, cannot read a pipe, and
- * takes a descriptor of unknown size for an empty file.
- */
+/** Reads past the system's cache, which takes a descriptor that expo-file-system does not show. */
 export const read = (uri: string): Promise<Reader> =>
-  attempt(() => (isPrivate(uri) || isOnVolume(uri) ? readFile(uri) : readStream(uri)));
+  attempt(() => (isPrivate(uri) ? readLocal(uri) : readNative(uri)));
 
-function readFile(uri: string): Reader {
-  const handle = new File(uri).open(FileMode.ReadOnly);
+/** For a read that no verdict rests on. */
+export const readCached = (uri: string): Promise<Reader> =>
+  isOnVolume(uri) ? attempt(() => readLocal(uri)) : read(uri);
+
+function readLocal(uri: string): Reader {
+  const file = new LocalFile(uri, FileMode.ReadOnly);
   let position = 0;
-  let idle: Promise<unknown> = Promise.resolve();
 
   async function nextChunk() {
-    const bytes = await handle.readBytes(CHUNK_BYTES);
+    const bytes = await file.use(handle => handle.readBytes(CHUNK_BYTES));
     position += bytes.length;
     // `readBytes` pads an early end with zeros. The offset counts only what was really read.
-    if (handle.offset !== position) throw new StorageError('unreadable', 'The file ended early');
+    if (file.handle.offset !== position)
+      throw new StorageError('unreadable', 'The file ended early');
     return bytes.length > 0 ? bytes : null;
   }
 
-  return {
-    next() {
-      const chunk = attempt(nextChunk);
-      idle = Promise.allSettled([chunk]);
-      return chunk;
-    },
-    close() {
-      // Closing during a read would block the JavaScript thread until the drive answers.
-      idle.then(() => handle.close()).catch(console.warn);
-    }
-  };
+  return { next: () => attempt(nextChunk), close: () => file.close() };
 }
 
-function readStream(uri: string): Reader {
-  const stream = new NativeStream();
-  const isLast = (bytes: Uint8Array) => bytes.length < CHUNK_BYTES;
+function readNative(uri: string): Reader {
+  const handle = new NativeHandle();
+  const reader = { fromDrive: false, next: () => attempt(nextChunk), close: () => handle.close() };
   let ended = false;
-  return {
-    async next() {
-      if (ended) return null;
-      const bytes = await attempt(() => stream.step(id => native.read(id, uri), isLast));
-      ended = isLast(bytes);
-      return bytes.length > 0 ? bytes : null;
-    },
-    close: () => stream.close()
-  };
+
+  async function nextChunk(): Promise<Uint8Array | null> {
+    if (ended) return null;
+    const bytes = await handle.use(id => native.read(id, uri));
+    ended = bytes.length < CHUNK_BYTES;
+    if (ended) reader.fromDrive = await handle.use(id => native.fromDrive(id));
+    return bytes.length > 0 ? bytes : null;
+  }
+
+  return reader;
 }

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import type { JobService, JobStatus, ServiceEvent } from '@/store/ports';
 import { native } from './native';
@@ -11,7 +12,7 @@ import { TimeLimit } from './timeLimit';
  */
 const FIGURES_EVERY_MS = 10_000;
 
-let queue = Promise.resolve();
+const oneAtATime = pLimit(1);
 let handle: ((event: ServiceEvent) => Promise<void>) | undefined;
 
 /** What the service's notification says, and since when. */
@@ -20,15 +21,15 @@ let shown: { status: JobStatus; at: number } | null = null;
 const timeLimit = new TimeLimit(() => shown && askToPause(shown.status));
 
 /** Runs each step after all earlier ones, whether or not those failed. */
-function inOrder(...steps: (() => Promise<void>)[]): Promise<void> {
-  for (const step of steps) queue = queue.then(step).catch(console.warn);
-  return queue;
-}
+const inOrder = (...steps: (() => Promise<void>)[]) =>
+  oneAtATime(async () => {
+    for (const step of steps) await step().catch(console.warn);
+  });
 
 /** Android may freeze the app once an event is handled, so this waits for the calls it caused. */
 async function dispatch(event: ServiceEvent): Promise<void> {
   await handle?.(event).catch(console.warn);
-  await queue;
+  await inOrder();
 }
 
 const askToPause = ({ jobId }: JobStatus) => void dispatch({ jobId, action: 'timeLimit' });

@@ -5,7 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import type { DocumentKind } from '@/store/ports';
 import type { FileRef } from '@/types';
 import { MIME_TYPES } from './pickers';
-import { read } from './reader';
+import { readCached } from './reader';
 import { answerOf } from './systemScreen';
 import { isPrivate } from './uris';
 import { write } from './writer';
@@ -32,7 +32,7 @@ export async function createTemporary(name: string): Promise<FileRef> {
 
 async function privateCopy(file: FileRef): Promise<FileRef> {
   const copy = await createTemporary(file.displayName);
-  const reader = await read(file.uri);
+  const reader = await readCached(file.uri);
   let writer;
   try {
     writer = await write(copy.uri);

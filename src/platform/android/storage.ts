@@ -1,6 +1,6 @@
 import type { Storage } from '@/engine';
-import { same } from './identity';
-import { describe, list } from './listing';
+import { describe, same } from './identity';
+import { list } from './listing';
 import { read } from './reader';
 import { write } from './writer';
 

@@ -1,7 +1,7 @@
 const EXTERNAL_STORAGE = 'com.android.externalstorage.documents';
 const DOWNLOADS = 'com.android.providers.downloads.documents';
 const MEDIA = 'com.android.providers.media.documents';
-export const CAMERAS = 'com.android.mtp.documents';
+const CAMERAS = 'com.android.mtp.documents';
 
 /** The volume id of internal storage. Other volumes go by their UUID. */
 export const INTERNAL = 'primary';
@@ -24,6 +24,11 @@ export function parseUri(uri: string): { base: string; authority: string; id: st
 export function documentUri(uri: string, id = parseUri(uri).id): string {
   return `${parseUri(uri).base}/document/${encodeURIComponent(id)}`;
 }
+
+/** The picked folder that a document was listed under, or else the document itself. */
+export const pickOf = (uri: string) => uri.replace(/(\/tree\/[^/]+)\/document\/[^/]+$/, '$1');
+
+export const isCamera = (uri: string) => uri.startsWith(`content://${CAMERAS}/`);
 
 /** Whether this is one of the app's own files, which no provider serves. */
 export const isPrivate = (uri: string) => uri.startsWith('file:');

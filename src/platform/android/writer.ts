@@ -1,68 +1,90 @@
-import { File, FileMode, type FileHandle } from 'expo-file-system';
-import { CHUNK_BYTES, type Writer } from '@/engine';
-import { attempt, native } from './native';
-import { isOnVolume } from './uris';
+import { FileMode } from 'expo-file-system';
+import { CHUNK_BYTES, StorageError, type Writer } from '@/engine';
+import { LocalFile } from './localFile';
+import { attempt, native, NativeHandle } from './native';
+import { isOnVolume, isPrivate } from './uris';
 
 interface Output {
-  handle: FileHandle;
-  add(bytes: Uint8Array): Promise<void>;
-  finish?(): Promise<void>;
+  /** The length of old content that could not be cut off. Null if the output cannot seek. */
+  leftover: number | null;
+  write(bytes: Uint8Array): Promise<void>;
+  /** Puts what was written on the drive, and goes back to the start. */
+  rewind(): Promise<void>;
+  commit(): Promise<void>;
+  /** Does not wait for a stalled write. */
+  close(): void;
 }
 
-const emptied = (handle: FileHandle): Output => ({
-  handle,
-  add: bytes => handle.writeBytes(bytes)
-});
-
-/**
- * Replaces content that cannot be cut, so it refuses anything shorter. The old bytes are covered
- * last: a manifest that breaks off still starts with the line that says it is incomplete.
- */
-function covering(handle: FileHandle, oldSize: number, refusal: unknown): Output {
-  const head = new Uint8Array(oldSize);
-  let filled = 0;
+async function openLocal(uri: string, mode: FileMode): Promise<Output> {
+  const file = new LocalFile(uri, mode);
+  const sync = async () => (isPrivate(uri) ? undefined : native.sync(uri));
   return {
-    handle,
-    async add(bytes) {
-      const held = bytes.subarray(0, oldSize - filled);
-      head.set(held, filled);
-      filled += held.length;
-      if (held.length > 0) handle.offset = filled;
-      if (held.length < bytes.length) await handle.writeBytes(bytes.slice(held.length));
+    leftover: file.handle.size,
+    write: bytes => file.use(handle => handle.writeBytes(bytes)),
+    async rewind() {
+      await sync();
+      file.handle.offset = 0;
     },
-    async finish() {
-      if (filled < oldSize) throw refusal;
-      handle.offset = 0;
-      await handle.writeBytes(head);
-    }
+    commit() {
+      file.handle.close();
+      return sync();
+    },
+    close: () => file.close()
   };
 }
 
-function open(file: File): Output {
+/** A cloud provider may take minutes to open a file, so this keeps off the JavaScript thread. */
+async function openNative(uri: string, mode: FileMode): Promise<Output> {
+  const handle = new NativeHandle();
+  const close = () => handle.close();
   try {
-    return emptied(file.open(FileMode.Truncate));
-  } catch (refusal) {
-    // Some cloud providers know only mode `w`, which may leave the old content in place.
-    const handle = file.open(FileMode.WriteOnly);
-    const { size } = handle;
-    if (!size) return emptied(handle);
-    if (size <= CHUNK_BYTES) return covering(handle, size, refusal);
-    handle.close();
-    throw refusal;
+    return {
+      leftover: await handle.use(id => native.openOutput(id, uri, mode)),
+      write: bytes => handle.use(id => native.write(id, bytes)),
+      rewind: () => handle.use(id => native.rewind(id)),
+      commit: () => handle.use(id => native.commit(id)).then(close),
+      close
+    };
+  } catch (error) {
+    close();
+    throw error;
   }
 }
 
-export async function write(uri: string): Promise<Writer> {
-  const { handle, add, finish } = await attempt(() => open(new File(uri)));
-  return {
+const cannotShorten = () => new StorageError('unreadable', 'The provider cannot shorten a file');
+
+function writerOf(output: Output): Writer {
+  // Old content that cannot be cut off stays whole until the new is long enough to hide all of it.
+  const held: Uint8Array[] = [];
+  let shortfall = output.leftover ?? 0;
+
+  async function add(bytes: Uint8Array) {
+    shortfall -= bytes.length;
+    if (shortfall > 0) return void held.push(bytes.slice());
+    for (const chunk of [...held.splice(0), bytes]) await output.write(chunk);
+  }
+
+  const finish = (step: () => Promise<void>) =>
+    shortfall > 0 ? Promise.reject(cannotShorten()) : attempt(step);
+
+  const writer: Writer = {
     write: bytes => attempt(() => add(bytes)),
-    commit: () =>
-      attempt(async () => {
-        await finish?.();
-        handle.close();
-        // Other providers store a file in their own way once it is closed.
-        if (isOnVolume(uri)) await native.sync(uri);
-      }),
-    abort: () => attempt(() => handle.close()).catch(console.warn)
+    commit: () => finish(output.commit),
+    abort: async () => output.close()
+  };
+  if (output.leftover === null) return writer;
+  return {
+    ...writer,
+    cover: start => finish(() => output.rewind().then(() => output.write(start)))
   };
 }
+
+export const write = (uri: string): Promise<Writer> =>
+  attempt(async () => {
+    const open = isPrivate(uri) || isOnVolume(uri) ? openLocal : openNative;
+    // Some cloud providers know only mode `w`, which may leave the old content in place.
+    const output = await open(uri, FileMode.Truncate).catch(() => open(uri, FileMode.WriteOnly));
+    if ((output.leftover ?? 0) <= CHUNK_BYTES) return writerOf(output);
+    output.close();
+    throw cannotShorten();
+  });

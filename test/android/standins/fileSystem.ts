@@ -18,30 +18,34 @@ export function fileModules(phone: Phone, app: AppProcess) {
   const { cache, resolver } = phone;
 
   function handleOf(descriptor: Descriptor) {
-    let reading = false;
+    let busy = false;
+
+    function whileBusy(work) {
+      busy = true;
+      return work.finally(() => (busy = false));
+    }
+
     return {
       get offset() {
         return descriptor.pipe ? null : descriptor.position;
       },
       set offset(position: number) {
-        if (descriptor.pipe) throw new Error('java.io.IOException: Illegal seek');
-        descriptor.position = position;
+        descriptor.seek(position);
       },
       get size() {
         return descriptor.pipe ? 0 : descriptor.entry.bytes.length;
       },
       close() {
-        if (reading) phone.problems.push('close() blocked the JavaScript thread behind a read');
+        if (busy) phone.problems.push('close() blocked the JavaScript thread behind the drive');
         descriptor.close();
       },
-      writeBytes: app.call((bytes: Uint8Array) => descriptor.write(bytes)),
+      writeBytes: app.call((bytes: Uint8Array) => whileBusy(descriptor.write(bytes))),
       readBytes: app.call(async (length: number) => {
         if (descriptor.pipe) throw new Error("Unable to read from a file handle: 'Illegal seek'");
         // The size is taken first, and whatever the read falls short of it stays zero.
         const available = Math.max(0, descriptor.entry.bytes.length - descriptor.position);
         const padded = new Uint8Array(Math.min(length, available));
-        reading = true;
-        padded.set(await descriptor.read(padded.length).finally(() => (reading = false)));
+        padded.set(await whileBusy(descriptor.read(padded.length)));
         return padded;
       })
     };
@@ -63,6 +67,9 @@ export function fileModules(phone: Phone, app: AppProcess) {
 
     open(mode: string) {
       if (!app.alive) throw new Error('The process is dead');
+      if (/^content:\/\/(org\.example|com\.android\.mtp)/.test(this.uri)) {
+        phone.problems.push('open() blocked the JavaScript thread on a remote provider');
+      }
       if (this.uri.startsWith('content:')) return handleOf(resolver.open(this.uri, mode));
       const entry = cache.at(cachePath(this.uri));
       if (mode === 'wt') entry.store(Buffer.alloc(0));
@@ -97,8 +104,8 @@ export function fileModules(phone: Phone, app: AppProcess) {
     }
   }
 
-  function pick() {
-    const choice = phone.takeChoice();
+  async function pick() {
+    const choice = await phone.showPicker(app);
     if (!choice) throw new Error('The file picker was cancelled by the user');
     return resolver.grant(choice.provider, choice.entry);
   }
@@ -108,8 +115,8 @@ export function fileModules(phone: Phone, app: AppProcess) {
       cacheDirectory: CACHE,
       FileSystemFile,
       FileSystemDirectory,
-      pickDirectoryAsync: app.call(() => new FileSystemDirectory(pick())),
-      pickFileAsync: app.call(() => new FileSystemFile(pick()))
+      pickDirectoryAsync: app.call(async () => new FileSystemDirectory(await pick())),
+      pickFileAsync: app.call(async () => new FileSystemFile(await pick()))
     },
     ExpoSharing: app.calls({
       shareAsync(uri: string, { mimeType }) {

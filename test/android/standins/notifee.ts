@@ -6,13 +6,14 @@ const EVENT = 'app.notifee.notification-event';
 const SERVICE_TASK = 'app.notifee.foreground-service-headless-task';
 const [PRESS, ACTION_PRESS, DELIVERED] = [1, 2, 3];
 const DATA_SYNC = 1;
+const EVENT_TASK_MS = 60_000;
 
 const fromHtml = (html: string) =>
   html.replace(/<[^>]*>/g, '').replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code));
 
 function deliver(app: AppProcess, type: number, detail: object) {
   if (app.inFront) app.emit(EVENT, { type, detail });
-  else app.runTask(EVENT, { type, detail });
+  else app.runTask(EVENT, { type, detail }, { timeout: EVENT_TASK_MS });
 }
 
 /** Notifee's native module and its foreground service. */
@@ -70,9 +71,8 @@ export function notifee(phone: Phone, app: AppProcess) {
     app.serviceStarts++;
     post(notification);
     // The task starts some time after the call has resolved.
-    setImmediate(() =>
-      app.runTask(SERVICE_TASK, { notification }, () => app.service === service && endService())
-    );
+    const onFinish = () => app.service === service && endService();
+    setImmediate(() => app.runTask(SERVICE_TASK, { notification }, { onFinish }));
   }
 
   return {

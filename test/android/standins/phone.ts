@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { AsyncStorageStandIn } from '../../standins/asyncStorage';
 import { AppProcess } from './process';
 import { camera, downloads, externalStorage, thirdParty, type Provider } from './providers';
@@ -39,8 +40,8 @@ export class Phone {
   app: AppProcess | null = null;
 
   readonly internal = new Volume('primary', 'Internal storage');
-  readonly card = new Volume('1234-5678', 'SD card');
-  readonly usb = new Volume('9ABC-DEF0', 'USB drive');
+  readonly card = new Volume('1234-5678', 'SD card', '179,65');
+  readonly usb = new Volume('9ABC-DEF0', 'USB drive', '8,97', true);
   readonly remote = new Volume('remote');
   readonly cache = new Volume('cache');
 
@@ -64,6 +65,7 @@ export class Phone {
   readonly synced: string[] = [];
   /** What would have crashed or frozen the app. Every test ends by expecting none. */
   readonly problems: string[] = [];
+  hashCalls = 0;
   lastNotifeePress = null;
   lastExpoResponse = null;
 
@@ -79,9 +81,13 @@ export class Phone {
     this.choices.push(entry instanceof Error ? entry : entry && { provider, entry });
   }
 
-  takeChoice() {
+  /** A picker is another app's screen. Its answer comes just before this app is back in front. */
+  async showPicker(app: AppProcess) {
     if (this.choices.length === 0) this.problems.push('An unexpected picker opened');
     const choice = this.choices.shift();
+    app.setInFront(false);
+    await setImmediate();
+    void setImmediate().then(() => app.alive && app.setInFront(true));
     if (choice instanceof Error) throw choice;
     return choice;
   }

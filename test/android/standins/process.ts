@@ -78,15 +78,18 @@ export class AppProcess {
     this.timers.catchUp();
   }
 
-  runTask(key: string, data: object, onFinish: () => unknown = () => {}) {
+  /** At its time-out a task stops keeping timers alive, though its JavaScript is not told. */
+  runTask(key: string, data: object, { timeout = 0, onFinish = (): unknown => null }) {
     if (!this.alive) return;
-    this.tasks.set(++this.lastTaskId, onFinish);
-    this.reactNative.AppRegistry.startHeadlessTask(this.lastTaskId, key, data);
+    const id = ++this.lastTaskId;
+    this.tasks.set(id, onFinish);
+    if (timeout) this.afterSystemDelay(() => this.finishTask(id), timeout);
+    this.reactNative.AppRegistry.startHeadlessTask(id, key, data);
     this.timers.catchUp();
   }
 
-  afterSystemDelay(action: () => void) {
-    this.timers.system.setTimeout(() => this.alive && action(), 20);
+  afterSystemDelay(action: () => void, ms = 20) {
+    this.timers.setSystemTimeout(() => this.alive && action(), ms);
   }
 
   async die() {
@@ -95,6 +98,11 @@ export class AppProcess {
     // Promises that were already settled run their course against the dead timers.
     await setImmediate();
     this.timers.uninstall();
+  }
+
+  private finishTask(id: number) {
+    this.tasks.get(id)?.();
+    this.tasks.delete(id);
   }
 
   private get appState() {
@@ -116,12 +124,7 @@ export class AppProcess {
         getConstants: () => ({ initialAppState: this.appState }),
         getCurrentAppState: answer => answer({ app_state: this.appState })
       },
-      HeadlessJsTaskSupport: {
-        notifyTaskFinished: (id: number) => {
-          this.tasks.get(id)();
-          this.tasks.delete(id);
-        }
-      }
+      HeadlessJsTaskSupport: { notifyTaskFinished: (id: number) => this.finishTask(id) }
     };
   }
 }

@@ -6,6 +6,10 @@ export interface Provider {
   label: string;
   idOf(entry: Entry): string;
   find(id: string): Entry;
+  /** Its own name for a file or a folder, if it has one. */
+  nameOf?(entry: Entry): string | undefined;
+  /** The folder in which it puts the copies that it serves in place of the files. */
+  copiesIn?: string;
   /** Content comes through a pipe, which has no position and no size. */
   pipes?: boolean;
   /** What it gives for every size and time. */

@@ -14,7 +14,7 @@ export class Descriptor {
   async read(length: number) {
     await this.entry.beforeRead?.();
     if (!this.entry.volume.mounted) throw new Error('read failed: EIO (I/O error)');
-    let { bytes } = this.entry;
+    let bytes = this.entry.cached ?? this.entry.bytes;
     if (this.redacted && this.entry.geotag)
       bytes = Buffer.from(bytes).fill(0, ...this.entry.geotag);
     const chunk = bytes.subarray(this.position, this.position + length);
@@ -22,7 +22,18 @@ export class Descriptor {
     return chunk;
   }
 
-  write(chunk: Uint8Array) {
+  /** Behind FUSE or a pipe lies another cache, which this does not reach. */
+  dropCache() {
+    if (!this.pipe && this.entry.volume.direct) this.entry.cached = undefined;
+  }
+
+  seek(position: number) {
+    if (this.pipe) throw new Error('java.io.IOException: Illegal seek');
+    this.position = position;
+  }
+
+  async write(chunk: Uint8Array) {
+    await this.entry.beforeWrite?.();
     const { bytes, volume } = this.entry;
     if (!volume.mounted) throw new Error('I/O error');
     if (volume.full) throw new Error('No space left on device');
@@ -99,7 +110,10 @@ const unsupported = (uri: string) =>
 
 const row = (provider: Provider, entry: Entry) => ({
   id: provider.idOf(entry),
-  name: entry.name || (entry.volume.id === 'primary' ? '0' : entry.volume.id),
+  name:
+    provider.nameOf?.(entry) ||
+    entry.name ||
+    (entry.volume.id === 'primary' ? '0' : entry.volume.id),
   mimeType: entry.children ? 'vnd.android.document/directory' : 'application/octet-stream',
   flags: entry.name.endsWith('.gdoc') ? 512 : 2,
   size: entry.children ? 4096 : entry.bytes.length,

@@ -13,6 +13,11 @@ export class Timers {
     });
   }
 
+  /** One of Android's own, which fires in the background too. */
+  setSystemTimeout(action: () => void, ms: number) {
+    this.pending.add(this.system.setTimeout(action, ms));
+  }
+
   catchUp() {
     for (const [id, fire] of this.overdue) {
       if (!this.running()) return;

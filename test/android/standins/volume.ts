@@ -8,12 +8,15 @@ export class Entry {
   readonly number = ++lastNumber;
   modified = (clock += 2000);
   bytes: Buffer = Buffer.alloc(0);
+  /** What the system's cache holds, where that is no longer what the drive does. */
+  cached?: Buffer;
   /** The errno text with which an open fails. */
   openError?: string;
   /** The range that Android zeroes for an app that lacks ACCESS_MEDIA_LOCATION. */
   geotag?: [number, number];
   /** Awaited before each read of content. */
   beforeRead?: () => unknown;
+  beforeWrite?: () => unknown;
 
   constructor(
     readonly volume: Volume,
@@ -27,14 +30,21 @@ export class Entry {
 
   store(bytes: Buffer) {
     this.bytes = bytes;
+    this.cached = undefined;
     this.modified = clock += 2000;
   }
 
-  /** Makes reads of this file wait. `reached` turns true once one does. */
-  hold() {
+  /** Zeroes the first byte on the drive, unknown to the system. */
+  damage() {
+    this.cached = this.bytes;
+    this.bytes = Buffer.from(this.bytes).fill(0, 0, 1);
+  }
+
+  /** Makes reads or writes of this file wait. `reached` turns true once one does. */
+  hold(hook: 'beforeRead' | 'beforeWrite' = 'beforeRead') {
     const gate = { reached: false, release: () => {} };
     const released = new Promise<void>(resolve => (gate.release = resolve));
-    this.beforeRead = () => {
+    this[hook] = () => {
       gate.reached = true;
       return released;
     };
@@ -52,7 +62,11 @@ export class Volume {
 
   constructor(
     readonly id: string,
-    readonly label = id
+    readonly label = id,
+    /** The major and minor number of a removable volume's partition. */
+    public partition?: string,
+    /** Mounted by the kernel with no FUSE in between, as many phones do with a USB drive. */
+    public direct = false
   ) {}
 
   /** Adds or replaces files. A path that ends in `/` is a folder. */
