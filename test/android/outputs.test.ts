@@ -1,0 +1,101 @@
+import { eventually, phone } from './harness';
+import {
+  actions,
+  jobBecomes,
+  jobs,
+  leaveDuringHash,
+  MANIFEST,
+  phoneRests,
+  SHOOT,
+  startCompare,
+  startHash,
+  store,
+  withJobs
+} from './jobs';
+
+withJobs();
+
+test('a full drive fails with its own message, and the job resumes once there is room', async () => {
+  phone.usb.full = true;
+  const id = await startHash();
+  await jobBecomes({ state: 'failed', failure: { kind: 'diskFull' } });
+  phone.usb.full = false;
+  await store.dispatch(actions.resumeJob(id));
+  await jobBecomes({ state: 'completed' });
+  expect(phone.usb.text('Shoot.sha256')).toBe(MANIFEST);
+});
+
+describe.each([
+  ['a drive', 'external', {}],
+  ['a drive that cannot truncate', 'external', { rejectsTruncate: true }],
+  ['a cloud drive', 'cloud', { pipes: false }],
+  ['a cloud drive that cannot truncate', 'cloud', { pipes: false, rejectsTruncate: true }],
+  ['a pipe', 'cloud', { pipes: true }],
+  ['a pipe that cannot truncate', 'cloud', { pipes: true, rejectsTruncate: true }]
+])('an output on %s', (_, name, manner) => {
+  let output;
+
+  function hashIntoIt() {
+    output = (name === 'cloud' ? phone.remote : phone.usb).make('Shoot.sha256', false);
+    return startHash(output, Object.assign(phone[name], manner));
+  }
+
+  test('gets the whole manifest and nothing else', async () => {
+    await hashIntoIt();
+    await jobBecomes({ state: 'completed' });
+    expect(output.bytes.toString()).toBe(MANIFEST);
+  });
+
+  test('that is cut after a line is marked, or else its job says that it is not', async () => {
+    const gate = phone.card.at('Shoot/z').hold();
+    await hashIntoIt();
+    await eventually(() => expect(gate.reached).toBe(true));
+    output.store = bytes => {
+      const cut = bytes.indexOf('c.cr3\n');
+      output.bytes = cut < 0 ? bytes : bytes.subarray(0, cut + 6);
+      output.volume.mounted = cut < 0;
+    };
+    gate.release();
+    await jobBecomes({ state: 'failed', outputState: manner.pipes ? 'unmarked' : 'marked' });
+    expect(output.bytes.toString().startsWith('# incomplete')).toBe(!manner.pipes);
+  });
+});
+
+describe('with no service, leaving the app does not stop', () => {
+  // Every step then seems long, so the engine waits for a new task after each.
+  function slowDown() {
+    let now = performance.now();
+    jest.spyOn(performance, 'now').mockImplementation(() => (now += 100));
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('the cancel of a paused job', async () => {
+    const gate = await leaveDuringHash();
+    phone.app.setInFront(true);
+    await store.dispatch(actions.pauseJob(jobs()[0].id));
+    gate.release();
+    await jobBecomes({ state: 'paused' });
+    await phoneRests();
+
+    slowDown();
+    void store.dispatch(actions.cancelJob(jobs()[0].id));
+    phone.usb.at('Shoot.sha256').beforeWrite = () => phone.app.setInFront(false);
+    await jobBecomes({ state: 'cancelled', outputState: 'partial' });
+    expect(phone.usb.text('Shoot.sha256')).toMatch(/ a\.jpg\n# incomplete: .*\n$/);
+  });
+
+  test('the export of a report', async () => {
+    phone.usb.put('Copy', { ...SHOOT, 'zz last': '' });
+    await startCompare(phone.card.at('Shoot'), phone.usb.at('Copy'));
+    await jobBecomes({ state: 'completed' });
+    await phoneRests();
+
+    slowDown();
+    const report = phone.usb.make('report.txt', false);
+    report.beforeWrite = () => phone.app.setInFront(false);
+    phone.choose(report);
+    expect(await store.dispatch(actions.exportReport(jobs()[0]))).not.toBeNull();
+    expect([report.bytes.includes('zz last'), phone.app.inFront]).toEqual([true, false]);
+  });
+});
