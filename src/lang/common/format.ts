@@ -2,17 +2,17 @@ import type { Language } from '@/types';
 
 const NO_BREAK = '\u00a0';
 
-// Numbers are formatted by hand: loading Intl takes longer than the command needs for a small job.
+// All is formatted by hand: loading Intl takes longer than the command needs for a small job.
 const CONVENTIONS = {
   en: {
-    locale: 'en-GB',
+    months: 'Jan Feb Mar Apr May Jun Jul Aug Sept Oct Nov Dec'.split(' '),
     group: ',',
     point: '.',
     percent: '%',
     units: ['B', 'kB', 'MB', 'GB', 'TB']
   },
   fr: {
-    locale: 'fr-FR',
+    months: 'janv. févr. mars avr. mai juin juil. août sept. oct. nov. déc.'.split(' '),
     group: NO_BREAK,
     point: ',',
     percent: `${NO_BREAK}%`,
@@ -22,8 +22,19 @@ const CONVENTIONS = {
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
+const time = (at: number) =>
+  `${twoDigits(new Date(at).getHours())}:${twoDigits(new Date(at).getMinutes())}`;
+
+/** "UTC", "UTC+1" or "UTC-3:30". */
+function zone(at: number): string {
+  const east = -new Date(at).getTimezoneOffset();
+  if (east === 0) return 'UTC';
+  const [hours, minutes] = [Math.floor(Math.abs(east) / 60), Math.abs(east) % 60];
+  return `UTC${east > 0 ? '+' : '-'}${hours}${minutes > 0 ? `:${twoDigits(minutes)}` : ''}`;
+}
+
 function formatsFor(language: Language) {
-  const { locale, group, point, percent, units } = CONVENTIONS[language];
+  const { months, group, point, percent, units } = CONVENTIONS[language];
   const number = (value: number) => String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, group);
 
   const unitOf = (bytes: number) => {
@@ -34,12 +45,10 @@ function formatsFor(language: Language) {
     String(Math.round((bytes / 1000 ** unit) * 10) / 10).replace('.', point);
   const bytes = (value: number) => `${amount(value, unitOf(value))} ${units[unitOf(value)]}`;
 
-  const dates = (options: Intl.DateTimeFormatOptions) => {
-    let formatter: Intl.DateTimeFormat | undefined;
-    return (time: number) => (formatter ??= new Intl.DateTimeFormat(locale, options)).format(time);
-  };
-  const day = { day: 'numeric', month: 'short' } as const;
-  const clock = { hour: '2-digit', minute: '2-digit' } as const;
+  const dayAndMonth = (at: number) =>
+    `${new Date(at).getDate()} ${months[new Date(at).getMonth()]}`;
+  const date = (at: number) => `${dayAndMonth(at)} ${new Date(at).getFullYear()}`;
+  const dateAndTime = (at: number) => `${date(at)}, ${time(at)}`;
 
   /** Hermes has no Intl.PluralRules. French treats zero as singular. */
   const plural = (count: number, one: string, many: string) =>
@@ -68,10 +77,13 @@ function formatsFor(language: Language) {
         minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
       return `${lead}:${twoDigits(seconds % 60)}`;
     },
-    time: dates(clock),
-    dayAndMonth: dates(day),
-    date: dates({ ...day, year: 'numeric' }),
-    dateAndTime: dates({ ...day, year: 'numeric', ...clock })
+    time,
+    zone,
+    dayAndMonth,
+    date,
+    dateAndTime,
+    /** With its zone, for a reader who may be elsewhere. */
+    moment: (at: number) => `${dateAndTime(at)} ${zone(at)}`
   };
 }
 
