@@ -1,5 +1,6 @@
 // Uses the web build as a person would. Browser tests, screenshots and benchmarks share it.
 const { execSync, spawn } = require('node:child_process');
+const { statSync } = require('node:fs');
 const { stripVTControlCharacters } = require('node:util');
 
 /** Builds the app, and serves it until `stop` is called. */
@@ -15,21 +16,46 @@ exports.serve = () =>
     });
   });
 
-exports.drive = page => {
+/** The labels that the driver itself needs, shaped as in src/lang. */
+const ENGLISH = {
+  common: { close: 'Close', field: (label, value) => `${label}: ${value}` },
+  tabs: { hash: 'Hash', compare: 'Compare' },
+  side: { left: 'Left', right: 'Right' },
+  kind: { folder: 'Folder', manifest: 'Manifest' },
+  hash: {
+    pickSource: 'Pick source folder',
+    createOutput: 'Create output file',
+    start: 'Compute hashes'
+  },
+  compare: { pick: { left: 'Pick left side', right: 'Pick right side' }, start: 'Compare' }
+};
+
+/** Runs in the page. The app would take a quick tap on the spot of the last for half a double tap. */
+async function awaitFreshTap(target) {
+  if (!window.lastClick) addEventListener('click', click => (window.lastClick = click), true);
+  const { x, y, timeStamp } = (window.lastClick ??= {});
+  target.scrollIntoViewIfNeeded();
+  const box = target.getBoundingClientRect();
+  if (Math.hypot(box.x + box.width / 2 - x, box.y + box.height / 2 - y) < 48)
+    await new Promise(resolve => setTimeout(resolve, timeStamp + 420 - performance.now()));
+}
+
+exports.drive = (page, t = ENGLISH) => {
   // With a listener already in place, no picker can open before `pick` is ready for it.
   page.on('filechooser', () => {});
   const role = (kind, name) => page.getByRole(kind, { name, exact: true });
   const button = name => role('button', name);
-  const tap = name => button(name).click();
-  const choose = name => role('radio', name).click();
+  const press = target => target.evaluate(awaitFreshTap).then(() => target.click());
+  const tap = name => press(button(name));
+  const choose = name => press(role('radio', name));
 
   async function openTab(name) {
-    while (await button('Close').isVisible()) {
+    while (await button(t.common.close).isVisible()) {
       const before = page.url();
-      await tap('Close');
+      await tap(t.common.close);
       await page.waitForURL(url => url.href !== before);
     }
-    await role('tab', name).click();
+    await press(role('tab', name));
   }
 
   async function pick(name, path) {
@@ -37,38 +63,40 @@ exports.drive = page => {
     await chooser.setFiles(path);
   }
 
-  /** A path that ends in `.sha256` is picked as a manifest, and any other as a folder. */
   async function pickSides(left, right) {
-    await openTab('Compare');
-    for (const [side, path] of Object.entries({ Left: left, Right: right })) {
-      await choose(`${side}: ${path.endsWith('.sha256') ? 'Manifest' : 'Folder'}`);
-      await pick(`Pick ${side.toLowerCase()} side`, path);
+    await openTab(t.tabs.compare);
+    for (const [side, path] of Object.entries({ left, right })) {
+      const kind = statSync(path).isDirectory() ? 'folder' : 'manifest';
+      await choose(t.common.field(t.side[side], t.kind[kind]));
+      await pick(t.compare.pick[side], path);
     }
   }
 
   async function pickForHash(folder) {
-    await openTab('Hash');
-    await pick('Pick source folder', folder);
-    await tap('Create output file');
+    await openTab(t.tabs.hash);
+    await pick(t.hash.pickSource, folder);
+    await tap(t.hash.createOutput);
   }
 
   async function start(name) {
     await tap(name);
-    await button('Close').or(page.getByRole('dialog')).waitFor();
+    await button(t.common.close).or(page.getByRole('dialog')).waitFor();
   }
 
   return {
     role,
     button,
+    press,
     tap,
     choose,
     openTab,
     pick,
     pickSides,
     pickForHash,
+    jobRow: name => page.getByRole('button', { name: new RegExp(`^${name}, `) }),
     status: page.getByRole('status'),
     text: text => page.getByText(text).filter({ visible: true }),
-    compare: (left, right) => pickSides(left, right).then(() => start('Compare')),
-    hash: folder => pickForHash(folder).then(() => start('Compute hashes'))
+    compare: (left, right) => pickSides(left, right).then(() => start(t.compare.start)),
+    hash: folder => pickForHash(folder).then(() => start(t.hash.start))
   };
 };

@@ -8,6 +8,7 @@ const light = {
   hairline: '#E5E7EB',
   primary: '#0069B4',
   onPrimary: '#FFFFFF',
+  inversePrimary: '#7DB6FB',
   tint: '#D9E7F3',
   onTint: '#005FA3',
   leftOnly: '#047857',
@@ -36,6 +37,7 @@ const dark: Palette = {
   hairline: '#3A3A3C',
   primary: '#60A5FA',
   onPrimary: '#06213F',
+  inversePrimary: '#0069B4',
   tint: '#263243',
   onTint: '#7DB6FB',
   leftOnly: '#34D399',
@@ -69,6 +71,9 @@ export const size = {
   dialog: 400,
   column: 640
 };
+
+/** How far large text may enlarge what is large already, and what must stay on one line. */
+export const growth = { heading: 1.5, control: 1.3 };
 
 export const font = {
   medium: 'Montserrat_500Medium',

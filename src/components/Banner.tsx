@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useRoom } from '@/hooks/useRoom';
 import { space, type Tone } from '@/theme';
 import { Button, type Action } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { layout } from './layout';
 import { Text } from './Text';
 
 const looks = {
@@ -24,10 +26,14 @@ interface Props {
 }
 
 export function Banner({ kind, title, text, action, children }: Props) {
+  const { narrow } = useRoom();
   return (
-    <Card role={kind === 'failure' ? 'alert' : undefined} style={styles.banner}>
+    <Card
+      role={kind === 'failure' ? 'alert' : undefined}
+      style={[styles.banner, !narrow && styles.inLine]}
+    >
       <Icon {...looks[kind]} />
-      <View style={styles.content}>
+      <View style={[styles.content, !narrow && layout.fill]}>
         {title !== undefined && <Text variant="strong">{title}</Text>}
         {text !== undefined && <Text variant="caption">{text}</Text>}
         {children}
@@ -38,7 +44,8 @@ export function Banner({ kind, title, text, action, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', gap: space.m, paddingVertical: space.m },
-  content: { flex: 1, justifyContent: 'center', gap: space.xs },
+  banner: { gap: space.xs, paddingVertical: space.m },
+  inLine: { flexDirection: 'row', gap: space.m },
+  content: { justifyContent: 'center', gap: space.xs },
   action: { alignSelf: 'flex-start', maxWidth: '100%' }
 });

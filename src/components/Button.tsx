@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
-import { radius, size, space, type Tone } from '@/theme';
+import { growth, radius, size, space, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touch, type TouchProps } from './Touch';
@@ -31,7 +31,13 @@ export function Button({ label, icon, look = 'primary', small, onPress, ...rest 
     <Touch aria-label={label} onPress={() => onPress()} {...rest}>
       <View style={[styles.pill, small && styles.small, { backgroundColor }]}>
         {icon && <Icon name={icon} tone={ink} size={size.smallIcon} />}
-        <Text variant={small ? 'strong' : 'value'} tone={ink} centred style={styles.label}>
+        <Text
+          variant={small ? 'strong' : 'value'}
+          tone={ink}
+          maxFontSizeMultiplier={growth.heading}
+          centred
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
@@ -43,6 +49,7 @@ interface IconButtonProps extends Omit<TouchProps, 'onPress'>, Required<Action> 
   tone?: Tone;
   /** Without the disc, for use inside a card. */
   bare?: boolean;
+  small?: boolean;
 }
 
 export function IconButton({
@@ -50,6 +57,7 @@ export function IconButton({
   icon,
   tone = 'text',
   bare,
+  small,
   onPress,
   ...rest
 }: IconButtonProps) {
@@ -62,7 +70,7 @@ export function IconButton({
           !bare && { backgroundColor: card, borderColor: hairline, borderWidth: 1 }
         ]}
       >
-        <Icon name={icon} tone={tone} />
+        <Icon name={icon} tone={tone} size={small ? size.smallIcon : size.icon} />
       </View>
     </Touch>
   );
@@ -75,11 +83,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.s,
-    paddingHorizontal: space.l,
+    paddingHorizontal: space.m,
     paddingVertical: space.xs,
-    borderRadius: radius.pill
+    borderRadius: size.button / 2
   },
-  small: { minHeight: size.pill, gap: space.xs },
+  small: { minHeight: size.pill, gap: space.xs, paddingHorizontal: space.l },
   label: { flexShrink: 1 },
   disc: {
     width: size.round,

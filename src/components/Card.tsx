@@ -1,6 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
+import { useRoom } from '@/hooks/useRoom';
 import { radius, size, space } from '@/theme';
 
 export function Card({ style, ...rest }: ViewProps) {
@@ -10,13 +11,14 @@ export function Card({ style, ...rest }: ViewProps) {
 /** A card of rows, with a hairline between them that starts where their text does. */
 export function Group({ children }: { children: ReactNode }) {
   const backgroundColor = usePalette().hairline;
+  const marginLeft = space.l + (useRoom().narrow ? 0 : size.icon + space.m);
   return (
     <Card style={styles.group}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <View style={[styles.hairline, { backgroundColor }]} />}
+            {index > 0 && <View style={{ height: 1, marginLeft, backgroundColor }} />}
             {row}
           </Fragment>
         ))}
@@ -26,6 +28,5 @@ export function Group({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, padding: space.l, gap: space.s },
-  group: { padding: 0, gap: 0 },
-  hairline: { height: 1, marginLeft: space.l + size.icon + space.m }
+  group: { padding: 0, gap: 0 }
 });

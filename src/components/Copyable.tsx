@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBriefly } from '@/hooks/useBriefly';
 import { useWords } from '@/hooks/useWords';
 import { space } from '@/theme';
 import { IconButton } from './Button';
@@ -18,17 +18,11 @@ interface Props {
 
 export function Copyable({ label, spoken, value, shown }: Props) {
   const t = useWords();
-  const [copied, setCopied] = useState(false);
-  useEffect(() => {
-    if (!copied) return;
-    const timer = setTimeout(() => setCopied(false), CONFIRMATION_MS);
-    return () => clearTimeout(timer);
-  }, [copied]);
-
+  const [copied, setCopied] = useBriefly<boolean>(CONFIRMATION_MS);
   return (
     <View>
       <View style={[layout.line, styles.heading]}>
-        <Text variant="label" tone="quiet" style={layout.fill}>
+        <Text variant="label" tone="quiet" style={styles.label}>
           {label}
         </Text>
         <Text variant="tag" tone="primary" aria-live="polite">
@@ -49,5 +43,6 @@ export function Copyable({ label, spoken, value, shown }: Props) {
 
 const styles = StyleSheet.create({
   // The button's target reaches into the space around its line.
-  heading: { marginVertical: -space.m, marginRight: -space.m, zIndex: 1 }
+  heading: { marginVertical: -space.m, marginRight: -space.m, zIndex: 1 },
+  label: { flex: 1, marginVertical: space.m }
 });

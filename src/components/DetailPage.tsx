@@ -12,10 +12,12 @@ import { usePalette } from '@/hooks/usePalette';
 import { useScreenStyle } from '@/hooks/useScreenStyle';
 import { useWords } from '@/hooks/useWords';
 import { size, space } from '@/theme';
-import { IconButton, type Action } from './Button';
+import { IconButton } from './Button';
 import { layout } from './layout';
 import { resyncScroll } from './resyncScroll';
 import { Text } from './Text';
+
+export const TOP_BAR = space.m + size.target + space.xs;
 
 export type ScrollProps = Pick<
   ScrollViewProps,
@@ -30,17 +32,19 @@ export type ScrollProps = Pick<
 interface Props {
   /** Shown in the top bar once the hero has scrolled away. */
   title: string;
-  withoutHero?: boolean;
+  /** Takes the place of the floating buttons and the title. */
+  topBar?: ReactNode;
   /** Where Close leads, even if a reload has emptied the stack below this page. */
   parent?: Href;
-  action?: Required<Action>;
+  /** A round button, opposite Close. */
+  action?: ReactNode;
   footer?: ReactNode;
   /** A function, where the content is a list that does its own scrolling. */
   children: ReactNode | ((scroll: ScrollProps) => ReactNode);
 }
 
 /** A page over the tabs, with floating buttons at the top and its actions at the bottom. */
-export function DetailPage({ title, withoutHero, parent, action, footer, children }: Props) {
+export function DetailPage({ title, topBar, parent, action, footer, children }: Props) {
   const t = useWords();
   const { screen } = usePalette();
   const { bottom } = useSafeAreaInsets();
@@ -66,24 +70,23 @@ export function DetailPage({ title, withoutHero, parent, action, footer, childre
   return (
     <View style={[useScreenStyle(), { paddingBottom: bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <View
-          style={[
-            !withoutHero && styles.floating,
-            scrolled ? { backgroundColor: screen } : styles.seeThrough
-          ]}
-        >
-          <View style={[layout.column, layout.line, styles.buttons, styles.seeThrough]}>
-            <IconButton icon="close" label={t.common.close} onPress={close} />
-            <View style={layout.fill} aria-hidden>
-              {(scrolled || withoutHero) && (
-                <Text variant="value" numberOfLines={1} centred>
-                  {title}
-                </Text>
-              )}
+        {topBar ?? (
+          <View
+            style={[styles.floating, scrolled ? { backgroundColor: screen } : styles.seeThrough]}
+          >
+            <View style={[layout.column, layout.line, styles.buttons, styles.seeThrough]}>
+              <IconButton icon="close" label={t.common.close} onPress={close} />
+              <View style={layout.fill} aria-hidden>
+                {scrolled && (
+                  <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.2} centred>
+                    {title}
+                  </Text>
+                )}
+              </View>
+              <View style={styles.action}>{action}</View>
             </View>
-            {action ? <IconButton {...action} /> : <View style={styles.noAction} />}
           </View>
-        </View>
+        )}
         {typeof children === 'function' ? (
           children(scroll)
         ) : (
@@ -101,6 +104,6 @@ const styles = StyleSheet.create({
   floating: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   seeThrough: { pointerEvents: 'box-none' },
   buttons: { paddingHorizontal: space.m, paddingTop: space.m, paddingBottom: space.xs },
-  noAction: { width: size.target },
+  action: { width: size.target },
   footer: { paddingTop: space.s, paddingBottom: space.l }
 });

@@ -4,7 +4,7 @@ import { includeHiddenChanged, selectIncludeHidden } from '@/store';
 import { Group } from './Card';
 import { SwitchRow } from './Row';
 
-export function HiddenFilesSwitch({ tab }: { tab: 'hash' | 'compare' }) {
+export function HiddenFilesSwitch({ tab }: { tab: Parameters<typeof selectIncludeHidden>[1] }) {
   const t = useWords();
   const dispatch = useAppDispatch();
   const included = useAppSelector(state => selectIncludeHidden(state, tab));

@@ -1,16 +1,11 @@
-import type { ViewStyle } from 'react-native';
+import { printable } from '@/lang';
 import { Text, type TextProps } from './Text';
 
-export interface NameProps extends Pick<TextProps, 'variant' | 'tone' | 'centred'> {
+export interface NameProps extends Omit<TextProps, 'children' | 'numberOfLines'> {
   name: string;
-  style?: ViewStyle;
 }
 
-/** A name on one line. A long one loses its middle, as its end tells it from its neighbours. */
+/** A name, whole: any part of it, even a space at its end, may be all that tells it from another. */
 export function Name({ name, ...text }: NameProps) {
-  return (
-    <Text {...text} numberOfLines={1} ellipsizeMode="middle">
-      {name}
-    </Text>
-  );
+  return <Text {...text}>{printable(name).replace(/^ | $/g, '␣')}</Text>;
 }

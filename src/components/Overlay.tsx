@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/usePalette';
 import { useWords } from '@/hooks/useWords';
@@ -8,26 +8,26 @@ import { Button, type Action } from './Button';
 import { Group } from './Card';
 import { layout } from './layout';
 import { ActionRow } from './Row';
+import { withoutSlips } from './slips';
 import { Text } from './Text';
-
-const DOUBLE_TAP_MS = 400;
 
 interface OverlayProps {
   title: string;
+  /** It holds typed text, which a stray tap outside must not lose. */
+  unsaved?: boolean;
   onDismiss(): void;
+  children?: ReactNode;
 }
 
 function Overlay({
   shape,
   title,
+  unsaved,
   onDismiss,
   children
-}: OverlayProps & { shape: 'dialog' | 'sheet'; children: ReactNode }) {
+}: OverlayProps & { shape: 'dialog' | 'sheet' }) {
   const { scrim, screen, hairline } = usePalette();
-  const { top, bottom } = useSafeAreaInsets();
-  const [openedAt] = useState(Date.now);
-  // The second half of a double tap lands on the scrim, and would close what the first opened.
-  const tapOutside = () => Date.now() - openedAt > DOUBLE_TAP_MS && onDismiss();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -37,7 +37,13 @@ function Overlay({
       aria-label={title}
       onRequestClose={onDismiss}
     >
-      <View style={[styles.scrim, { backgroundColor: scrim, paddingTop: top }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.scrim,
+          { backgroundColor: scrim, paddingTop: top, paddingLeft: left, paddingRight: right }
+        ]}
+      >
         <View
           style={[
             styles.panel,
@@ -46,35 +52,54 @@ function Overlay({
             shape === 'sheet' ? { paddingBottom: bottom } : { marginBottom: bottom }
           ]}
         >
-          <ScrollView contentContainerStyle={[layout.stack, styles.content]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[layout.stack, styles.content]}
+          >
             <Text role="heading" variant="headline" centred>
               {title}
             </Text>
             {children}
           </ScrollView>
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={tapOutside} style={StyleSheet.absoluteFill} />
-      </View>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          disabled={unsaved}
+          {...withoutSlips({ onPress: onDismiss })}
+          style={StyleSheet.absoluteFill}
+        />
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 export interface DialogProps extends OverlayProps {
-  body: string;
+  body?: string;
   /** The first is the one that the dialog suggests. */
   actions?: Action[];
   destructive?: boolean;
   dismissLabel?: string;
 }
 
-export function Dialog({ body, actions = [], destructive, dismissLabel, ...overlay }: DialogProps) {
+export function Dialog({
+  body,
+  actions = [],
+  destructive,
+  dismissLabel,
+  children,
+  ...overlay
+}: DialogProps) {
   const t = useWords();
   const firstLook = destructive ? 'destructive' : 'primary';
   return (
     <Overlay shape="dialog" {...overlay}>
-      <Text variant="prose" tone="quiet" centred style={styles.body}>
-        {body}
-      </Text>
+      {body !== undefined && (
+        <Text variant="prose" tone="quiet" centred style={styles.body}>
+          {body}
+        </Text>
+      )}
+      {children}
       {actions.map((action, index) => (
         <Button key={action.label} {...action} look={index === 0 ? firstLook : 'plain'} />
       ))}
@@ -91,7 +116,7 @@ interface SheetProps extends OverlayProps {
   options: (Required<Action> & { tone?: 'differ' })[];
 }
 
-export function Sheet({ options, ...overlay }: SheetProps) {
+export function Sheet({ options, children, ...overlay }: SheetProps) {
   const t = useWords();
   return (
     <Overlay shape="sheet" {...overlay}>
@@ -108,6 +133,7 @@ export function Sheet({ options, ...overlay }: SheetProps) {
           />
         ))}
       </Group>
+      {children}
       <Button label={t.common.cancel} look="plain" onPress={overlay.onDismiss} />
     </Overlay>
   );
@@ -115,7 +141,7 @@ export function Sheet({ options, ...overlay }: SheetProps) {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  panel: { zIndex: 1, maxHeight: '90%', borderWidth: 1, overflow: 'hidden' },
+  panel: { zIndex: 1, flexShrink: 1, maxHeight: '90%', borderWidth: 1, overflow: 'hidden' },
   dialog: { width: '88%', maxWidth: size.dialog, borderRadius: radius.sheet },
   sheet: {
     width: '100%',

@@ -1,25 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 import { parentOf } from '@/engine';
+import { printable } from '@/lang';
 import { Name, type NameProps } from './Name';
 import { Text } from './Text';
 
-/** A path on one line. Its folders give way first, so the file's name stays in sight. */
+/** A path whose folders take one line at most. The file's name is always whole. */
 export function PathText({ path, ...text }: { path: string } & Omit<NameProps, 'name' | 'style'>) {
-  const nameStart = parentOf(path).length - 1;
-  if (nameStart <= 0) return <Name {...text} name={path} />;
+  const folders = parentOf(path);
   return (
     <View accessible style={[styles.path, text.centred && styles.centred]}>
-      <Text {...text} numberOfLines={1} style={styles.folders}>
-        {path.slice(0, nameStart)}
-      </Text>
-      <Name {...text} name={path.slice(nameStart)} style={styles.name} />
+      {folders !== '' && (
+        <Text {...text} numberOfLines={1} style={styles.part}>
+          {printable(folders)}
+        </Text>
+      )}
+      <Name {...text} name={path.slice(folders.length)} style={styles.part} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  path: { flexDirection: 'row' },
+  path: { flexDirection: 'row', flexWrap: 'wrap' },
   centred: { justifyContent: 'center' },
-  folders: { flexShrink: 1 },
-  name: { maxWidth: '80%' }
+  part: { maxWidth: '100%' }
 });

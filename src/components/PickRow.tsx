@@ -1,50 +1,77 @@
 import { StyleSheet, View } from 'react-native';
+import { useRoom } from '@/hooks/useRoom';
 import { useWords } from '@/hooks/useWords';
-import { printable } from '@/lang';
 import { size, space } from '@/theme';
-import type { FileRef } from '@/types';
-import { Button } from './Button';
-import { Icon } from './Icon';
+import type { FileRef, PickKind } from '@/types';
+import { Button, IconButton } from './Button';
+import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
 import { Name } from './Name';
 import { Text } from './Text';
 
+const icons: Record<PickKind, IconName> = {
+  folder: 'folder-outline',
+  file: 'document-outline',
+  manifest: 'document-text-outline',
+  output: 'document-text-outline'
+};
+
 interface Props {
-  what: 'folder' | 'manifest' | 'output';
+  what: PickKind;
   label?: string;
   picked: FileRef | null;
+  /** For one pick of a list: the button is a cross that takes it out. */
+  removes?: boolean;
   /** What a screen reader says for the button. */
   spoken: string;
   onPress(): void;
 }
 
-export function PickRow({ what, label, picked, spoken, onPress }: Props) {
+export function PickRow({ what, label, picked, removes, spoken, onPress }: Props) {
   const t = useWords();
-  const location = picked?.location && printable(picked.location);
-  const [above, below] = label ? [label, location] : [location];
+  const { narrow } = useRoom();
+  const stacked = narrow && !removes;
   return (
-    <View style={[layout.line, styles.row]}>
-      <Icon name={what === 'folder' ? 'folder-outline' : 'document-text-outline'} />
-      <View accessible style={layout.fill}>
-        {!!above && <Name variant="label" tone="quiet" name={above} />}
+    <View style={[styles.row, stacked ? styles.stacked : styles.inLine]}>
+      {!narrow && <Icon name={icons[what]} />}
+      <View accessible style={stacked ? undefined : layout.fill}>
+        {label !== undefined && (
+          <Text variant="label" tone="quiet">
+            {label}
+          </Text>
+        )}
         {picked ? (
-          <Name variant="value" name={printable(picked.displayName)} />
+          <Name variant="value" name={picked.displayName} />
         ) : (
           <Text tone="quiet">{t.picks.none[what]}</Text>
         )}
-        {!!below && <Name variant="caption" tone="quiet" name={below} />}
+        {!!picked?.location && <Name variant="caption" tone="quiet" name={picked.location} />}
       </View>
-      <Button
-        label={what === 'output' ? t.picks.create : t.picks.pick}
-        aria-label={spoken}
-        look="tinted"
-        small
-        onPress={onPress}
-      />
+      {removes ? (
+        <IconButton
+          icon="close"
+          tone="quiet"
+          bare
+          label={spoken}
+          onPress={onPress}
+          style={styles.cross}
+        />
+      ) : (
+        <Button
+          label={what === 'output' ? t.picks.create : t.picks.pick}
+          aria-label={spoken}
+          look="tinted"
+          small
+          onPress={onPress}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: size.row, gap: space.m, paddingHorizontal: space.l, paddingVertical: space.s }
+  row: { minHeight: size.row, paddingHorizontal: space.l, paddingVertical: space.s },
+  inLine: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  stacked: { gap: space.xs, paddingVertical: space.m },
+  cross: { marginRight: -space.m }
 });

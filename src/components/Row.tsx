@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
+import { useRoom } from '@/hooks/useRoom';
 import { radius, size, space, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -11,13 +12,23 @@ interface RowProps {
   label: string;
   hint?: string;
   tone?: Tone;
+  /** For an icon of another colour than the label. */
+  iconTone?: Tone;
 }
 
 /** The control drops below the label where the two do not fit side by side. */
-export function Row({ icon, label, hint, tone, children }: RowProps & { children?: ReactNode }) {
+export function Row({
+  icon,
+  label,
+  hint,
+  tone,
+  iconTone = tone,
+  children
+}: RowProps & { children?: ReactNode }) {
+  const { narrow } = useRoom();
   return (
     <View style={styles.row}>
-      <Icon name={icon} tone={tone} />
+      {!narrow && <Icon name={icon} tone={iconTone} />}
       <View style={styles.content}>
         <View style={[styles.words, hint !== undefined && styles.wrapping]}>
           <Text tone={tone}>{label}</Text>

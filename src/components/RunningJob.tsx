@@ -2,15 +2,15 @@ import { useIsFocused } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { openJob } from '@/hooks/useJobStarter';
 import { usePalette } from '@/hooks/usePalette';
+import { useRoom } from '@/hooks/useRoom';
 import { useAppSelector } from '@/hooks/useStore';
 import { useWords } from '@/hooks/useWords';
 import { selectRunningJob } from '@/store';
-import { space } from '@/theme';
+import { growth, space } from '@/theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { ProgressBar } from './ProgressBar';
-import { titleOf } from './shortened';
 import { jobIcons } from './statusStyles';
 import { Text } from './Text';
 import { Touch } from './Touch';
@@ -19,27 +19,30 @@ import { Touch } from './Touch';
 export function RunningJob() {
   const t = useWords();
   const { tint } = usePalette();
+  const { short } = useRoom();
   const focused = useIsFocused();
   const job = useAppSelector(state => (focused ? selectRunningJob(state) : undefined));
   if (!job) return null;
-  const percent = t.format.percent(job.fraction ?? 0);
+  const percent = job.fraction === null ? t.progress.counting : t.format.percent(job.fraction);
   return (
-    <Touch
-      aria-label={`${t.jobs.open(titleOf(job, t))}, ${percent}`}
-      onPress={() => openJob(job.id)}
-    >
+    <Touch aria-label={`${t.jobs.open(t.name(job))}, ${percent}`} onPress={() => openJob(job.id)}>
       <Card style={[layout.line, styles.card, { backgroundColor: tint }]}>
         <Icon name={jobIcons[job.type]} tone="primary" />
         <View style={styles.content}>
           <View style={layout.line}>
-            <Text variant="strong" numberOfLines={1} style={layout.fill}>
-              {titleOf(job, t)}
+            <Text
+              variant="strong"
+              numberOfLines={short ? 1 : 3}
+              maxFontSizeMultiplier={growth.control}
+              style={layout.fill}
+            >
+              {t.name(job)}
             </Text>
-            <Text variant="control" tone="onTint">
+            <Text variant="control" tone="onTint" maxFontSizeMultiplier={growth.control}>
               {percent}
             </Text>
           </View>
-          <ProgressBar fraction={job.fraction} label={t.progress.label} track="card" />
+          <ProgressBar fraction={job.fraction} busy track="card" />
         </View>
       </Card>
     </Touch>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
-import { radius, space } from '@/theme';
+import { growth, radius, space } from '@/theme';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -32,7 +32,7 @@ export function Segments<Value extends string>({ label, options, value, onChange
               <Text
                 variant="control"
                 tone={chosen ? 'onPrimary' : 'text'}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={growth.control}
                 centred
               >
                 {option.text}

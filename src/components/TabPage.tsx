@@ -23,7 +23,7 @@ export function TabPage({ title, purpose, beforeTitle, afterTitle, footer, child
       <View>
         <View style={[layout.line, styles.heading]}>
           {beforeTitle}
-          <Text role="heading" variant="title" style={layout.fill}>
+          <Text role="heading" variant="title" style={styles.title}>
             {title}
           </Text>
           {afterTitle}
@@ -58,6 +58,7 @@ export function TabPage({ title, purpose, beforeTitle, afterTitle, footer, child
 
 const styles = StyleSheet.create({
   heading: { minHeight: size.target },
+  title: { flex: 1, paddingVertical: space.s },
   purpose: { marginTop: -space.s },
   footer: { paddingTop: space.xs, paddingBottom: space.l }
 });

@@ -1,7 +1,8 @@
 import type { ComponentProps } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
-import { typeScale, type TextVariant, type Tone } from '@/theme';
+import { browserTextScale } from '@/hooks/useTextScale';
+import { growth, typeScale, type TextVariant, type Tone } from '@/theme';
 
 export interface TextProps extends ComponentProps<typeof NativeText> {
   variant?: TextVariant;
@@ -9,10 +10,30 @@ export interface TextProps extends ComponentProps<typeof NativeText> {
   centred?: boolean;
 }
 
+/** A variant's size under the browser's text size setting, where that is not the normal one. */
+export function enlarged(variant: TextVariant, most = Infinity) {
+  if (browserTextScale === 1) return undefined;
+  const { fontSize, lineHeight } = typeScale[variant];
+  const scale = Math.min(browserTextScale, most);
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}
+
 export function Text({ variant = 'body', tone = 'text', centred, style, ...rest }: TextProps) {
   const color = usePalette()[tone];
+  const isHeading = typeScale[variant].fontSize > typeScale.value.fontSize;
+  const most = rest.maxFontSizeMultiplier ?? (isHeading ? growth.heading : undefined);
   return (
-    <NativeText {...rest} style={[styles[variant], centred && styles.centred, { color }, style]} />
+    <NativeText
+      {...rest}
+      maxFontSizeMultiplier={most}
+      style={[
+        styles[variant],
+        enlarged(variant, most),
+        centred && styles.centred,
+        { color },
+        style
+      ]}
+    />
   );
 }
 

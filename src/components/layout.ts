@@ -16,6 +16,6 @@ export const layout = StyleSheet.create({
   stack: { gap: space.m },
   /** Lines a round button up with the column, as its target is wider than its disc. */
   flushRight: { marginRight: (size.round - size.target) / 2 },
-  afterList: { paddingTop: space.l, paddingHorizontal: space.l, gap: space.s },
+  afterList: { paddingTop: space.m, gap: space.m },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.s }
 });

@@ -1,4 +1,4 @@
-import { gradeOf } from '@/engine';
+import { gradeOf, outputOf } from '@/engine';
 import type { Tone } from '@/theme';
 import type { Job, JobState, Status } from '@/types';
 import type { IconName } from './Icon';
@@ -18,8 +18,11 @@ export const statusStyles: Record<Status, StatusStyle & { mark: Tone }> = {
 
 export const jobIcons = {
   hash: 'finger-print',
-  compare: 'git-compare-outline'
-} satisfies Record<Job['type'], IconName>;
+  compare: 'git-compare-outline',
+  backup: 'albums-outline',
+  update: 'sync-outline',
+  file: 'document-outline'
+} satisfies Record<string, IconName>;
 
 const stateStyles: Record<JobState, StatusStyle> = {
   queued: { icon: 'time', tone: 'quiet' },
@@ -30,18 +33,13 @@ const stateStyles: Record<JobState, StatusStyle> = {
   failed: { icon: 'alert-circle', tone: 'differ' }
 };
 
-/** The shield is for a verdict, which a hash job does not give. */
-const cleanIcons: Record<Job['type'], IconName> = {
-  hash: 'checkmark-circle',
-  compare: 'shield-checkmark'
-};
-
 export function jobStyle(job: Job): StatusStyle {
   switch (gradeOf(job)) {
     case 'unfinished':
       return stateStyles[job.state];
     case 'clean':
-      return { icon: cleanIcons[job.type], tone: 'primary' };
+      // The shield is for a verdict, which a job that writes a manifest does not give.
+      return outputOf(job) ? statusStyles.match : { icon: 'shield-checkmark', tone: 'primary' };
     case 'different':
       return statusStyles.differ;
     case 'inconclusive':

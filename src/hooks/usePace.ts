@@ -1,37 +1,38 @@
 import type { ScreenWords } from '@/lang/screens';
+import { selectStopping } from '@/store';
 import type { Activity, Job } from '@/types';
 import { useAppSelector } from './useStore';
 import { useWords } from './useWords';
 
 export const NO_VALUE = '–';
 
-function outlookOf(activity: Activity | null, { progress }: ScreenWords) {
-  if (activity?.phase !== 'reading' || activity.secondsLeft === null) {
-    return progress.phase[activity?.phase ?? 'preparing'];
-  }
+function outlookOf(job: Job, activity: Activity | null, { progress }: ScreenWords) {
+  if (activity?.phase !== 'reading') return progress.phase[activity?.phase ?? 'preparing'];
+  if (job.fraction === null) return progress.counting;
+  if (activity.secondsLeft === null) return progress.phase.reading;
   if (activity.secondsLeft < 60) return progress.secondsLeft;
   const minutes = Math.round(activity.secondsLeft / 60);
   const hours = Math.floor(minutes / 60);
   return progress.timeLeft(hours > 0 ? `${hours} h ${minutes % 60} min` : `${minutes} min`);
 }
 
-/** How far an unfinished job is and how fast it goes, in words. */
+/** How far an unfinished job is and how fast it goes, in words. A total is given only once known. */
 export function usePace(job: Job) {
   const t = useWords();
   const { format, progress } = t;
   const running = job.state === 'running';
   const activity = useAppSelector(state => (running ? state.session.activity : null));
-  const pausing = useAppSelector(state => running && state.session.stopping === 'pause');
-  const { filesDone, bytesDone, bytesTotal } = job;
-  const found = job.filesTotal ?? activity?.filesFound;
+  const pausing = useAppSelector(state => selectStopping(state, job) === 'pause');
+  const { fraction, filesDone, filesTotal, bytesDone, bytesTotal } = job;
   const speed = activity?.bytesPerSecond;
   return {
-    percent: format.percent(job.fraction ?? 0),
-    outlook: pausing ? t.job.pausing : running ? outlookOf(activity, t) : '',
+    percent: fraction === null ? null : format.percent(fraction),
+    outlook: pausing ? t.job.pausing : running ? outlookOf(job, activity, t) : '',
     currentPath: activity?.currentPath,
-    files: found
-      ? progress.of(format.number(filesDone), format.number(found))
-      : format.number(filesDone),
+    files:
+      filesTotal === null
+        ? progress.soFar(format.number(filesDone))
+        : progress.of(format.number(filesDone), format.number(filesTotal)),
     read: bytesTotal
       ? progress.of(format.bytesIn(bytesDone, bytesTotal), format.bytes(bytesTotal))
       : format.bytes(bytesDone),

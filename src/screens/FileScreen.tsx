@@ -22,6 +22,7 @@ function Detail({ job, address }: { job: Job; address: number }): ReactElement {
     case 'compare':
       return <ComparedFile job={job} result={result} />;
   }
+  return <NotFound />;
 }
 
 export function FileScreen({ id, address }: { id: string; address: number }) {

@@ -14,4 +14,5 @@ export function JobScreen({ id }: { id: string }): ReactElement {
     case 'compare':
       return <CompareResults key={id} job={job} />;
   }
+  return <NotFound />;
 }

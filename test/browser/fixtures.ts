@@ -4,6 +4,8 @@ import { basename, dirname, join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import axe from 'axe-core';
 import { drive } from '../../dev/driver.cjs';
+import { screenWords, type ScreenWords } from '../../src/lang/screens';
+import { emulatePhone, layoutFaults, type CUT_OUT } from './smallPhone';
 
 export { expect };
 
@@ -26,8 +28,18 @@ function diskAt(root) {
   };
 }
 
-function appOn(page) {
-  const app = drive(page);
+const settle = page =>
+  page.evaluate(() =>
+    Promise.allSettled(
+      document
+        .getAnimations()
+        .filter(({ effect }) => effect.getTiming().iterations < Infinity)
+        .map(({ finished }) => finished)
+    ).then(() => new Promise(requestAnimationFrame))
+  );
+
+function appOn(page, t, insets) {
+  const app = drive(page, t);
   return {
     ...app,
 
@@ -54,10 +66,18 @@ function appOn(page) {
       }
     },
 
+    /** Checks the layout. With SHOTS set to a folder, also saves a picture there to look at. */
+    async expectFits(name) {
+      await settle(page);
+      const picture = `${test.info().titlePath[1]} - ${name}.png`;
+      if (process.env.SHOTS) await page.screenshot({ path: join(process.env.SHOTS, picture) });
+      expect.soft(await page.evaluate(layoutFaults, insets), name).toEqual([]);
+    },
+
     async expectAccessible() {
+      await settle(page);
       await page.evaluate(axe.source);
       const findings = await page.evaluate(async () => {
-        await Promise.allSettled(document.getAnimations().map(animation => animation.finished));
         const { violations } = await window.axe.run({ resultTypes: ['violations'] });
         return violations
           .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -68,28 +88,37 @@ function appOn(page) {
   };
 }
 
-export const test = base.extend<{ disk: ReturnType<typeof diskAt>; app: ReturnType<typeof appOn> }>(
-  {
-    async disk({ browserName }, run) {
-      const disk = diskAt(mkdtempSync(join(tmpdir(), `samesum-${browserName}-`)));
-      await run(disk);
-      disk.remove('');
-    },
+interface Fixtures {
+  textScale: number;
+  insets: typeof CUT_OUT;
+  /** The app's words, in the language of the test's locale. */
+  t: ScreenWords;
+  disk: ReturnType<typeof diskAt>;
+  app: ReturnType<typeof appOn>;
+}
 
-    /** The open app. Any console error, or request to another origin, fails the test. */
-    async app({ page, context, baseURL }, run) {
-      const complaints = [];
-      context.on(
-        'console',
-        message => message.type() === 'error' && complaints.push(message.text())
-      );
-      context.on('weberror', error => complaints.push(error.error().stack));
-      context.on('request', request => {
-        if (new URL(request.url()).origin !== baseURL) complaints.push(request.url());
-      });
-      await page.goto('/');
-      await run(appOn(page));
-      expect(complaints).toEqual([]);
-    }
+export const test = base.extend<Fixtures>({
+  textScale: [1, { option: true }],
+  insets: [{ top: 0, bottom: 0, left: 0, right: 0 }, { option: true }],
+  t: ({ locale }, run) => run(screenWords[locale.slice(0, 2)]),
+
+  async disk({ browserName }, run) {
+    const disk = diskAt(mkdtempSync(join(tmpdir(), `samesum-${browserName}-`)));
+    await run(disk);
+    disk.remove('');
+  },
+
+  /** The open app. Any console error, or request to another origin, fails the test. */
+  async app({ page, context, baseURL, t, textScale, insets }, run) {
+    const complaints = [];
+    context.on('console', message => message.type() === 'error' && complaints.push(message.text()));
+    context.on('weberror', error => complaints.push(error.error().stack));
+    context.on('request', request => {
+      if (new URL(request.url()).origin !== baseURL) complaints.push(request.url());
+    });
+    await emulatePhone(page, textScale, insets);
+    await page.goto('/');
+    await run(appOn(page, t, insets));
+    expect(complaints).toEqual([]);
   }
-);
+});

@@ -1,3 +1,4 @@
+import type { SideName } from '@/types';
 import { formats } from '../common/format';
 
 const { count, number } = formats.en;
@@ -12,6 +13,8 @@ export const jobScreens = {
     speed: 'Speed',
     elapsed: 'Elapsed',
     of: (done: string, total: string) => `${done} of ${total}`,
+    soFar: (done: string) => `${done} so far`,
+    counting: 'Counting files…',
     phase: {
       preparing: 'Getting ready…',
       rechecking: 'Checking earlier work…',
@@ -31,12 +34,33 @@ export const jobScreens = {
     cancelEffect: 'A cancelled job cannot be resumed. To go on later, leave it paused.',
     confirmCancel: 'Cancel job',
     keep: 'Keep job',
-    cancelled: {
-      hash: 'The output file is partial: it does not list every file. Start again for a whole manifest.',
-      compare: 'This comparison did not reach its end, so it proves nothing about the other files.'
+    cancelled: 'This job did not reach its end, so it proves nothing about what it did not read.',
+    output: {
+      untouched: 'The output file was left as it was.',
+      marked: 'The output file is not a whole manifest. Its first line marks it as incomplete.',
+      unmarked:
+        'The output file may have been cut short, with nothing in it to say so. Do not rely on it.',
+      partial:
+        'The output file is partial: it does not list every file, and is marked as incomplete.',
+      whole: 'The output file was written whole before the job stopped.'
     },
     pickAgain: 'Pick again',
     startAgain: 'Start again'
+  },
+  label: {
+    edit: 'Label this job',
+    purpose: 'The label names it in Jobs, in reports and in their file names.',
+    field: 'Label',
+    example: 'Wedding, card 3',
+    save: 'Save'
+  },
+  footnotes: {
+    emptyFolders: (n: number, side: SideName | null) =>
+      count(n, 'empty folder', 'empty folders') + (side ? ` on the ${side}` : ''),
+    manifestsLeftOut: (n: number) => `${count(n, 'manifest', 'manifests')} of this folder left out`,
+    more: (n: number) => `and ${number(n)} more`,
+    saidDifferentPlaces: 'You said that the two sides are in different places.',
+    saidSameFolder: 'You picked a folder again to resume, and said that it is the very same one.'
   },
   hashJob: {
     to: (output: string) => `to ${output}`,
@@ -58,25 +82,36 @@ export const jobScreens = {
     showAll: (n: number) => `Show all ${number(n)}`,
     folder: (name: string, n: number, status: string) =>
       `Folder ${name}, ${count(n, 'item', 'items')}, ${status}`,
+    none: 'No differences.',
+    noneProven: 'No differences in what was compared.',
     noneYet: 'No differences so far.',
     noneOfKind: 'No files to show.',
     noneFound: 'No path matches.',
+    noneFoundYet: 'No path matches so far.',
+    notAllReached: 'The job has not reached every file.',
     widen: 'Choose All to look through every file.',
     matched: (n: number, read: string | null) =>
       `${count(n, 'file matches', 'files match')}${read === null ? '' : `, ${read} read`}.`,
-    cacheWarning:
-      'A copy made moments ago may have been read from memory. To be sure, replug the drive and run again.',
     runAgain: 'Run again',
     findMoved: 'Find moved files',
     stripPrefix: 'Compare without it',
+    differentPlaces: 'They are in different places',
     export: 'Export report',
     saved: (name: string) => `Saved as ${name}`,
     share: 'Share report',
     asPdf: 'Share as PDF',
-    asJson: 'Share as JSON'
+    asJson: 'Share as JSON',
+    asText: 'Save as text',
+    listAll: 'List every file',
+    listAllHint: 'In text and JSON, not only the problems'
   },
   file: {
     size: 'Size',
+    bytes: (n: number) => count(n, 'byte', 'bytes'),
+    modified: 'Modified',
+    hash: 'Hash',
+    compute: 'Compute hashes',
+    computing: (percent: string) => `Reading… ${percent}`,
     copyHash: { left: 'Copy left hash', right: 'Copy right hash' },
     copyPath: 'Copy path',
     copied: 'Copied',

@@ -4,6 +4,7 @@ const { count } = formats.en;
 
 export const tabScreens = {
   common: {
+    field: (label: string, value: string) => `${label}: ${value}`,
     ok: 'OK',
     cancel: 'Cancel',
     close: 'Close',
@@ -16,7 +17,12 @@ export const tabScreens = {
   picks: {
     pick: 'Pick',
     create: 'Create',
-    none: { folder: 'No folder picked', manifest: 'No manifest picked', output: 'No file created' }
+    none: {
+      folder: 'No folder picked',
+      manifest: 'No manifest picked',
+      file: 'No file picked',
+      output: 'No file created'
+    }
   },
   hash: {
     purpose: 'Fingerprint every file in a folder.',
@@ -50,6 +56,13 @@ export const tabScreens = {
     pin: 'Pin',
     unpin: 'Unpin',
     delete: 'Delete',
+    deleted: 'Job deleted',
+    undo: 'Undo',
+    pinnedOnly: (hidden: number) =>
+      `Pinned jobs only. ${count(hidden, 'other is', 'others are')} hidden.`,
+    damaged: 'Damaged job',
+    damagedEffect: 'The record of this job can no longer be read. Your files are not affected.',
+    deleteDamaged: 'Delete record',
     today: 'Today',
     yesterday: 'Yesterday',
     pausedAt: (percent: string) => `Paused at ${percent}`,

@@ -1,5 +1,6 @@
 import { formats } from '../common/format';
 import type { jobScreens as english } from '../en/jobScreens';
+import { SIDE } from './phrases';
 
 const { count, number } = formats.fr;
 
@@ -13,6 +14,8 @@ export const jobScreens: typeof english = {
     speed: 'Débit',
     elapsed: 'Durée',
     of: (done, total) => `${done} sur ${total}`,
+    soFar: done => `${done} pour l’instant`,
+    counting: 'Comptage…',
     phase: {
       preparing: 'Préparation…',
       rechecking: 'Contrôle du travail fait…',
@@ -33,13 +36,36 @@ export const jobScreens: typeof english = {
       'Une tâche annulée ne peut pas reprendre. Pour continuer plus tard, laissez-la en pause.',
     confirmCancel: 'Annuler la tâche',
     keep: 'Garder la tâche',
-    cancelled: {
-      hash: 'Le fichier de sortie est partiel\u00a0: il ne liste pas tous les fichiers. Recommencez pour un manifeste complet.',
-      compare:
-        'Cette comparaison n’est pas allée à son terme et ne prouve rien pour les autres fichiers.'
+    cancelled:
+      'Cette tâche n’est pas allée à son terme et ne prouve rien pour ce qu’elle n’a pas lu.',
+    output: {
+      untouched: 'Le fichier de sortie est resté tel quel.',
+      marked: 'Le fichier de sortie n’est pas un manifeste complet. Sa première ligne le signale.',
+      unmarked:
+        'Le fichier de sortie a pu être tronqué sans que rien ne l’indique. Ne vous y fiez pas.',
+      partial:
+        'Le fichier de sortie est partiel\u00a0: il ne liste pas tous les fichiers et il est marqué comme incomplet.',
+      whole: 'Le fichier de sortie a été écrit en entier avant l’arrêt de la tâche.'
     },
     pickAgain: 'Rechoisir',
     startAgain: 'Recommencer'
+  },
+  label: {
+    edit: 'Nommer cette tâche',
+    purpose: 'Ce nom figure dans Tâches, dans les rapports et dans leur nom de fichier.',
+    field: 'Nom',
+    example: 'Mariage, carte 3',
+    save: 'Enregistrer'
+  },
+  footnotes: {
+    emptyFolders: (n, side) =>
+      count(n, 'dossier vide', 'dossiers vides') + (side ? ` à ${SIDE[side]}` : ''),
+    manifestsLeftOut: n =>
+      count(n, 'manifeste de ce dossier écarté', 'manifestes de ce dossier écartés'),
+    more: n => `et ${count(n, 'autre', 'autres')}`,
+    saidDifferentPlaces: 'Vous avez indiqué que les deux côtés sont à des endroits différents.',
+    saidSameFolder:
+      'Vous avez rechoisi un dossier pour reprendre, en indiquant que c’est bien le même.'
   },
   hashJob: {
     to: output => `vers ${output}`,
@@ -53,32 +79,43 @@ export const jobScreens: typeof english = {
   results: {
     summary: 'Résumé',
     filter: 'Filtre',
-    filters: { differences: 'Différences seules', all: 'Tout' },
+    filters: { differences: 'Différences', all: 'Tout' },
     search: 'Chercher un chemin',
     endSearch: 'Fermer la recherche',
     loading: 'Chargement des résultats',
     showMore: 'Afficher la suite',
     showAll: n => `Tout afficher (${number(n)})`,
     folder: (name, n, status) => `Dossier ${name}, ${count(n, 'élément', 'éléments')}, ${status}`,
+    none: 'Aucune différence.',
+    noneProven: 'Aucune différence dans ce qui a été comparé.',
     noneYet: 'Aucune différence pour l’instant.',
     noneOfKind: 'Aucun fichier à afficher.',
     noneFound: 'Aucun chemin ne correspond.',
+    noneFoundYet: 'Aucun chemin ne correspond pour l’instant.',
+    notAllReached: 'La tâche n’a pas parcouru tous les fichiers.',
     widen: 'Choisissez Tout pour parcourir tous les fichiers.',
     matched: (n, read) =>
       `${count(n, 'fichier conforme', 'fichiers conformes')}${read === null ? '' : `, ${read} lus`}.`,
-    cacheWarning:
-      'Une copie toute récente a pu être lue en mémoire. Par sécurité, rebranchez le disque et relancez.',
     runAgain: 'Relancer',
     findMoved: 'Chercher les fichiers déplacés',
     stripPrefix: 'Comparer sans ce dossier',
+    differentPlaces: 'Ce sont deux endroits différents',
     export: 'Exporter',
     saved: name => `Enregistré sous ${name}`,
     share: 'Partager le rapport',
     asPdf: 'Partager en PDF',
-    asJson: 'Partager en JSON'
+    asJson: 'Partager en JSON',
+    asText: 'Enregistrer en texte',
+    listAll: 'Lister tous les fichiers',
+    listAllHint: 'En texte et en JSON, pas seulement les problèmes'
   },
   file: {
     size: 'Taille',
+    bytes: n => count(n, 'octet', 'octets'),
+    modified: 'Modifié le',
+    hash: 'Empreinte',
+    compute: 'Calculer les empreintes',
+    computing: percent => `Lecture… ${percent}`,
     copyHash: { left: 'Copier l’empreinte de gauche', right: 'Copier l’empreinte de droite' },
     copyPath: 'Copier le chemin',
     copied: 'Copié',

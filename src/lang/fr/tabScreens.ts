@@ -5,6 +5,7 @@ const { count } = formats.fr;
 
 export const tabScreens: typeof english = {
   common: {
+    field: (label, value) => `${label}\u00a0: ${value}`,
     ok: 'OK',
     cancel: 'Annuler',
     close: 'Fermer',
@@ -17,7 +18,12 @@ export const tabScreens: typeof english = {
   picks: {
     pick: 'Choisir',
     create: 'Créer',
-    none: { folder: 'Aucun dossier', manifest: 'Aucun manifeste', output: 'Aucun fichier' }
+    none: {
+      folder: 'Aucun dossier',
+      manifest: 'Aucun manifeste',
+      file: 'Aucun fichier',
+      output: 'Aucun fichier'
+    }
   },
   hash: {
     purpose: 'Une empreinte pour chaque fichier d’un dossier.',
@@ -51,6 +57,14 @@ export const tabScreens: typeof english = {
     pin: 'Épingler',
     unpin: 'Désépingler',
     delete: 'Supprimer',
+    deleted: 'Tâche supprimée',
+    undo: 'Rétablir',
+    pinnedOnly: hidden =>
+      `Tâches épinglées seulement. ${count(hidden, 'autre est masquée', 'autres sont masquées')}.`,
+    damaged: 'Tâche endommagée',
+    damagedEffect:
+      'La fiche de cette tâche est devenue illisible. Vos fichiers ne sont pas touchés.',
+    deleteDamaged: 'Supprimer la fiche',
     today: 'Aujourd’hui',
     yesterday: 'Hier',
     pausedAt: percent => `En pause à ${percent}`,

@@ -1,98 +1,80 @@
 import { memo } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/Button';
+import { Chips } from '@/components/Chips';
 import { layout } from '@/components/layout';
-import { Text } from '@/components/Text';
-import { Touch } from '@/components/Touch';
-import { usePalette } from '@/hooks/usePalette';
+import { TextField } from '@/components/TextField';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWords } from '@/hooks/useWords';
-import { filterChanged, queryChanged } from '@/store';
-import { radius, size, space, typeScale } from '@/theme';
+import { filterChanged, queryChanged, type Filter } from '@/store';
+import { growth, space } from '@/theme';
 
-function Chip({ filter }: { filter: 'differences' | 'all' }) {
+function FilterChips() {
   const t = useWords();
   const dispatch = useAppDispatch();
-  const { primary, card } = usePalette();
-  const chosen = useAppSelector(state => state.results.view.filter === filter);
+  const filter = useAppSelector(state => state.results.view.filter);
+  const names: Record<Filter, string> = { ...t.total, ...t.results.filters };
+  // A filter that was set elsewhere gets a chip too, so that none is ever on unseen.
+  const offered = new Set<Filter>(['differences', 'all', filter]);
   return (
-    <Touch role="radio" aria-checked={chosen} onPress={() => dispatch(filterChanged(filter))}>
-      <View style={[styles.chip, { backgroundColor: chosen ? primary : card }]}>
-        <Text variant="control" tone={chosen ? 'onPrimary' : 'text'}>
-          {t.results.filters[filter]}
-        </Text>
-      </View>
-    </Touch>
-  );
-}
-
-function SearchField() {
-  const t = useWords();
-  const dispatch = useAppDispatch();
-  const { card, text, quiet, primary } = usePalette();
-  const query = useAppSelector(state => state.results.view.query);
-  return (
-    <TextInput
-      aria-label={t.results.search}
-      placeholder={t.results.search}
-      placeholderTextColor={quiet}
-      cursorColor={primary}
-      value={query}
-      onChangeText={typed => dispatch(queryChanged(typed))}
-      autoFocus
-      autoCapitalize="none"
-      autoCorrect={false}
-      enterKeyHint="search"
-      style={[styles.field, { backgroundColor: card, color: text, outlineColor: primary }]}
+    <Chips
+      label={t.results.filter}
+      options={[...offered].map(value => ({ value, text: names[value] }))}
+      value={filter}
+      onChange={chosen => dispatch(filterChanged(chosen))}
     />
   );
 }
 
-interface Props {
-  searching: boolean;
-  onSearching(searching: boolean): void;
-}
+export const Filters = memo(function Filters({ onSearch }: { onSearch(): void }) {
+  const t = useWords();
+  return (
+    <View style={layout.line}>
+      <View style={layout.fill}>
+        <FilterChips />
+      </View>
+      <IconButton
+        icon="search"
+        tone="quiet"
+        label={t.results.search}
+        onPress={onSearch}
+        style={layout.flushRight}
+      />
+    </View>
+  );
+});
 
-export const Filters = memo(function Filters({ searching, onSearching }: Props) {
+export const SearchBar = memo(function SearchBar({ onClose }: { onClose(): void }) {
   const t = useWords();
   const dispatch = useAppDispatch();
-  function toggleSearch() {
-    if (searching) dispatch(queryChanged(''));
-    onSearching(!searching);
-  }
+  const query = useAppSelector(state => state.results.view.query);
   return (
-    <View style={styles.filters}>
-      {searching && <SearchField />}
+    <View style={[layout.column, styles.bar]}>
       <View style={layout.line}>
-        <View role="radiogroup" aria-label={t.results.filter} style={styles.chips}>
-          <Chip filter="differences" />
-          <Chip filter="all" />
-        </View>
         <IconButton
-          icon={searching ? 'close' : 'search'}
-          tone="quiet"
-          label={searching ? t.results.endSearch : t.results.search}
-          onPress={toggleSearch}
-          style={layout.flushRight}
+          icon="arrow-back"
+          label={t.results.endSearch}
+          onPress={onClose}
+          style={styles.back}
+        />
+        <TextField
+          label={t.results.search}
+          value={query}
+          onChangeText={typed => dispatch(queryChanged(typed))}
+          autoFocus
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          maxFontSizeMultiplier={growth.control}
+          style={layout.fill}
         />
       </View>
+      <FilterChips />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  filters: { gap: space.s },
-  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
-  chip: {
-    minHeight: size.pill,
-    justifyContent: 'center',
-    paddingHorizontal: space.l,
-    borderRadius: radius.pill
-  },
-  field: {
-    ...typeScale.body,
-    minHeight: size.target,
-    paddingHorizontal: space.l,
-    borderRadius: radius.pill
-  }
+  bar: { gap: space.xs, paddingTop: space.m },
+  back: { marginLeft: -space.s }
 });

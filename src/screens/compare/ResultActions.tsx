@@ -1,60 +1,26 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button, type Action } from '@/components/Button';
-import { Caption } from '@/components/Caption';
-import { Card } from '@/components/Card';
-import { layout } from '@/components/layout';
-import { ProgressBar } from '@/components/ProgressBar';
-import { Text } from '@/components/Text';
 import { isFinished } from '@/engine';
 import { useJobStarter } from '@/hooks/useJobStarter';
-import { usePace } from '@/hooks/usePace';
-import { useAppDispatch } from '@/hooks/useStore';
 import { useWords } from '@/hooks/useWords';
-import { printable } from '@/lang';
 import {
   canFindMoved,
   compareWithoutPrefix,
-  exportReport,
+  confirmDifferentPlaces,
   findMovedFiles,
   ignoreSystemFiles,
   runAgain
 } from '@/store';
-import { space } from '@/theme';
-import type { CompareJob, FileRef, Notice } from '@/types';
-import { ButtonPair, JobControls, StartAgain } from '../jobParts/JobControls';
+import type { CompareJob, Notice } from '@/types';
+import { JobControls, StartAgain } from '../jobParts/JobControls';
+import { BriefProgress } from '../jobParts/JobProgress';
 import { Conclusions } from '../jobParts/Notices';
+import { ExportButtons } from '../jobParts/Reports';
 
-function Pace({ job }: { job: CompareJob }) {
+/** A comparison's progress, and then what it comes to and what could be tried next. */
+export function Outlook({ job }: { job: CompareJob }) {
   const t = useWords();
-  const pace = usePace(job);
-  return (
-    <Card style={styles.pace}>
-      <View style={[layout.line, styles.apart]}>
-        <Text variant="value">{pace.percent}</Text>
-        <Text variant="caption" tone="quiet">
-          {pace.outlook}
-        </Text>
-      </View>
-      <ProgressBar fraction={job.fraction} label={t.progress.label} />
-      <View style={[layout.line, styles.apart]}>
-        <Text variant="label" tone="quiet">
-          {t.report.field(t.progress.files, pace.files)}
-        </Text>
-        <Text variant="label" tone="quiet">
-          {pace.speed}
-        </Text>
-      </View>
-    </Card>
-  );
-}
-
-/** Progress and conclusions live here, below the tree, so that no row moves at the verdict. */
-export function ResultActions({ job }: { job: CompareJob }) {
-  const t = useWords();
-  const dispatch = useAppDispatch();
   const start = useJobStarter('replace');
-  const [saved, setSaved] = useState<FileRef | null>(null);
 
   function remedyFor(notice: Notice): Action | undefined {
     if (notice.kind === 'leadingFolder') {
@@ -63,20 +29,16 @@ export function ResultActions({ job }: { job: CompareJob }) {
         onPress: () => start(compareWithoutPrefix(job, notice.prefixes))
       };
     }
-    if (notice.kind === 'onlySystemFilesDiffer') {
+    if (notice.kind === 'onlySystemFilesDiffer' || notice.kind === 'discardedFilesDiffer')
       return { label: t.common.ignoreSystem, onPress: () => start(ignoreSystemFiles(job)) };
-    }
+    if (notice.kind === 'maybeSameSource')
+      return {
+        label: t.results.differentPlaces,
+        onPress: () => start(confirmDifferentPlaces(job))
+      };
   }
 
-  if (!isFinished(job)) {
-    return (
-      <>
-        <Pace job={job} />
-        <JobControls job={job} />
-      </>
-    );
-  }
-  if (job.state === 'failed') return <StartAgain at="/compare" />;
+  if (!isFinished(job)) return <BriefProgress job={job} />;
   return (
     <>
       <Conclusions job={job} remedyFor={remedyFor} />
@@ -90,24 +52,17 @@ export function ResultActions({ job }: { job: CompareJob }) {
           style={styles.offer}
         />
       )}
-      {saved && (
-        <Caption role="alert" aria-live="polite" numberOfLines={2}>
-          {t.results.saved(printable(saved.displayName))}
-        </Caption>
-      )}
-      <ButtonPair
-        other={{ label: t.results.runAgain, onPress: () => start(runAgain(job)) }}
-        main={{
-          label: t.results.export,
-          onPress: async () => setSaved(await dispatch(exportReport(job)))
-        }}
-      />
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  pace: { paddingVertical: space.m },
-  apart: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  offer: { alignSelf: 'center' }
-});
+export function ResultActions({ job }: { job: CompareJob }) {
+  const t = useWords();
+  const start = useJobStarter('replace');
+  if (!isFinished(job)) return <JobControls job={job} />;
+  if (job.state === 'failed') return <StartAgain at="/compare" />;
+  const again = { label: t.results.runAgain, onPress: () => start(runAgain(job)) };
+  return <ExportButtons job={job} other={again} />;
+}
+
+const styles = StyleSheet.create({ offer: { alignSelf: 'center', maxWidth: '100%' } });

@@ -1,4 +1,7 @@
+import { router } from 'expo-router';
 import { Button } from '@/components/Button';
+import { Group } from '@/components/Card';
+import { ActionRow } from '@/components/Row';
 import { TabPage } from '@/components/TabPage';
 import { useJobStarter } from '@/hooks/useJobStarter';
 import { useAppSelector } from '@/hooks/useStore';
@@ -23,6 +26,15 @@ export function Hash() {
       }
     >
       <HashPicks />
+      <Group>
+        <ActionRow
+          icon="duplicate-outline"
+          iconTone="primary"
+          label={t.extend.title}
+          hint={t.hashJob.extendHint}
+          onPress={() => router.navigate('/extend')}
+        />
+      </Group>
     </TabPage>
   );
 }

@@ -1,7 +1,6 @@
 import { Caption } from '@/components/Caption';
 import { DetailPage } from '@/components/DetailPage';
 import { Hero } from '@/components/Hero';
-import { titleOf } from '@/components/shortened';
 import { jobIcons } from '@/components/statusStyles';
 import { hashStatusOf, LOGGED_AS } from '@/engine';
 import { useAppSelector } from '@/hooks/useStore';
@@ -21,7 +20,7 @@ export function HashList({ id, status }: { id: string; status: 'skipped' | 'gone
   const title = t.hashJob.lists[status];
   const header = (
     <Hero icon={jobIcons.hash} title={title}>
-      <Caption numberOfLines={2}>{titleOf(job, t)}</Caption>
+      <Caption>{t.name(job)}</Caption>
     </Hero>
   );
   return (

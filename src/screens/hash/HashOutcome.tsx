@@ -10,10 +10,10 @@ import { hashCounts } from '@/engine';
 import { useJobStarter } from '@/hooks/useJobStarter';
 import { NO_VALUE } from '@/hooks/usePace';
 import { useWords } from '@/hooks/useWords';
-import { printable } from '@/lang';
 import { addNewFiles } from '@/store';
 import type { HashJob } from '@/types';
-import { Footnotes, Notices } from '../jobParts/Notices';
+import { Footnotes } from '../jobParts/Footnotes';
+import { Notices } from '../jobParts/Notices';
 
 const ENOUGH_TO_TIME = 1e6;
 
@@ -28,7 +28,7 @@ function Skipped({ job }: { job: HashJob }) {
       </Text>
       {skipped.map(({ path, cause }, index) => (
         <View key={index} accessible>
-          <PathText variant="mono" path={printable(path)} />
+          <PathText variant="mono" path={path} />
           <Text variant="label" tone="quiet">
             {t.cause[cause]}
           </Text>

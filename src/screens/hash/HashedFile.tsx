@@ -2,10 +2,10 @@ import { hashStatusOf } from '@/engine';
 import { useWords } from '@/hooks/useWords';
 import type { ScreenWords } from '@/lang/screens';
 import type { Result } from '@/types';
-import { FileDetail, noteInWords } from '../jobParts/FileDetail';
+import { FileDetail } from '../jobParts/FileDetail';
 
 function meaningOf({ note, status }: Result, t: ScreenWords) {
-  if (note) return note.kind === 'failed' ? t.cause[note.cause] : noteInWords(note, t);
+  if (note) return note.kind === 'failed' ? t.cause[note.cause] : t.note(note);
   return hashStatusOf(status) === 'gone' ? t.file.gone : '';
 }
 

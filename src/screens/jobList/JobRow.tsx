@@ -6,55 +6,48 @@ import { layout } from '@/components/layout';
 import { Name } from '@/components/Name';
 import { Sheet } from '@/components/Overlay';
 import { ProgressBar } from '@/components/ProgressBar';
-import { titleOf } from '@/components/shortened';
 import { jobIcons, jobStyle } from '@/components/statusStyles';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
+import { outputOf } from '@/engine';
 import { openJob } from '@/hooks/useJobStarter';
 import { usePalette } from '@/hooks/usePalette';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useRoom } from '@/hooks/useRoom';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useWhen } from '@/hooks/useWhen';
 import { useWords } from '@/hooks/useWords';
-import { printable, subjectsOf } from '@/lang';
-import type { ScreenWords } from '@/lang/screens';
-import { deleteJob, isClearable, pinJob } from '@/store';
+import { subjectsOf } from '@/lang';
+import { deleteJob, isClearable, pinJob, selectStopping } from '@/store';
 import { space } from '@/theme';
 import type { Job } from '@/types';
 import { SwipeToDelete } from './SwipeToDelete';
 
-function dayOf(time: number, t: ScreenWords) {
-  const then = new Date(time);
-  const now = new Date();
-  const yesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
-  if (then.toDateString() === now.toDateString()) return t.jobs.today;
-  if (then.toDateString() === yesterday.toDateString()) return t.jobs.yesterday;
-  return then.getFullYear() === now.getFullYear()
-    ? t.format.dayAndMonth(time)
-    : t.format.date(time);
-}
-
 /** Every card's folder is named DCIM, so the drives are what tells two jobs apart. */
 const drivesOf = (job: Job) =>
   subjectsOf(job)
-    .flatMap(({ location }) => (location ? [printable(location)] : []))
+    .flatMap(({ location }) => (location ? [location] : []))
     .join(' · ');
 
 export const JobRow = memo(function JobRow({ job }: { job: Job }) {
   const t = useWords();
   const dispatch = useAppDispatch();
   const { card } = usePalette();
+  const { narrow } = useRoom();
+  const stopping = useAppSelector(state => selectStopping(state, job));
   const [menuOpen, setMenuOpen] = useState(false);
   // With a mouse, a swipe ends in a click.
   const swiped = useRef(false);
 
   const running = job.state === 'running';
   const paused = job.state === 'paused';
-  const title = titleOf(job, t);
+  const title = t.name(job);
   const drives = drivesOf(job);
-  const when = `${t.type[job.type]} · ${dayOf(job.createdAt, t)}, ${t.format.time(job.createdAt)}`;
+  const when = `${t.kindName(job)} · ${useWhen(job.createdAt)}`;
+  const output = outputOf(job)?.file.displayName;
   const outcome =
-    paused && job.fraction !== null
+    paused && !stopping && job.fraction !== null
       ? t.jobs.pausedAt(t.format.percent(job.fraction))
-      : t.headline(job);
+      : t.headline(job, stopping);
   const pin = {
     icon: job.pinned ? 'star' : 'star-outline',
     label: job.pinned ? t.jobs.unpin : t.jobs.pin,
@@ -87,16 +80,19 @@ export const JobRow = memo(function JobRow({ job }: { job: Job }) {
             onLongPress={() => setMenuOpen(true)}
             style={[layout.line, styles.summary]}
           >
-            <Icon name={jobIcons[job.type]} tone="primary" />
+            {!narrow && <Icon name={jobIcons[job.type]} tone="primary" />}
             <View style={styles.words}>
-              <Text variant="value">{title}</Text>
+              <Name variant="value" name={title} />
+              {output !== undefined && output !== `${t.title(job)}.sha256` && (
+                <Name variant="caption" tone="quiet" name={t.hashJob.to(output)} />
+              )}
               {drives !== '' && <Name variant="caption" tone="quiet" name={drives} />}
               <Text variant="caption" tone="quiet">
                 {when}
               </Text>
               {(running || paused) && (
                 <View style={styles.progress}>
-                  <ProgressBar fraction={job.fraction} label={t.progress.label} />
+                  <ProgressBar fraction={job.fraction} busy={running} />
                 </View>
               )}
               <Text variant="control" tone={jobStyle(job).tone}>

@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { usePalette } from '@/hooks/usePalette';
 import { useWords } from '@/hooks/useWords';
-import { radius, space } from '@/theme';
+import { growth, radius, space } from '@/theme';
 
 const BUTTON_WIDTH = 96;
 const LONG_SWIPE = 200;
@@ -45,7 +45,7 @@ export function SwipeToDelete({ name, enabled, inOneSwipe, onDelete, onSwiped, c
           style={[styles.button, { backgroundColor: destructive }]}
         >
           <Icon name="trash" tone="white" />
-          <Text variant="tag" tone="white" maxFontSizeMultiplier={1.3}>
+          <Text variant="tag" tone="white" maxFontSizeMultiplier={growth.control}>
             {t.jobs.delete}
           </Text>
         </Touch>

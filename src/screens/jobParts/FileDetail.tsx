@@ -5,14 +5,11 @@ import { Card } from '@/components/Card';
 import { Copyable } from '@/components/Copyable';
 import { DetailPage } from '@/components/DetailPage';
 import { Hero } from '@/components/Hero';
-import { PathText } from '@/components/PathText';
-import { shortened } from '@/components/shortened';
 import { statusStyles } from '@/components/statusStyles';
-import { nameOf } from '@/engine';
+import { nameOf, parentOf } from '@/engine';
 import { useWords } from '@/hooks/useWords';
 import { printable } from '@/lang';
-import type { ScreenWords } from '@/lang/screens';
-import type { Note, Result } from '@/types';
+import type { Result } from '@/types';
 
 interface Props {
   result: Result;
@@ -26,7 +23,7 @@ interface Props {
 export function FileDetail({ result, status, meaning, parent, children }: Props) {
   const t = useWords();
   const { path } = result;
-  const name = printable(shortened(nameOf(path), 48));
+  const name = printable(nameOf(path));
   return (
     <DetailPage title={name} parent={parent}>
       <Hero
@@ -34,9 +31,7 @@ export function FileDetail({ result, status, meaning, parent, children }: Props)
         title={name}
         standing={{ ...statusStyles[result.status], text: status }}
       >
-        {path !== nameOf(path) && (
-          <PathText variant="caption" tone="quiet" centred path={printable(path)} />
-        )}
+        {path !== nameOf(path) && <Caption numberOfLines={1}>{printable(parentOf(path))}</Caption>}
       </Hero>
       <Caption>{meaning.replace(/^./, letter => letter.toUpperCase())}</Caption>
       {children}
@@ -51,6 +46,3 @@ export function FileDetail({ result, status, meaning, parent, children }: Props)
     </DetailPage>
   );
 }
-
-export const noteInWords = (note: Note, t: ScreenWords) =>
-  t.note('path' in note ? { ...note, path: shortened(note.path, 160) } : note);

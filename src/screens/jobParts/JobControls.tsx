@@ -6,7 +6,7 @@ import { Dialog } from '@/components/Overlay';
 import { isUnderWay } from '@/engine';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWords } from '@/hooks/useWords';
-import { cancelJob, checkReachable, pauseJob, resumeJob } from '@/store';
+import { cancelJob, checkReachable, pauseJob, resumeJob, selectStopping } from '@/store';
 import { space } from '@/theme';
 import type { Job } from '@/types';
 
@@ -42,9 +42,7 @@ function useStorageMissing(job: Job) {
 export function JobControls({ job }: { job: Job }) {
   const t = useWords();
   const dispatch = useAppDispatch();
-  const stopping = useAppSelector(state =>
-    job.state === 'running' ? state.session.stopping : null
-  );
+  const stopping = useAppSelector(state => selectStopping(state, job));
   const missing = useStorageMissing(job);
   const [asking, setAsking] = useState(false);
 
@@ -56,6 +54,7 @@ export function JobControls({ job }: { job: Job }) {
   };
   const resume: Choice = {
     ...(missing ? { label: t.job.pickAgain } : { label: t.action.resume, icon: 'play' }),
+    disabled: stopping !== null,
     onPress: () => dispatch(resumeJob(job.id))
   };
   function cancel() {
@@ -88,13 +87,17 @@ export function JobControls({ job }: { job: Job }) {
 }
 
 /** The next step after a job that needs other picks. */
-export function StartAgain({ at }: { at: Href }) {
+export function StartAgain({ at, prepare }: { at: Href; prepare?(): void }) {
   const t = useWords();
-  return <Button label={t.job.startAgain} onPress={() => router.dismissTo(at)} />;
+  function startAgain() {
+    prepare?.();
+    router.dismissTo(at);
+  }
+  return <Button label={t.job.startAgain} onPress={startAgain} />;
 }
 
 const styles = StyleSheet.create({
   // With large text, the two go one above the other.
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
-  half: { flexGrow: 1, minWidth: '47%' }
+  half: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' }
 });

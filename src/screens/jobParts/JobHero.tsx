@@ -1,36 +1,54 @@
+import { useState } from 'react';
 import { Linking } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Caption } from '@/components/Caption';
 import { Hero } from '@/components/Hero';
-import { titleOf } from '@/components/shortened';
 import { jobIcons, jobStyle } from '@/components/statusStyles';
 import { UnsavedBanner } from '@/components/UnsavedBanner';
-import { isFinished } from '@/engine';
+import { isFinished, outputOf } from '@/engine';
 import { useAppSelector } from '@/hooks/useStore';
+import { useWhen } from '@/hooks/useWhen';
 import { useWords } from '@/hooks/useWords';
 import { printable } from '@/lang';
 import { selectStopping } from '@/store';
 import type { Job } from '@/types';
+import { LabelDialog } from './LabelDialog';
 
-/** A job's name and standing, and what the user should know about the state that it is in. */
-export function JobHero({ job, subtitle }: { job: Job; subtitle: string }) {
+/** What a job that stopped early has left behind. */
+function Aftermath({ job }: { job: Job }) {
+  const { job: text } = useWords();
+  const { state, outputState } = job;
+  if (state !== 'cancelled' && state !== 'failed') return null;
+  if (!outputOf(job))
+    return state === 'cancelled' && <Banner kind="warning" text={text.cancelled} />;
+  const sound = outputState === 'untouched' || outputState === 'whole';
+  return <Banner kind={sound ? 'info' : 'warning'} text={text.output[outputState]} />;
+}
+
+/** A job's name, date and standing, and what the user should know about the state that it is in. */
+export function JobHero({ job, subtitle }: { job: Job; subtitle?: string }) {
   const t = useWords();
   const stopping = useAppSelector(state => selectStopping(state, job));
   const notificationsDenied = useAppSelector(state => state.session.notificationsDenied);
+  const when = useWhen(job.createdAt);
+  const [labelling, setLabelling] = useState(false);
   const { state, failure, pausedBy } = job;
   return (
     <>
       <Hero
         icon={jobIcons[job.type]}
-        title={titleOf(job, t)}
+        title={t.name(job)}
+        rename={{ label: t.label.edit, onPress: () => setLabelling(true) }}
         standing={{ ...jobStyle(job), text: t.headline(job, stopping) }}
       >
-        <Caption numberOfLines={2}>{printable(subtitle)}</Caption>
+        {job.label !== null && <Caption>{t.title(job)}</Caption>}
+        {!!subtitle && <Caption>{printable(subtitle)}</Caption>}
+        <Caption>{`${t.kindName(job)} · ${when}`}</Caption>
       </Hero>
       {failure && <Banner kind="failure" title={t.state.failed} text={t.failureAdvice(failure)} />}
       {pausedBy && <Banner kind="info" text={t.pausedBy[pausedBy]} />}
       {state === 'queued' && <Banner kind="info" text={t.job.queued} />}
-      {state === 'cancelled' && <Banner kind="warning" text={t.job.cancelled[job.type]} />}
+      <Aftermath job={job} />
       {notificationsDenied && !isFinished(job) && (
         <Banner
           kind="info"
@@ -39,6 +57,7 @@ export function JobHero({ job, subtitle }: { job: Job; subtitle: string }) {
         />
       )}
       <UnsavedBanner />
+      {labelling && <LabelDialog job={job} onDismiss={() => setLabelling(false)} />}
     </>
   );
 }

@@ -1,60 +1,29 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  ActivityIndicator,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  VirtualizedList,
-  type ListRenderItemInfo
-} from 'react-native';
+import { useCallback, useEffect } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
-import type { ScrollProps } from '@/components/DetailPage';
-import { layout } from '@/components/layout';
 import { usePalette } from '@/hooks/usePalette';
+import { useRoom } from '@/hooks/useRoom';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWords } from '@/hooks/useWords';
-import {
-  resultsClosed,
-  resultsOpened,
-  selectRows,
-  selectRowsLoading,
-  type Filter,
-  type Row,
-  type Rows
-} from '@/store';
+import { resultsClosed, resultsOpened, selectRows, selectRowsLoading, type Filter } from '@/store';
 import { size, space } from '@/theme';
 import type { Job } from '@/types';
+import { LongList, type ListParts } from './LongList';
 import { TreeRow, type StatusWord } from './TreeRow';
 
-interface Props {
+interface Props extends ListParts {
   job: Job;
   firstFilter: Filter;
   statusWord: StatusWord;
-  header: ReactNode;
-  empty?: ReactElement;
-  footer?: ReactElement;
-  scroll: ScrollProps;
 }
 
-const countOf = (rows: Rows | null) => rows?.length ?? 0;
-const rowAt = (rows: Rows, index: number) => rows.at(index);
-// By position, so that a new filter redraws the rows on screen instead of mounting others.
-const keyOf = (_: Row, index: number) => String(index);
-
-export function Tree({
-  job: { id },
-  firstFilter,
-  statusWord,
-  header,
-  empty,
-  footer,
-  scroll
-}: Props) {
+/** A job's results, by folder. */
+export function Tree({ job: { id }, firstFilter, statusWord, empty, ...parts }: Props) {
   const t = useWords();
   const dispatch = useAppDispatch();
   const { primary } = usePalette();
+  const { narrow } = useRoom();
   useFocusEffect(
     useCallback(
       () => void dispatch(resultsOpened({ jobId: id, filter: firstFilter })),
@@ -67,62 +36,38 @@ export function Tree({
   const rows = useAppSelector(state => (state.results.jobId === id ? selectRows(state) : null));
   const loading = useAppSelector(selectRowsLoading) || !rows;
   const damaged = useAppSelector(state => state.results.damaged);
+  const { filter, query } = useAppSelector(state => state.results.view);
 
-  const [headerHeight, setHeaderHeight] = useState(0);
-  const height = Math.round(size.target * Math.max(1, useWindowDimensions().fontScale * 0.8));
-  const count = countOf(rows);
-  const renderRow = ({ item, index }: ListRenderItemInfo<Row>) => (
-    <TreeRow
-      row={item}
-      jobId={id}
-      statusWord={statusWord}
-      height={height}
-      first={index === 0}
-      last={index === count - 1}
-    />
+  const spinner = (
+    <ActivityIndicator aria-label={t.results.loading} color={primary} style={styles.loading} />
   );
-
   return (
-    <VirtualizedList
-      {...scroll}
-      data={rows}
-      getItem={rowAt}
-      getItemCount={countOf}
-      getItemLayout={(_, index) => ({
-        index,
-        length: height,
-        offset: headerHeight + index * height
-      })}
-      keyExtractor={keyOf}
-      renderItem={renderRow}
-      windowSize={Platform.select({ web: 2, default: 3 })}
-      ListHeaderComponent={
-        <View
-          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
-          style={[layout.stack, styles.header]}
-        >
-          {header}
-          {damaged && <Banner kind="failure" text={t.failure({ kind: 'historyDamaged' })} />}
-        </View>
-      }
-      ListEmptyComponent={
-        loading ? (
-          <ActivityIndicator
-            aria-label={t.results.loading}
-            color={primary}
-            style={styles.loading}
+    <LongList
+      {...parts}
+      count={rows?.length ?? 0}
+      view={`${filter} ${query}`}
+      rowHeight={size.target}
+      renderRow={index =>
+        rows && (
+          <TreeRow
+            row={rows.at(index)}
+            jobId={id}
+            statusWord={statusWord}
+            narrow={narrow}
+            first={index === 0}
+            last={index === rows.length - 1}
           />
-        ) : damaged ? undefined : (
-          empty
         )
       }
-      ListFooterComponent={footer}
-      ListFooterComponentStyle={layout.afterList}
+      header={
+        <>
+          {parts.header}
+          {damaged && <Banner kind="failure" text={t.failure({ kind: 'historyDamaged' })} />}
+        </>
+      }
+      empty={loading ? spinner : damaged ? undefined : empty}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  header: { paddingBottom: space.s },
-  loading: { padding: space.xxl }
-});
+const styles = StyleSheet.create({ loading: { padding: space.xxl } });

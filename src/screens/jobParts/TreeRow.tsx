@@ -14,7 +14,7 @@ import { useWords } from '@/hooks/useWords';
 import { printable } from '@/lang';
 import type { ScreenWords } from '@/lang/screens';
 import { folderToggled, type Row } from '@/store';
-import { radius, size, space } from '@/theme';
+import { growth, radius, size, space } from '@/theme';
 import type { Status } from '@/types';
 
 /** By depth. The steps shrink and then stop, so that a deep name keeps room to be read. */
@@ -27,12 +27,13 @@ interface Props {
   row: Row;
   jobId: string;
   statusWord: StatusWord;
-  height: number;
+  /** There is no room for a name and its status side by side. */
+  narrow: boolean;
   first: boolean;
   last: boolean;
 }
 
-function Line({ row, jobId, statusWord, height, first, last }: Props) {
+function Line({ row, jobId, statusWord, narrow, first, last }: Props) {
   const t = useWords();
   const dispatch = useAppDispatch();
   const palette = usePalette();
@@ -43,7 +44,17 @@ function Line({ row, jobId, statusWord, height, first, last }: Props) {
   const moved =
     !folder && row.sameContentAs !== null && t.note({ kind: 'moved', path: row.sameContentAs });
   const indent = INDENTS[Math.min(row.depth, INDENTS.length - 1)];
-  const paddingLeft = space.m + indent + (folder ? 0 : CHEVRON + space.s);
+  const paddingLeft = space.m + (narrow ? indent / 3 : indent + (folder ? 0 : CHEVRON + space.s));
+  const statusBelow = narrow && !folder;
+  const tag = (
+    <Text
+      variant={folder ? 'label' : 'tag'}
+      tone={folder ? 'quiet' : look.tone}
+      maxFontSizeMultiplier={growth.control}
+    >
+      {folder ? t.format.number(row.count) : status}
+    </Text>
+  );
 
   // One flat shape for both kinds: opening a folder redraws every row below it.
   return (
@@ -63,25 +74,24 @@ function Line({ row, jobId, statusWord, height, first, last }: Props) {
         styles.row,
         first && styles.first,
         last && styles.last,
-        { height, paddingLeft, backgroundColor: palette.card }
+        { paddingLeft, backgroundColor: palette.card }
       ]}
     >
       {folder && <Icon name={row.open ? 'chevron-down' : 'chevron-forward'} size={CHEVRON} />}
-      <Icon
-        name={folder ? 'folder' : look.icon}
-        tone={folder ? 'primary' : look.mark}
-        size={size.mediumIcon}
-      />
-      <Name variant={folder ? 'strong' : 'prose'} name={name} style={layout.fill} />
-      <Text
-        variant={folder ? 'label' : 'tag'}
-        tone={folder ? 'quiet' : look.tone}
-        maxFontSizeMultiplier={1.3}
-      >
-        {folder ? t.format.number(row.count) : status}
-      </Text>
+      {!(folder && narrow) && (
+        <Icon
+          name={folder ? 'folder' : look.icon}
+          tone={folder ? 'primary' : look.mark}
+          size={size.mediumIcon}
+        />
+      )}
+      <View style={layout.fill}>
+        <Name variant={folder ? 'strong' : 'prose'} name={row.name} />
+        {moved && <Name variant="tiny" tone="quiet" name={moved} />}
+        {statusBelow && tag}
+      </View>
+      {!statusBelow && tag}
       {folder && <View style={[styles.dot, { backgroundColor: palette[look.mark] }]} />}
-      {moved && <Name variant="tiny" tone="quiet" name={moved} style={styles.secondLine} />}
     </Touch>
   );
 }
@@ -96,13 +106,11 @@ export const TreeRow = memo(
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
     columnGap: space.s,
+    paddingVertical: 6,
     paddingRight: space.l
   },
-  secondLine: { width: '100%', paddingLeft: size.mediumIcon + space.s },
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   dot: { width: size.dot, height: size.dot, borderRadius: radius.pill }

@@ -86,13 +86,6 @@ export function Settings() {
         </Row>
       </Group>
       <Group>
-        <ActionRow
-          icon="duplicate-outline"
-          label={t.extend.title}
-          onPress={() => router.navigate('/extend')}
-        />
-      </Group>
-      <Group>
         {PAGES.map(([page, icon]) => (
           <ActionRow
             key={page}

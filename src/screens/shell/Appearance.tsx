@@ -11,6 +11,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { Platform, useColorScheme } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PaletteContext } from '@/hooks/usePalette';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectLanguage } from '@/store';
@@ -55,7 +56,8 @@ export function Appearance({ children }: { children: ReactNode }) {
       <ThemeProvider value={navigationThemes[scheme]}>
         <StatusBar style={ink} />
         {Platform.OS === 'android' && <NavigationBar style={ink} />}
-        {children}
+        {/* In a browser, the router's own provider always says that nothing is covered. */}
+        <SafeAreaProvider>{children}</SafeAreaProvider>
       </ThemeProvider>
     </PaletteContext>
   );

@@ -1,22 +1,35 @@
 import { useIsFocused } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { usePalette } from '@/hooks/usePalette';
 import { useWords } from '@/hooks/useWords';
-import { radius, space } from '@/theme';
+import { radius, size, space } from '@/theme';
 import { tabs } from './tabs';
 
+/** What the longest label takes at the normal text size. */
+const LABEL_WIDTH = 78;
+
 /** Android's navigation bar, drawn for the browser. */
-function Bar({ state, navigateToTab, insets }: BottomTabBarProps) {
+function Bar({ state, navigateToTab }: BottomTabBarProps) {
   const t = useWords();
   const { card, tint } = usePalette();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const tabWidth = Math.min(useWindowDimensions().width - left - right, size.column) / tabs.length;
   return (
-    <View style={{ backgroundColor: card, paddingBottom: insets.bottom }}>
+    <View
+      style={{
+        backgroundColor: card,
+        paddingBottom: bottom,
+        paddingLeft: left,
+        paddingRight: right
+      }}
+    >
       <View role="tablist" style={[layout.column, styles.bar]}>
         {tabs.map(({ route, word, icon }, index) => {
           const chosen = index === state.index;
@@ -31,7 +44,11 @@ function Bar({ state, navigateToTab, insets }: BottomTabBarProps) {
               <View style={[styles.indicator, chosen && { backgroundColor: tint }]}>
                 <Icon name={icon} tone={chosen ? 'primary' : 'quiet'} />
               </View>
-              <Text variant={chosen ? 'tag' : 'label'} tone={chosen ? 'text' : 'quiet'}>
+              <Text
+                variant={chosen ? 'tag' : 'label'}
+                tone={chosen ? 'text' : 'quiet'}
+                maxFontSizeMultiplier={tabWidth / LABEL_WIDTH}
+              >
                 {t.tabs[word]}
               </Text>
             </Touch>
