@@ -15,6 +15,6 @@ module.exports = {
     ]
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!@exodus/bytes|crypto-es|p-limit|yocto-queue|quick-lru)'
+    '/node_modules/(?!@exodus/bytes|crypto-es|p-limit|yocto-queue|quick-lru|saxen)'
   ]
 };

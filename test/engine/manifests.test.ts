@@ -81,10 +81,12 @@ describe('malformed lines', () => {
   test.each([
     ['xyz bad', /line 4 is not a checksum line/],
     [`${HASH.slice(1)}  short`, /line 4 is not a checksum line/],
-    [`SHA3-256 (x) = ${HASH}`, /line 4 is not a checksum line/],
+    [`SHA3-256 (x) = ${HASH}`, /line 4 .* only in SHA-3/],
+    [`FOO (x) = ${HASH}`, /line 4 is not a checksum line/],
+    [`MD5 (x) = ${HASH}`, /line 4 has no valid/],
     [`\\${HASH}  a\\qb`, /line 4 has a backslash escape/],
     [`${HASH}  `, /line 4 has a checksum but no file name/],
-    [`${HASH.slice(32)}  x`, /line 4 looks like MD5/],
+    [`${HASH.slice(8)}  x`, /line 4 .* only in SHA-224/],
     [Buffer.from(`${HASH}  été`, 'latin1'), /line 4 is not UTF-8/]
   ])('%s is an error that names its line, and the rest is compared', async (line, message) => {
     const job = await compare(Buffer.concat([Buffer.from(CLEAN), Buffer.from(line)]));
@@ -124,6 +126,34 @@ describe('duplicates', () => {
     expect(job.counts).toEqual(counts({ match: 2500 }));
     expect(job.notices.at(-1)).toEqual({ kind: 'moreConflicts', side: 'left', count: 2480 });
   });
+});
+
+test('a long manifest gives the same entries in any order', async () => {
+  const names = ['a', 'a.txt', 'a/b', 'a b', 'é', 'Ａ', '📷', 'a\u0001'];
+  const files = Object.fromEntries(
+    Array.from({ length: 24_000 }, (_, at) => [`${at >> 3}/${names[at % 8]}`, String(at)])
+  );
+  const lines = manifestOf({ ...files, ...manyFiles(3000) }).split(/^/m);
+  const job = await compare([...lines].sort().join(''), lines.join(''));
+  expect(job.counts).toEqual(counts({ match: 27_000 }));
+  const written = job.results.map(({ leftHash, path }) => `${leftHash}  ${path}\n`);
+  expect(written.join('')).toBe(lines.join(''));
+});
+
+test('thousands of lines for one path keep their order', async () => {
+  const repeats = Array.from({ length: 9000 }, (_, at) => `${sha256(String(at))}  notes.txt\n`);
+  const job = await compare(repeats.join('') + CLEAN);
+  expect(job.counts).toEqual(counts({ match: 3 }));
+  expect(job.notices[0].lines).toEqual([1, 2]);
+});
+
+test('findings stored by version 1.0 keep their words', () => {
+  const notice = { kind: 'badLine', side: 'left', line: 4, problem: 'MD5' };
+  const failure = { kind: 'notAManifest', name: 'a', problem: 'SHA-1' };
+  for (const language of [words.en, words.fr]) {
+    expect(language.notice(notice)).toMatch(/4 .* MD5, .* SHA-256\.$/);
+    expect(language.failure(failure)).toMatch(/SHA-1.* SHA-256 \(a\)\.$/);
+  }
 });
 
 describe('near misses keep their status and name the cause', () => {
@@ -166,10 +196,9 @@ describe('refusals', () => {
     ['', /No line has/],
     ['# incomplete: job 1 has not finished\n', /did not finish/],
     ['# only a comment\n', /No line has/],
-    [`${HASH}\n`, /no file name/],
-    [linesAs((hash, path) => `${hash.slice(32)}  ${path}\n`), /look like MD5/],
-    [linesAs((hash, path) => `SHA1 (${path}) = ${hash.slice(24)}\n`), /look like SHA-1/],
-    [linesAs((hash, path) => `${hash}${hash}  ${path}\n`), /look like SHA-512/],
+    [`${HASH}\n`, /no file name.*Check one file/],
+    [noise(5000), /not UTF-8.*Check one file/],
+    [manifestOf(manyFiles(2000)).replaceAll('\n', '\r'), /CR alone/],
     [CLEAN.replaceAll('\n', '\r'), /CR alone/],
     [Buffer.from(CLEAN, 'utf16le'), /not UTF-8/]
   ])('not a manifest %#', async (content, cause) => {

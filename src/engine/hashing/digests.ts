@@ -1,5 +1,5 @@
+import { xxh64BigInt } from '@pacote/xxhash';
 import { MD5Algo, SHA1Algo, SHA256Algo, SHA512Algo, WordArray, type Hasher } from 'crypto-es';
-import { h64 } from 'xxhashjs';
 import type { HashAlgorithm } from '@/types';
 
 /** A hash in the making, in plain JavaScript. */
@@ -16,11 +16,11 @@ const fromCryptoEs = (hasher: Hasher): RunningDigest => ({
 });
 
 function xxh64(): RunningDigest {
-  const hasher = h64(0);
+  // The faster `xxh64` keeps only 32 bits of the length, so it is wrong from 4 GiB on.
+  const hasher = xxh64BigInt();
   return {
-    // Given anything but an ArrayBuffer, xxhashjs asks for Node's Buffer.
     update: bytes => void hasher.update(new Uint8Array(bytes).buffer),
-    finish: () => hasher.digest().toString(16).padStart(16, '0')
+    finish: () => hasher.digest('hex')
   };
 }
 

@@ -1,4 +1,5 @@
-import type { LineEnding, LineProblem, ManifestEntry, OtherAlgorithm } from '@/types';
+import type { LineEnding, LineProblem, ManifestEntry } from '@/types';
+import { algorithmNamed } from './checksum';
 
 /** Starts the comment that ends a manifest which lacks files. `sha256sum -c` passes over it. */
 export const INCOMPLETE_MARK = '# incomplete:';
@@ -22,50 +23,41 @@ export function formatLine(hash: string, path: string): string {
   return `\\${hash}  ${path.replace(/[\\\n\r]/g, character => ESCAPES[character])}`;
 }
 
-// Nearly every line has this form, and a test without captures costs half as much on Hermes.
-const PLAIN = /^[0-9a-f]{64} [ *][^\r\0]+$/;
-const HASH_FIRST = /^\s*(\\?)([0-9a-fA-F]{32,128})( [ *]|[ \t]|$)([^]*)$/;
-const TAG = /^\s*(\\?)([\w-]{3,12}) ?\(/;
-const TAGGED_HASH = /\) ?= ?([0-9a-fA-F]{32,128})\s*$/;
-const SHA256_TAG = /^SHA(2-|-)?256$/i;
-const SECOND_LINE = /\r(\\?[0-9a-fA-F]{64}|\\?SHA)/;
-
-const ALGORITHM_BY_LENGTH: Record<number, OtherAlgorithm | undefined> = {
-  32: 'MD5',
-  40: 'SHA-1',
-  56: 'SHA-224',
-  96: 'SHA-384',
-  128: 'SHA-512'
-};
-
-/** Reads a line in GNU, BSD or OpenSSL form. The path is as written, with any leading `./`. */
-export function parseLine(line: string): ManifestEntry | LineProblem {
-  if (PLAIN.test(line)) {
-    return { hash: line.slice(0, 64), path: line.slice(66), binaryFlag: line[65] === '*' };
-  }
-  if (line.includes('\0')) return 'encoding';
-  if (SECOND_LINE.test(line)) return 'carriageReturns';
-
-  const plain = HASH_FIRST.exec(line);
-  if (plain) return entryOf(plain[2], plain[4], plain[1] !== '', plain[3] === ' *');
-
-  const tag = TAG.exec(line);
-  const end = tag && TAGGED_HASH.exec(line);
-  // SHA3-256 and BLAKE2s have 64 digits too, so the tag decides.
-  if (!tag || !end || (end[1].length === 64 && !SHA256_TAG.test(tag[2]))) return 'malformed';
-  return entryOf(end[1], line.slice(tag[0].length, end.index), tag[1] !== '', false);
+export interface ChecksumLine extends ManifestEntry {
+  /** The algorithm that the line itself names, as `algorithmNamed` gives it. */
+  algorithm?: string;
 }
 
-function entryOf(
+const HASH_FIRST = /^\s*(\\?)(?:(XXH3)_)?([0-9a-fA-F]{16,128})( [ *]| \?([\w-]+)\*|[ \t]|$)([^]*)$/;
+const TAGGED = /^\s*(\\?)([\w/-]{2,20}) {0,6}\(([^]*)\) ?= ?([0-9a-zA-Z]{8,256})\s*$/;
+const SHORT_HASH_FIRST = /^(?!\d{8})[0-9a-fA-F]{8} [ *]/;
+const SECOND_LINE = /\r\\?([0-9a-fA-F]{16}|SHA|MD5|XXH)/;
+
+/** Reads a line in GNU, BSD or OpenSSL form. The path is as written, with any leading `./`. */
+export function parseLine(line: string): ChecksumLine | LineProblem {
+  if (line.includes('\0')) return 'encoding';
+  if (line.includes('\r') && SECOND_LINE.test(line)) return 'carriageReturns';
+
+  const plain = HASH_FIRST.exec(line);
+  if (plain) return lineOf(plain[1], plain[2] ?? plain[5], plain[3], plain[6], plain[4] === ' *');
+
+  const tagged = TAGGED.exec(line);
+  if (tagged) return lineOf(tagged[1], tagged[2], tagged[4], tagged[3], false);
+  return SHORT_HASH_FIRST.test(line) ? 'shortChecksum' : 'malformed';
+}
+
+function lineOf(
+  escapeMark: string,
+  tag: string | undefined,
   hash: string,
   name: string,
-  escaped: boolean,
   binaryFlag: boolean
-): ManifestEntry | LineProblem {
-  if (hash.length !== 64) return ALGORITHM_BY_LENGTH[hash.length] ?? 'malformed';
+): ChecksumLine | LineProblem {
+  const algorithm = tag && algorithmNamed(tag);
+  if (tag && !algorithm) return 'malformed';
   if (name === '') return 'noName';
-  const path = escaped ? unescapeName(name) : name;
-  return path === null ? 'badEscape' : { hash: hash.toLowerCase(), path, binaryFlag };
+  const path = escapeMark ? unescapeName(name) : name;
+  return path === null ? 'badEscape' : { hash: hash.toLowerCase(), path, binaryFlag, algorithm };
 }
 
 function unescapeName(name: string): string | null {

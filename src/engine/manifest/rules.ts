@@ -6,6 +6,11 @@ export const MANIFEST_NOTICE_BLOCKS: Record<ManifestNotice['kind'], boolean> = {
   conflict: true,
   moreConflicts: true,
   incompleteManifest: true,
+  uncheckedAlgorithm: true,
+  nestedLists: true,
+  maybeOtherAlgorithm: true,
+  maybeExtraColumn: true,
+  maybeNotTheBag: true,
   duplicate: false,
   moreDuplicates: false,
   signatureUnchecked: false,
@@ -15,6 +20,10 @@ export const MANIFEST_NOTICE_BLOCKS: Record<ManifestNotice['kind'], boolean> = {
 export const MANIFEST_FAILURE_RESUMES: Record<ManifestFailure['kind'], boolean> = {
   flawedManifest: true,
   notAManifest: false,
+  otherAlgorithm: false,
+  noCommonAlgorithm: false,
+  notPlainSha256: false,
+  notAChecksum: false,
   lineTooLong: false,
   prefixCollision: false
 };

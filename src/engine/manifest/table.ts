@@ -1,139 +1,166 @@
 import { isOwnSortKey, sortKey } from '../util/paths';
-import { BLOCK_SIZE, mergeBlocks, type Cursor } from '../util/sorting';
+import { BLOCK_SIZE, sortRows, type Cursor, type Pause } from '../util/sorting';
+import { compact } from './textBlocks';
 
 export interface Row {
   key: string;
   path: string;
-  hash: string;
+  /** One `Checksum`, or several with commas between them. */
+  checksums: string;
   line: number;
+  size: number | null;
 }
 
-/** Rows packed into two strings, at under half the memory that objects would take. */
+/** The text of many rows, at under half the memory that a string for each would take. */
 interface Block {
   paths: string;
-  hashes: string;
-  lines: Uint32Array;
+  checksums: string;
   /** Whether each path is its own sort key. */
   plain: boolean;
 }
 
-/** Null leaves every path as it is. */
-type Rewrite = ((path: string) => string) | null;
+// A row is six numbers: its block, where its path and its checksums lie there, and its line.
+const BLOCK = 0;
+const PATH_START = 1;
+const PATH_END = 2;
+const SUMS_START = 3;
+const SUMS_END = 4;
+const LINE = 5;
+const ROW_WIDTH = 6;
 
-// The parser lets no NUL into a path.
-const SEPARATOR = '\0';
-const HASH_LENGTH = 64;
+const CARRIAGE_RETURN = 13;
 
-/** Hermes keeps decoded text at two bytes a character. `replace` rebuilds ASCII at one. */
-const compact = (text: string) => ` ${text}`.replace(' ', '');
-
-function pack(paths: string[], hashes: string[], lines: ArrayLike<number>): Block {
-  const joined = compact(paths.join(SEPARATOR));
-  return {
-    paths: joined,
-    hashes: compact(hashes.join('')),
-    lines: new Uint32Array(lines),
-    plain: isOwnSortKey(joined)
-  };
-}
-
-/** Reads blocks one after another, and lets go of each once it is read. */
-function unpack(blocks: (Block | undefined)[]): Cursor<Row> {
-  let blockIndex = 0;
-  let row = 0;
-  let offset = 0;
-
-  return () => {
-    const block = blocks[blockIndex];
-    if (block === undefined) return undefined;
-
-    const end = block.paths.indexOf(SEPARATOR, offset);
-    const path = block.paths.slice(offset, end < 0 ? undefined : end);
-    const hash = block.hashes.slice(row * HASH_LENGTH, (row + 1) * HASH_LENGTH);
-    const line = block.lines[row++];
-    offset = end + 1;
-    if (end < 0) {
-      blocks[blockIndex++] = undefined;
-      row = 0;
-    }
-    return { key: block.plain ? path : sortKey(path), path, hash, line };
-  };
-}
-
-/** A manifest's entries, in any order going in and in path order coming out. */
+/** A list's entries, in any order going in and in path order coming out. */
 export class ManifestTable {
   size = 0;
   private blocks: Block[] = [];
-  /** Sorted blocks, grouped where each follows the last. A sorted manifest is one group. */
-  private groups: Block[][] = [];
-  private readonly paths = new Array<string>(BLOCK_SIZE).fill('');
-  private readonly hashes = new Array<string>(BLOCK_SIZE).fill('');
-  private readonly lines = new Uint32Array(BLOCK_SIZE);
-  private unpacked = 0;
+  private cells = new Uint32Array(BLOCK_SIZE * ROW_WIDTH);
+  /** Ends at the last row that has a size. */
+  private sizes: (number | null)[] = [];
+  private order: Uint32Array | null = null;
+  private open = { paths: [] as string[], checksums: [] as string[], pathsEnd: 0, sumsEnd: 0 };
 
-  add(path: string, hash: string, line: number): void {
-    const at = this.unpacked++;
-    this.paths[at] = path;
-    this.hashes[at] = hash;
-    this.lines[at] = line;
-    this.size++;
-    if (this.unpacked === BLOCK_SIZE) this.closeBlock();
-  }
-
-  closeBlock(): void {
-    const { paths, hashes, lines, unpacked: end } = this;
-    if (end > 0)
-      this.blocks.push(pack(paths.slice(0, end), hashes.slice(0, end), lines.subarray(0, end)));
-    this.unpacked = 0;
-  }
-
-  anyPathHas(text: string): boolean {
-    return this.blocks.some(block => block.paths.includes(text));
-  }
-
-  /** Gives every path its final form and sorts by it, awaiting `between` after each block. */
-  async sort(rewrite: Rewrite, between: () => Promise<void>): Promise<void> {
-    let lastKey: string | undefined;
-    for (const block of this.blocks) {
-      const keys = sortBlock(block, rewrite);
-      if (lastKey === undefined || keys[0] < lastKey) this.groups.push([]);
-      this.groups[this.groups.length - 1].push(block);
-      lastKey = keys[keys.length - 1];
-      await between();
+  add(path: string, checksums: string, line: number, size: number | null): void {
+    const { open, sizes } = this;
+    if (size !== null) {
+      while (sizes.length < this.size) sizes.push(null);
+      sizes.push(size);
     }
-    this.blocks = [];
+    const cells = this.makeRoom(1);
+    const at = this.size++ * ROW_WIDTH;
+    cells[at + BLOCK] = this.blocks.length;
+    cells[at + PATH_START] = open.pathsEnd;
+    cells[at + PATH_END] = open.pathsEnd += path.length;
+    cells[at + SUMS_START] = open.sumsEnd;
+    cells[at + SUMS_END] = open.sumsEnd += checksums.length;
+    cells[at + LINE] = line;
+    open.checksums.push(checksums);
+    if (open.paths.push(path) === BLOCK_SIZE) this.closeBlock();
   }
 
-  /** In path order; rows of one path come in line order. */
+  /**
+   * Takes ASCII lines that are each a hash of `digits`, two characters, a path and a line end.
+   * The text itself becomes the block, so no line is cut out of it. Returns the number of lines.
+   */
+  addPlainLines(text: string, digits: number, firstLine: number): number {
+    this.closeBlock();
+    const block = this.blocks.push({ paths: text, checksums: text, plain: true }) - 1;
+    const cells = this.makeRoom(Math.ceil(text.length / digits));
+    let line = firstLine;
+    for (let start = 0, at = this.size * ROW_WIDTH; start < text.length; at += ROW_WIDTH) {
+      const end = text.indexOf('\n', start + digits);
+      cells[at + BLOCK] = block;
+      cells[at + PATH_START] = start + digits + 2;
+      cells[at + PATH_END] = text.charCodeAt(end - 1) === CARRIAGE_RETURN ? end - 1 : end;
+      cells[at + SUMS_START] = start;
+      cells[at + SUMS_END] = start + digits;
+      cells[at + LINE] = line++;
+      start = end + 1;
+    }
+    this.size += line - firstLine;
+    return line - firstLine;
+  }
+
+  /** Call it after the last `add`, before anything below. */
+  closeBlock(): void {
+    const { open } = this;
+    if (open.paths.length === 0) return;
+    const paths = compact(open.paths.join(''));
+    const checksums = compact(open.checksums.join(''));
+    this.blocks.push({ paths, checksums, plain: isOwnSortKey(paths) });
+    this.open = { paths: [], checksums: [], pathsEnd: 0, sumsEnd: 0 };
+  }
+
+  /** Also looks in what `dropStart` has dropped. */
+  async anyPathHas(text: string, pause: Pause): Promise<boolean> {
+    for (const block of this.blocks) {
+      if (block.paths.includes(text)) return true;
+      await pause();
+    }
+    return false;
+  }
+
+  pathOf(row: number): string {
+    const { cells } = this;
+    const at = row * ROW_WIDTH;
+    return this.blocks[cells[at + BLOCK]].paths.slice(cells[at + PATH_START], cells[at + PATH_END]);
+  }
+
+  dropStart(row: number, length: number): void {
+    this.cells[row * ROW_WIDTH + PATH_START] += length;
+  }
+
+  async turnBackslashes(pause: Pause): Promise<void> {
+    for (const block of this.blocks) {
+      const paths = block.paths.split('\\').join('/');
+      if (block.checksums === block.paths) block.checksums = paths;
+      block.paths = paths;
+      await pause();
+    }
+  }
+
+  async sort(pause: Pause): Promise<void> {
+    const { blocks, cells } = this;
+    const keyOf = (row: number) =>
+      blocks[cells[row * ROW_WIDTH + BLOCK]].plain ? this.pathOf(row) : sortKey(this.pathOf(row));
+    this.order = await sortRows(this.size, keyOf, pause);
+  }
+
+  /** In path order once sorted; rows of one path come in line order. */
   rows(): Cursor<Row> {
-    return mergeBlocks(this.groups.map(group => unpack([...group])));
+    const { blocks, cells, sizes, order, size } = this;
+    let taken = 0;
+    return () => {
+      if (taken === size) return undefined;
+      const row = order ? order[taken++] : taken++;
+      const at = row * ROW_WIDTH;
+      const block = blocks[cells[at + BLOCK]];
+      const path = block.paths.slice(cells[at + PATH_START], cells[at + PATH_END]);
+      return {
+        key: block.plain ? path : sortKey(path),
+        path,
+        checksums: block.checksums.slice(cells[at + SUMS_START], cells[at + SUMS_END]),
+        line: cells[at + LINE],
+        size: row < sizes.length ? sizes[row] : null
+      };
+    };
   }
 
   /** Frees the rows, except for cursors that still need them. */
   release(): void {
-    this.groups = [];
+    this.blocks = [];
+    this.cells = new Uint32Array(0);
+    this.sizes = [];
+    this.order = null;
   }
-}
 
-/** Rewrites and sorts a block in place, and returns its keys in order. */
-function sortBlock(block: Block, rewrite: Rewrite): string[] {
-  const written = block.paths.split(SEPARATOR);
-  const paths = rewrite ? written.map(rewrite) : written;
-  const keys = block.plain ? paths : paths.map(sortKey);
-  if (keys.every((key, at) => at === 0 || keys[at - 1] <= key)) {
-    if (rewrite) block.paths = paths.join(SEPARATOR);
-    return keys;
+  private makeRoom(rows: number): Uint32Array {
+    const needed = (this.size + rows) * ROW_WIDTH;
+    if (needed > this.cells.length) {
+      const larger = new Uint32Array(needed * 2);
+      larger.set(this.cells);
+      this.cells = larger;
+    }
+    return this.cells;
   }
-  // Each key carries its row as a last character, since Hermes sorts far faster with no comparator.
-  const order = keys
-    .map((key, at) => key + SEPARATOR + String.fromCharCode(at))
-    .sort()
-    .map(key => key.charCodeAt(key.length - 1));
-  const sorted = pack(
-    order.map(at => paths[at]),
-    order.map(at => block.hashes.slice(at * HASH_LENGTH, (at + 1) * HASH_LENGTH)),
-    order.map(at => block.lines[at])
-  );
-  Object.assign(block, sorted);
-  return order.map(at => keys[at]);
 }

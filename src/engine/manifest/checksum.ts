@@ -1,0 +1,106 @@
+import QuickLRU from 'quick-lru';
+import type { HashAlgorithm } from '@/types';
+import { algorithmOf } from '../core/algorithms';
+
+/**
+ * What a list says of a file's content: a hash in lower-case hex, or else a word that is shorter
+ * than any hash. The word is a `ListCause`, or the name of an algorithm that is not checked.
+ */
+export type Checksum = string;
+
+export const STRONGEST_FIRST: HashAlgorithm[] = ['SHA-512', 'SHA-256', 'SHA-1', 'MD5', 'XXH64'];
+
+/** XXH64 with its bytes reversed. */
+export const XXH64_REVERSED = 'XXH64_LE';
+
+/** How tools spell each algorithm, in lower case and without punctuation. */
+const SPELLINGS = Object.entries({
+  'SHA-256': /^sha2?256$/,
+  'SHA-512': /^sha2?512$/,
+  'SHA-1': /^sha1$/,
+  MD5: /^md5$/,
+  XXH64: /^xxh(ash)?64(be)?$/,
+  [XXH64_REVERSED]: /^xxh(ash)?64le$/,
+  XXH32: /^xxh(ash)?32(le)?$/,
+  XXH3: /^xxh(ash)?3(64)?(le)?$/,
+  XXH128: /^xxh(ash)?3?128(le)?$/,
+  'SHA-224': /^sha2?224$/,
+  'SHA-384': /^sha2?384$/,
+  'SHA-512/224': /^sha2?512t?224$/,
+  'SHA-512/256': /^sha2?512t?256$/,
+  'SHA-3': /^(sha3|shake|keccak)(\d{3})?$/,
+  BLAKE2: /^(b2|blake2[bs]?p?\d{0,3})$/,
+  BLAKE3: /^(b3|blake3)$/,
+  CRC32: /^crc(32[bc]?)?$/,
+  CRC64: /^crc64$/,
+  MD2: /^md2$/,
+  MD4: /^md4$/,
+  RIPEMD: /^(rmd|ripemd)\d{3}$/,
+  Whirlpool: /^whirlpool$/,
+  Tiger: /^(tiger|tth)$/,
+  GOST: /^(gost|streebog)\d{0,5}(cryptopro)?$/,
+  Skein: /^skein\d{3,4}$/,
+  Snefru: /^snefru\d{3}$/,
+  'EDON-R': /^edonr\d{3}$/,
+  'HAS-160': /^has160$/,
+  SM3: /^sm3$/,
+  ED2K: /^ed2k$/,
+  AICH: /^aich$/,
+  BTIH: /^btih$/,
+  C4: /^c4(id)?$/
+});
+
+// A list repeats its few labels on every line.
+const byLabel = new QuickLRU<string, string>({ maxSize: 100 });
+
+/** The algorithm that a tag, column heading or file extension names, checked or not. */
+export function algorithmNamed(label: string): string | undefined {
+  let name = byLabel.get(label);
+  if (name === undefined) {
+    const bare = label.toLowerCase().replace(/[\s_/-]/g, '');
+    name = SPELLINGS.find(([, spelling]) => spelling.test(bare))?.[0] ?? '';
+    byLabel.set(label, name);
+  }
+  return name || undefined;
+}
+
+// Only where tools put it: `Card B3.txt` and `blake3-sources.txt` name no algorithm.
+const IN_FILE_NAME = [
+  /^(?:tag)?manifest-([\w-]+)\.txt$/i,
+  /(?:^|\.)([\w-]+)sums?(?:\.(?:txt|asc))?$/i,
+  /\.([\w-]{4,})\.txt$/i,
+  /\.([\w-]+)$/
+];
+
+/** The algorithm that a file's name gives to hashes of so many digits. */
+export function algorithmOfFile(name: string, digits: number): string | undefined {
+  // xxhsum's lists have one name for every width.
+  if (digits === 32 && /\.xxh(ash)?$|^xxhsums?(\.txt)?$/i.test(name)) return 'XXH128';
+  return IN_FILE_NAME.map(form => algorithmNamed(form.exec(name)?.[1] ?? '')).find(Boolean);
+}
+
+const CHECKED = new Set<string>([...STRONGEST_FIRST, XXH64_REVERSED]);
+const UNCHECKED_BY_DIGITS: Record<number, string | undefined> = {
+  8: 'CRC32',
+  56: 'SHA-224',
+  96: 'SHA-384'
+};
+const HEX = /^[0-9a-f]+$/;
+
+export const isChecked = (algorithm: string) => CHECKED.has(algorithm);
+
+/** Null if the text is no checksum of that algorithm or, with none named, of any. */
+export function checksumOf(text: string, algorithm?: string): Checksum | null {
+  if (algorithm !== undefined && !CHECKED.has(algorithm)) return algorithm;
+  let hash = text;
+  if (!HEX.test(hash) && !HEX.test((hash = text.toLowerCase()))) return null;
+  const found = algorithmOf(hash);
+  if (algorithm === undefined) return found ? hash : (UNCHECKED_BY_DIGITS[hash.length] ?? null);
+  if (algorithm === XXH64_REVERSED && found === 'XXH64')
+    return (hash.match(/../g) ?? []).reverse().join('');
+  return found === algorithm ? hash : null;
+}
+
+/** Whether text of an unknown form has something in it that looks like a hash. */
+export const holdsHash = (text: string) =>
+  /\b(?!\d+\b)([0-9a-f]{16}|[0-9a-f]{32}|[0-9a-f]{40}|[0-9a-f]{64}|[0-9a-f]{128})\b/i.test(text);

@@ -1,0 +1,116 @@
+import type { LineProblem } from '@/types';
+import { algorithmOf } from '../../core/algorithms';
+import { algorithmNamed, algorithmOfFile, checksumOf, isChecked } from '../checksum';
+import { INCOMPLETE_MARK, parseLine, UNPROVEN_MARK } from '../line';
+import type { ChecksumList } from '../list';
+import { isRemark, lineByLine, type Format, type ListReader, type Opening } from './reader';
+
+// Nearly every block, or else nearly every line, has this form, and needs no other look.
+const PLAIN_BLOCKS = new Map(
+  [16, 32, 40, 64, 128].map(digits => [
+    digits,
+    new RegExp(`^(?:[0-9a-f]{${digits}} [ *][ -~]+\r?\n)+$`)
+  ])
+);
+const PLAIN_LINE = /^[0-9a-f]{64} [ *][^\r]+$/;
+
+const SECTION_HEADING = /^[#;][#;\s]*([\w/-]+?)(?: ?(?:checksums?|hash(?:es)?|sums?))?:?$/i;
+
+// shasum's U and ^ modes, a number, a second tab or quotes. Each could also be part of a name.
+const MAYBE_EXTRA_COLUMN = /^\w+( [U^]| \d+ |\s+\d+( [ *]|\t)|\s+\S[^\t]*\t|\s+")/;
+
+export const isChecksumLine = (line: string) => typeof parseLine(line) !== 'string';
+
+/** Reads GNU, BSD and OpenSSL lines, with the comments and the signature around them. */
+export class LineReader {
+  /** An unchecked algorithm that the file's name or a heading gives to lines without a tag. */
+  unchecked: string | undefined;
+  private inSignature = false;
+
+  constructor(
+    { fileName, content }: Opening,
+    private readonly list: ChecksumList,
+    private readonly decodePath?: (written: string) => string
+  ) {
+    this.declare(algorithmOfFile(fileName, content[0]?.indexOf(' ')));
+  }
+
+  readonly read = (line: string): void => {
+    const { list, unchecked, decodePath } = this;
+    if (!unchecked && !decodePath && PLAIN_LINE.test(line))
+      return list.add(line.slice(66), [line.slice(0, 64)]);
+    const parsed = parseLine(line);
+    if (typeof parsed === 'string') return this.readOther(line, parsed);
+    const { hash, path, algorithm = unchecked } = parsed;
+    const checksum = !algorithm && algorithmOf(hash) ? hash : checksumOf(hash, algorithm);
+    if (checksum === null) return list.addBadLine(algorithm ? 'badChecksum' : 'malformed', line);
+    if (line[0] !== hash[0] && line.trimStart()[0] === '\\') list.keepsBackslashes = true;
+    list.add(decodePath ? decodePath(path) : path, [checksum]);
+  };
+
+  private declare(algorithm: string | undefined): void {
+    // Among those that are checked the length decides, since files get misnamed.
+    if (algorithm) this.unchecked = isChecked(algorithm) ? undefined : algorithm;
+  }
+
+  private readOther(line: string, problem: LineProblem): void {
+    // With carriage returns alone, a leading comment would swallow the checksums after it.
+    if (problem === 'carriageReturns' || !this.takeAsRemark(line.trim()))
+      this.list.addBadLine(problem, line);
+  }
+
+  private takeAsRemark(line: string): boolean {
+    const { list } = this;
+    if (line === '-----BEGIN PGP SIGNED MESSAGE-----') {
+      list.signed = true;
+    } else if (list.signed && /^-----(BEGIN|END) PGP SIGNATURE-----$/.test(line)) {
+      this.inSignature = line.includes('BEGIN');
+    } else if (line.startsWith(INCOMPLETE_MARK)) {
+      list.incomplete = true;
+    } else if (line === UNPROVEN_MARK) {
+      list.unproven = true;
+    } else if (isRemark(line)) {
+      const heading = SECTION_HEADING.exec(line)?.[1];
+      // `# B2` is more likely a card than BLAKE2.
+      if (heading && heading.length > 2) this.declare(algorithmNamed(heading));
+    } else {
+      return this.inSignature || (list.signed && line.startsWith('Hash: '));
+    }
+    return true;
+  }
+}
+
+/** The format of any file that has no other. */
+export function checksumLines(opening: Opening, list: ChecksumList): ListReader {
+  const lines = new LineReader(opening, list);
+  const { read } = lineByLine(list, lines.read);
+  const first = opening.content.filter(isChecksumLine);
+  if (first.length > 0 && first.every(line => MAYBE_EXTRA_COLUMN.test(line)))
+    list.ifUnmatched = 'maybeExtraColumn';
+  list.plain = true;
+  return {
+    lineEnd: '\n',
+    read(block) {
+      if (block === null || lines.unchecked) return read(block);
+      const digits = block.indexOf(' ');
+      if (PLAIN_BLOCKS.get(digits)?.test(block)) list.addPlainLines(block, digits);
+      else read(block);
+    }
+  };
+}
+
+/** `sha256sum -z`, which escapes nothing. */
+export const nulEndedLines: Format = (opening, list) => {
+  const { text } = opening;
+  const end = text.indexOf('\0');
+  if (end < 0 || !isChecksumLine(text.slice(0, end))) return null;
+  // An ordinary manifest that was damaged has NULs too: in a run, or after its first line.
+  const later = text.slice(0, end).split('\n').slice(1);
+  if (text[end + 1] === '\0' || later.some(line => line === '' || isChecksumLine(line)))
+    return null;
+  const next = text.slice(end + 1).split('\0', 1)[0];
+  if (next !== '' && (!isChecksumLine(next) || !text.includes('\0', end + 1))) return null;
+  list.plain = true;
+  list.keepsBackslashes = true;
+  return lineByLine(list, new LineReader(opening, list).read, '\0');
+};

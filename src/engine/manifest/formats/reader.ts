@@ -1,0 +1,68 @@
+import type { ChecksumList } from '../list';
+import type { TextBlock } from '../textBlocks';
+
+export const OPENING_LINES = 100;
+
+/** How a file starts, which decides its format. */
+export interface Opening {
+  /** Without its folders. */
+  fileName: string;
+  text: string;
+  /** The first lines, without their ends. */
+  lines: string[];
+  /** Those of them that are neither blank nor comments. */
+  content: string[];
+}
+
+/** Adds what it reads to a list. */
+export interface ListReader {
+  /** The character after which the file may be cut into blocks. */
+  lineEnd: string;
+  /** Set once the rest of the file is of no use. */
+  stopped?: boolean;
+  read(block: TextBlock): void;
+  end?(): void;
+}
+
+/** Gives a reader if the file is in this format. */
+export type Format = (opening: Opening, list: ChecksumList) => ListReader | null;
+
+export const isRemark = (line: string) => /^\s*([#;]|$)/.test(line);
+
+/** A number of bytes, only where nothing about it is in doubt. */
+export const sizeOf = (text = '') => (/^\d{1,15}$/.test(text) ? Number(text) : null);
+
+function withoutReturns(line: string): string {
+  let end = line.length;
+  while (line[end - 1] === '\r') end--;
+  return line.slice(0, end);
+}
+
+export function linesOf(block: string, lineEnd = '\n'): string[] {
+  const lines = block.split(lineEnd);
+  if (block.endsWith(lineEnd)) lines.pop();
+  return lineEnd === '\n' && block.includes('\r') ? lines.map(withoutReturns) : lines;
+}
+
+/** A reader that takes one line at a time, with `list.line` at its number. */
+export const lineByLine = (
+  list: ChecksumList,
+  readLine: (line: string) => void,
+  lineEnd = '\n'
+): ListReader => ({
+  lineEnd,
+  read(block) {
+    if (block === null) {
+      list.line++;
+      return list.addBadLine('encoding', null);
+    }
+    linesOf(block, lineEnd).forEach(line => {
+      list.line++;
+      readLine(line);
+    });
+  }
+});
+
+/** For a format with no header, which one odd line should neither make nor break. */
+export const mostMatch = (lines: string[], form: RegExp) =>
+  lines.filter(line => form.test(line)).length > lines.length / 2;

@@ -1,0 +1,84 @@
+import { verdictOf } from '@/engine';
+import { manyFiles } from '../support/bytes';
+import { counts, statusesOf } from '../support/jobs';
+import { ascHash, ascList, classicList, each, TREE } from '../support/listForms';
+import { compareList, openList } from '../support/listJobs';
+
+const MD5 = '<md5>d41d8cd98f00b204e9800998ecf8427e</md5>';
+const hashOf = (path, content = MD5) => `<hash><file>${path}</file>${content}</hash>\n`;
+
+test('a failed action never matches, whatever else its entry holds', async () => {
+  const hashes = each({ a: '' }, file =>
+    ascHash(file, 'failed').replace('</hash>', `${MD5}</hash>`)
+  );
+  for (const other of [{ a: '' }, ascList(`${hashes}\n`)]) {
+    const { results } = await compareList(ascList(hashes), other);
+    expect(results).toMatchObject([
+      { status: 'error', leftHash: null, note: { cause: 'failedInList' } }
+    ]);
+  }
+});
+
+test('an entry with only a size, or a 32-bit hash, proves nothing', async () => {
+  const weak = hashOf('c', '<xxhash>0046947589</xxhash>');
+  const list = classicList(hashOf('a') + hashOf('b', '<size>0</size><null/>') + weak);
+  const job = await compareList(list, { a: '', b: '', c: '' });
+  expect(statusesOf(job.results)).toEqual({ a: 'match', b: 'error', c: 'error' });
+  expect((await compareList(classicList(weak))).message).toMatch(/XXH32 checksums/);
+});
+
+test('an ASC list leaves out its own folder and what its patterns name', async () => {
+  const list = ascList(
+    each(TREE, ascHash),
+    '<ignore><pattern>*.txt</pattern><pattern>/Proxy/</pattern></ignore>'
+  );
+  const unlisted = {
+    'ascmhl/chain.xml': '',
+    'Clips/log.txt': '',
+    'Proxy/a': '',
+    'Clips/Proxy/a': ''
+  };
+  const job = await compareList(list, { ...TREE, ...unlisted });
+  expect(job.counts).toEqual(counts({ match: 4, rightOnly: 1 }));
+});
+
+test('a list that refers to others says so', async () => {
+  const references =
+    '<references><hashlistreference><path>A/ascmhl/1.mhl</path></hashlistreference></references>';
+  const job = await compareList(ascList(each(TREE, ascHash), '', references));
+  expect(job.message).toMatch(/lists of their own/);
+  expect(verdictOf(job)).toBe('inconclusive');
+});
+
+test('XML escapes are read, and declared entities are not expanded', async () => {
+  const hashes = ['a&amp;lt;&#233;&#x1F4F7;', '<![CDATA[b&amp;]]>', 'c<!-- -->d', '&name;'];
+  const list = classicList(hashes.map(path => hashOf(path)).join(''));
+  const { entries, notices } = await openList(
+    list.replace('?>', '?><!DOCTYPE hashlist [<!ENTITY name "e">]>')
+  );
+  expect(entries.map(({ path }) => path)).toEqual(['a&lt;é📷', 'b&amp;', 'cd']);
+  expect(notices).toEqual([{ kind: 'badLine', side: 'left', line: 7, problem: 'entity' }]);
+});
+
+test('a list that is cut anywhere is never whole', async () => {
+  const list = ascList(each(TREE, ascHash)).trimEnd();
+  for (let end = 0; end < list.length; end++) {
+    const { failure, notices } = await openList(list.slice(0, end));
+    if (!failure) expect(notices).toMatchObject([{ problem: 'brokenXml' }]);
+  }
+});
+
+test('a bad hash far into a list is named by its line, and a list may be one long line', async () => {
+  const list = ascList(each(manyFiles(2000), ascHash) + hashOf('z', '<md5>xyz</md5>'));
+  expect((await openList(list)).notices).toMatchObject([{ line: 8005, problem: 'badChecksum' }]);
+  expect((await openList(list.replaceAll('\n', ''))).entries).toHaveLength(2000);
+});
+
+test.each([
+  ['a name', hashOf('n'.repeat(70_000)), { kind: 'lineTooLong' }],
+  ['a comment', `<!--${'>'.repeat(1e6)}`, { kind: 'lineTooLong' }],
+  ['an entry', hashOf('a', MD5.repeat(50_000)), { problem: 'brokenXml' }],
+  ['nesting', '<a>'.repeat(1e5), { problem: 'brokenXml' }]
+])('%s without end is refused', async (_, content, failure) => {
+  expect(await openList(classicList(content))).toMatchObject({ failure });
+});
