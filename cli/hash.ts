@@ -1,24 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { accessSync, constants, lstatSync } from 'node:fs';
-import { dirname } from 'node:path';
-import {
-  hashCounts,
-  hashOutput,
-  hashStatusOf,
-  JobError,
-  newJob,
-  protectBase,
-  saveManifest,
-  wholeLog,
-  type Host
-} from '@/engine';
+import { hashCounts, hashStatusOf, JobError, newJob, wholeLog } from '@/engine';
 import { words } from '@/lang';
 import type { HashJob } from '@/types';
-import { filtersFrom, withFilterOptions, type FilterOptions } from './filters';
-import { atPath, inspect, openHost, refTo, runInTerminal } from './host';
-import { STANDARD_OUTPUT } from './node/storage';
+import { pages, runInTerminal } from './host';
+import { filtersFrom, withFilterOptions, type FilterOptions } from './options';
+import { destinationAt, refuseUnlessWhole } from './outputs';
+import { inspect, refTo } from './paths';
 import type { Subcommand } from './subcommand';
-import { EXIT, print, Refusal, warn } from './terminal';
+import { EXIT, Refusal, warn } from './terminal';
 
 interface Options extends FilterOptions {
   output?: string;
@@ -27,18 +16,7 @@ interface Options extends FilterOptions {
   crlf?: boolean;
 }
 
-const exists = (path: string) =>
-  atPath(path, () => lstatSync(path, { throwIfNoEntry: false })) !== undefined;
-
-function checkOutput(path: string, force = false): void {
-  if (path === '') throw new Refusal('the output needs a file name');
-  atPath(dirname(path), folder => accessSync(folder, constants.W_OK));
-  if (!exists(path) && !path.endsWith('/')) return;
-  if (!inspect(path).isFile()) throw new Refusal(`${path}: not a regular file`);
-  if (!force) throw new Refusal(`${path} already exists. Use --force to replace it.`);
-}
-
-async function warnOfResults(job: HashJob, { pages }: Host): Promise<void> {
+async function warnOfResults(job: HashJob): Promise<void> {
   const { skipped, gone } = hashCounts(job);
   if (skipped + gone > 0) {
     for await (const results of wholeLog(pages, job.log)) {
@@ -52,45 +30,27 @@ async function warnOfResults(job: HashJob, { pages }: Host): Promise<void> {
 }
 
 async function hash(folder: string, values: Options): Promise<number> {
-  const path = values.output === '-' ? undefined : values.output;
   if (!inspect(folder).isDirectory()) throw new Refusal(`${folder}: not a folder`);
   if (values.extend !== undefined && inspect(values.extend).isDirectory()) {
     throw new Refusal(`${values.extend}: a folder, not a manifest`);
   }
-  if (path !== undefined) checkOutput(path, values.force);
-
-  const host = await openHost({ cached: true });
+  const destination = destinationAt(values.output ?? '-', values.force);
   const started: HashJob = newJob(randomUUID(), {
     type: 'hash',
     source: refTo(folder),
-    output: refTo(path ?? STANDARD_OUTPUT),
+    output: destination.file,
     base: values.extend === undefined ? null : refTo(values.extend),
     lineEnding: values.crlf ? 'CRLF' : 'LF',
     ...filtersFrom(values)
   });
-  await protectBase(hashOutput(started), host.storage);
-  const job = await runInTerminal(started, host);
+  const job = await runInTerminal(started, { cached: true, destination });
   if (job.failure) throw new JobError(job.failure);
 
-  const noFiles = `no files found in ${folder}`;
-  const ending = job.state === 'completed' ? 'completed' : 'cancelled';
-  if (path === undefined) {
-    await print(hashOutput(job).text(ending, host.pages));
-  } else if ((ending === 'cancelled' || job.filesDone === 0) && exists(path)) {
-    // The mount point of a drive that is not there is an empty folder.
-    throw new Refusal(`${ending === 'cancelled' ? ending : noFiles}. ${path} is unchanged.`);
-  } else {
-    // Again, since the file may have appeared while the folder was read.
-    checkOutput(path, values.force);
-    await saveManifest(hashOutput(job), ending, host);
-  }
-
-  await warnOfResults(job, host);
-  if (ending === 'cancelled') throw new Refusal('cancelled. The manifest is partial.');
+  await warnOfResults(job);
+  refuseUnlessWhole(job, destination);
   const { skipped, gone } = hashCounts(job);
   if (skipped > 0)
     throw new Refusal(`the manifest is incomplete: ${words.en.verdict.skipped(skipped)}.`);
-  if (job.filesDone === 0) warn(`${noFiles}, so the manifest is empty.`);
   return gone > 0 ? EXIT.differences : EXIT.clean;
 }
 

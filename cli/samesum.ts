@@ -5,9 +5,9 @@ import { words } from '@/lang';
 import { version } from '../package.json';
 import { compareCommand } from './compare';
 import { hashCommand } from './hash';
-import { closeHost } from './host';
-import { codeOf } from './node/faults';
-import { EXIT, print, Refusal, warn } from './terminal';
+import { stopThreads } from './host';
+import { hasReaderLeft } from './node/writers';
+import { EXIT, messagesShown, print, Refusal, warn } from './terminal';
 
 const EXIT_STATUS = `
 Exit status:
@@ -52,13 +52,13 @@ const problemOf = ({ message }: CommanderError) =>
 
 function reportError(error: Error): number {
   // A reader that has had enough, such as `head`, needs no message.
-  if (codeOf(error) !== 'EPIPE')
+  if (!hasReaderLeft())
     warn(error instanceof JobError ? words.en.failure(error.failure) : error.message);
   return EXIT.error;
 }
 
 void main(process.argv.slice(2))
   .catch(reportError)
-  .finally(closeHost)
-  // The worker threads would keep the process alive. The empty write waits for earlier ones.
-  .then(status => process.stderr.write('', () => process.exit(status)));
+  .finally(stopThreads)
+  .finally(messagesShown)
+  .then(status => process.exit(status));

@@ -2,23 +2,54 @@ import { isatty } from 'node:tty';
 import type { TextChunks } from '@/engine';
 import { printable, words } from '@/lang';
 import type { Activity, Progress } from '@/types';
+import { interruptible } from './node/signals';
+import { standardWriter } from './node/writers';
 
 export const EXIT = { clean: 0, differences: 1, error: 2 };
 
 /** Ends the command with one line and `EXIT.error`. */
 export class Refusal extends Error {}
 
-export const warn = (message: string) =>
-  void process.stderr.write(`samesum: ${printable(message)}\n`);
+let messages: Promise<unknown> | undefined;
+
+/** A message that cannot be shown is lost, and changes nothing else. */
+function show(text: string): void {
+  if (!messages) process.stderr.on('error', () => {});
+  messages = new Promise(resolve => process.stderr.write(text, resolve));
+}
+
+export const messagesShown = async () => messages;
+
+export const warn = (message: string) => show(`samesum: ${printable(message)}\n`);
+
+/** Gives `write` the text, cut short with `lastLine` at a Ctrl-C. Resolves with whether it was whole. */
+export async function untilInterrupted(
+  text: TextChunks,
+  lastLine: string,
+  write: (text: TextChunks) => Promise<void>
+): Promise<boolean> {
+  let [interrupted, whole] = [false, true];
+  async function* chunks(): AsyncGenerator<string> {
+    for await (const chunk of text) {
+      whole = !interrupted;
+      if (!whole) return yield lastLine;
+      yield chunk;
+    }
+  }
+  await interruptible({ cancel: () => (interrupted = true) }, () => write(chunks()));
+  return whole;
+}
 
 export async function print(text: TextChunks): Promise<void> {
-  // The write's callback gets the same error.
-  process.stdout.on('error', () => {});
-  for await (const chunk of text) {
-    await new Promise<void>((resolve, reject) => {
-      process.stdout.write(chunk, error => (error ? reject(error) : resolve()));
-    });
-  }
+  const writer = standardWriter();
+  const whole = await untilInterrupted(
+    text,
+    '\nCancelled: this report is cut short.\n',
+    async chunks => {
+      for await (const chunk of chunks) await writer.write(Buffer.from(chunk));
+    }
+  );
+  if (!whole) throw new Refusal('cancelled. The report is cut short.');
 }
 
 const CLEAR_LINE = '\r\x1b[K';
@@ -35,9 +66,9 @@ export function showProgress(progress: Progress, activity: Activity): void {
     activity.secondsLeft !== null && `${format.duration(activity.secondsLeft * 1000)} left`,
     activity.currentPath && printable(activity.currentPath)
   ];
-  process.stderr.write(CLEAR_LINE + unwrapped(parts.filter(Boolean).join('  ')));
+  show(CLEAR_LINE + unwrapped(parts.filter(Boolean).join('  ')));
 }
 
 export function clearProgress(): void {
-  if (isatty(2)) process.stderr.write(CLEAR_LINE);
+  if (isatty(2)) show(CLEAR_LINE);
 }

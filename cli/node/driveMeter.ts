@@ -1,5 +1,5 @@
 import { fdatasyncSync, fstatSync, readSync } from 'node:fs';
-import { codeOf } from './faults';
+import { codeOf, isFull } from './faults';
 import type { Kernel } from './kernel';
 
 /** The bits of a device number that are zero for tmpfs and other volumes with no disk. */
@@ -23,8 +23,8 @@ export class DriveMeter {
     try {
       fdatasyncSync(this.descriptor);
     } catch (error) {
-      // Read-only file systems refuse it. These three mean that the file never reached the drive.
-      if (['EIO', 'ENOSPC', 'EDQUOT'].includes(codeOf(error) ?? '')) throw error;
+      // Read-only file systems refuse it. These errors mean that the file never reached the drive.
+      if (codeOf(error) === 'EIO' || isFull(error)) throw error;
     }
   }
 

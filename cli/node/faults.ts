@@ -9,7 +9,8 @@ export function reasonOf(error: unknown): SkipReason {
   return code === 'EACCES' || code === 'EPERM' ? 'permission' : 'unreadable';
 }
 
+export const isFull = (error: unknown) => codeOf(error) === 'ENOSPC' || codeOf(error) === 'EDQUOT';
+
 export function rethrow(error: Error): never {
-  const full = codeOf(error) === 'ENOSPC' || codeOf(error) === 'EDQUOT';
-  throw new StorageError(full ? 'full' : reasonOf(error), error.message);
+  throw new StorageError(isFull(error) ? 'full' : reasonOf(error), error.message);
 }

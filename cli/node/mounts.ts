@@ -3,6 +3,7 @@ import { basename, dirname, posix, sep } from 'node:path';
 import type { Description } from '@/engine';
 
 const MOUNT_TABLE = '/proc/self/mountinfo';
+const LABELS = '/dev/disk/by-label';
 
 interface Mount {
   /** `major:minor`, equal for all mounts of one file system. */
@@ -45,6 +46,18 @@ function deviceOf({ volume, source }: Mount): string | undefined {
   }
 }
 
+function labelOf(source: string): string | undefined {
+  try {
+    const device = realpathSync(source);
+    const link = readdirSync(LABELS).find(name => realpathSync(`${LABELS}/${name}`) === device);
+    return link && decodeURIComponent(link.replaceAll('\\x', '%'));
+  } catch {
+    return undefined;
+  }
+}
+
+const realPath = (path: string) => realpathSync.native(path).split(sep).join('/');
+
 /** Where paths really are, from Linux's table of mounts. Other systems give only the real path. */
 export class Mounts {
   private readonly mounts = existsSync(MOUNT_TABLE)
@@ -53,12 +66,8 @@ export class Mounts {
   private readonly devices = new Map<Mount, string | undefined>();
 
   locate(path: string): Pick<Description, 'device' | 'place'> {
-    const real = realpathSync.native(path).split(sep).join('/');
-    // Of two mounts at one point, the later hides the earlier.
-    const mount = this.mounts
-      .filter(({ point }) => holds(point, real))
-      .sort((a, b) => a.point.length - b.point.length)
-      .at(-1);
+    const real = realPath(path);
+    const mount = this.mountOf(real);
     if (!mount) return { place: real };
     if (!this.devices.has(mount)) this.devices.set(mount, deviceOf(mount));
 
@@ -71,5 +80,21 @@ export class Mounts {
       device: this.devices.get(mount),
       place: posix.join(widest.point, posix.relative(widest.root, inner))
     };
+  }
+
+  /** Such as "EOS_DIGITAL (/dev/sdb1)", or "nas:/photos". */
+  volumeName(path: string): string | undefined {
+    const source = this.mountOf(realPath(path))?.source;
+    if (!source || !/[/:]/.test(source)) return undefined;
+    const label = labelOf(source);
+    return label ? `${label} (${source})` : source;
+  }
+
+  /** Of two mounts at one point, the later hides the earlier. */
+  private mountOf(real: string): Mount | undefined {
+    return this.mounts
+      .filter(({ point }) => holds(point, real))
+      .sort((a, b) => a.point.length - b.point.length)
+      .at(-1);
   }
 }

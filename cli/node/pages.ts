@@ -1,20 +1,20 @@
-import { deserialize, serialize } from 'node:v8';
 import type { PageStore } from '@/engine';
 import type { Result } from '@/types';
+import { packPage, unpackPage } from './packedPage';
 
 /** Later pages are packed outside the JavaScript heap, which a million results would fill. */
-const UNPACKED_PAGES = 200;
+const UNPACKED_PAGES = 120;
 
-/** The result log of the command's one job. It ends with the process. */
+/** Result logs that end with the process. */
 export function memoryPages(): PageStore {
-  const pages: (Result[] | Buffer | undefined)[] = [];
+  const pages = new Map<string, Result[] | Buffer>();
   return {
-    put(_, page, results) {
-      pages[page] = page < UNPACKED_PAGES ? results : serialize(results);
+    put(logId, page, results) {
+      pages.set(`${page} ${logId}`, page < UNPACKED_PAGES ? results : packPage(results));
     },
-    async get(_, page) {
-      const held = pages[page] ?? null;
-      return Buffer.isBuffer(held) ? (deserialize(held) as Result[]) : held;
+    async get(logId, page) {
+      const held = pages.get(`${page} ${logId}`) ?? null;
+      return Buffer.isBuffer(held) ? unpackPage(held) : held;
     },
     flush: async () => 0
   };

@@ -1,39 +1,14 @@
 import { fstatSync, statSync } from 'node:fs';
-import { open, realpath, rename, rm, stat } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
 import type { Description, Storage, Writer } from '@/engine';
 import { rethrow } from './faults';
 import { list } from './listing';
 import { Mounts } from './mounts';
 import { read } from './reader';
 import type { Threads } from './threads';
+import { fileWriter, standardWriter } from './writers';
 
 /** A URI for standard output, which the shell may have pointed into the folder being hashed. */
 export const STANDARD_OUTPUT = '\0stdout';
-
-/** Writes beside the file and renames, so the file is only ever the old one or the whole new one. */
-async function write(path: string): Promise<Writer> {
-  const target = await realpath(path).catch(() => path);
-  const draft = join(dirname(target), `.samesum-${process.pid}-${Date.now()}.tmp`);
-  const mode = (await stat(target).catch(() => null))?.mode;
-  const file = await open(draft, 'wx', mode).catch(rethrow);
-  return {
-    write: bytes => file.writeFile(bytes).catch(rethrow),
-    async commit() {
-      await file.sync().catch(rethrow);
-      await file.close().catch(rethrow);
-      await rename(draft, target).catch(rethrow);
-      // This makes the rename last. Windows and some file systems cannot sync a folder.
-      await open(dirname(target))
-        .then(folder => folder.sync().finally(() => folder.close()))
-        .catch(() => {});
-    },
-    async abort() {
-      await file.close().catch(() => {});
-      await rm(draft).catch(() => {});
-    }
-  };
-}
 
 /** Null if nothing is there. Inode numbers can be too large for a float. */
 function identityOf(path: string): string | null {
@@ -46,18 +21,19 @@ function identityOf(path: string): string | null {
 
 async function describe(path: string, mounts: Mounts): Promise<Description> {
   const found = path === STANDARD_OUTPUT ? fstatSync(1) : statSync(path);
-  const description = {
+  const drive = String(found.dev);
+  // A pipe, or a file that is open and deleted, is in no folder.
+  const placed =
+    path !== STANDARD_OUTPUT && (found.isDirectory() || (found.isFile() && found.nlink > 0));
+  const { device = drive, place } = placed ? mounts.locate(path) : {};
+  return {
     size: found.isFile() ? found.size : null,
     modified: found.mtimeMs,
-    drive: String(found.dev),
-    id: identityOf(path) ?? undefined
+    drive,
+    device,
+    id: identityOf(path) ?? undefined,
+    place
   };
-  try {
-    return { ...description, ...mounts.locate(path) };
-  } catch {
-    // A pipe is in no folder.
-    return description;
-  }
 }
 
 async function same(path: string, other: string): Promise<boolean> {
@@ -71,7 +47,7 @@ export function nodeStorage(threads: Threads, cached: boolean): Storage {
   return {
     list: folder => list(folder, threads).catch(rethrow),
     read: path => read(path, cached).catch(rethrow),
-    write,
+    write: async path => (path === STANDARD_OUTPUT ? standardWriter() : fileWriter(path)),
     describe: path => describe(path, mounts).catch(rethrow),
     same: (path, other) => same(path, other).catch(rethrow)
   };

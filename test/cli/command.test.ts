@@ -25,7 +25,7 @@ test.each([
   [['hash', folder, '-o', folder, '--force'], /not a regular file/],
   [['hash', folder, '-o', clean], /already exists/],
   [['hash', folder, '--extend', clean, '-o', clean, '--force'], /never changed/],
-  [['hash', realFolder(), '-o', clean, '--force'], /no files found/],
+  [['hash', realFolder(), '-o', clean, '--force'], /Nothing to hash/],
   [
     ['compare', realFile(manifestOf({ a: '', 'sel/a': '' })), folder, '--strip-prefix=sel'],
     /cannot be stripped/

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { linkSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 import { CHUNK_BYTES, EMPTY_HASHES, HEAD_BYTES } from '@/engine';
-import { refTo } from '../../cli/host';
+import { refTo } from '../../cli/paths';
 import { nodeHasher } from '../../cli/node/hasher';
 import { nodeStorage } from '../../cli/node/storage';
 import { noise, sha256 } from '../support/bytes';

@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
@@ -48,3 +48,12 @@ export async function digestsOf(hasher, files, algorithm) {
   batch.close();
   return digests;
 }
+
+/** Runs a line of bash in which `samesum` is the command. */
+export function inShell(line, cwd) {
+  const command = `samesum() { '${process.execPath}' '${join(BUILT, 'samesum.js')}' "$@"; }`;
+  return spawnSync('bash', ['-c', `${command}; ${line}`], { cwd, encoding: 'utf8' });
+}
+
+export const startSamesum = (args, options = {}) =>
+  spawn(process.execPath, [join(BUILT, 'samesum.js'), ...args], options);

@@ -45,8 +45,8 @@ function mount(command, ...args) {
 
 export const bindMount = folder => mount('mount', '--bind', folder);
 
-export function memoryDrive(files = {}) {
-  const root = mount('mount', '-t', 'tmpfs', 'none');
+export function memoryDrive(files = {}, size = '16m') {
+  const root = mount('mount', '-t', 'tmpfs', '-o', `size=${size}`, 'none');
   cpSync(realFolder(files), root, { recursive: true });
   return root;
 }

@@ -15,3 +15,17 @@ export const filtersFrom = ({ hidden, ignoreSystem = false }: FilterOptions): Fi
   includeHidden: hidden,
   ignoreSystem
 });
+
+export interface ReportOptions {
+  json?: boolean;
+  label?: string;
+  cached?: boolean;
+}
+
+export const withCachedOption = (command: Command) =>
+  command.option('--cached', 'Allow reads from the system’s cache, which can hide damage');
+
+export const withReportOptions = (command: Command) =>
+  withCachedOption(command)
+    .option('--json', 'Print JSON instead of the text report')
+    .option('--label <text>', 'Name the job in its report');
