@@ -8,6 +8,8 @@ import { layout } from './layout';
 import { Text } from './Text';
 
 const CONFIRMATION_MS = 2000;
+/** Two groups of a hash still fit across the smallest phone. */
+const MONO_GROWTH = 1.8;
 
 interface Props {
   label: string;
@@ -36,7 +38,9 @@ export function Copyable({ label, spoken, value, shown }: Props) {
           onPress={async () => setCopied(await setStringAsync(value))}
         />
       </View>
-      <Text variant="mono">{shown}</Text>
+      <Text variant="mono" maxFontSizeMultiplier={MONO_GROWTH}>
+        {shown}
+      </Text>
     </View>
   );
 }

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/usePalette';
+import { useRoom } from '@/hooks/useRoom';
 import { useScreenStyle } from '@/hooks/useScreenStyle';
 import { useWords } from '@/hooks/useWords';
 import { size, space } from '@/theme';
@@ -32,6 +33,8 @@ export type ScrollProps = Pick<
 interface Props {
   /** Shown in the top bar once the hero has scrolled away. */
   title: string;
+  /** Shown there in place of a title that would have to be cut. */
+  verdict?: string;
   /** Takes the place of the floating buttons and the title. */
   topBar?: ReactNode;
   /** Where Close leads, even if a reload has emptied the stack below this page. */
@@ -44,10 +47,11 @@ interface Props {
 }
 
 /** A page over the tabs, with floating buttons at the top and its actions at the bottom. */
-export function DetailPage({ title, topBar, parent, action, footer, children }: Props) {
+export function DetailPage({ title, verdict, topBar, parent, action, footer, children }: Props) {
   const t = useWords();
   const { screen } = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const fits = title.length <= (useRoom().narrow ? 26 : 44);
   const [scrolled, setScrolled] = useState(false);
   const scroll = useMemo<ScrollProps>(
     () => ({
@@ -79,7 +83,7 @@ export function DetailPage({ title, topBar, parent, action, footer, children }: 
               <View style={layout.fill} aria-hidden>
                 {scrolled && (
                   <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.2} centred>
-                    {title}
+                    {fits ? title : (verdict ?? title)}
                   </Text>
                 )}
               </View>

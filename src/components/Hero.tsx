@@ -9,8 +9,8 @@ import { layout } from './layout';
 import { Name } from './Name';
 import { Text } from './Text';
 
-/** About three lines on a phone. */
-const LONG_TITLE = 70;
+/** In letters: about three lines. */
+const LONG_TITLE = { narrow: 36, wide: 70 };
 
 interface Standing {
   icon: IconName;
@@ -48,7 +48,7 @@ interface Props {
 export function Hero({ icon, title, standing, rename, children }: Props) {
   const { card, hairline } = usePalette();
   const { short, narrow } = useRoom();
-  const long = title.length > LONG_TITLE;
+  const long = title.length > LONG_TITLE[narrow ? 'narrow' : 'wide'];
   // A title is never cut, so where it could push the verdict off the screen, the verdict leads.
   const badgeLeads = short || long;
   const badge = standing && <Badge {...standing} />;

@@ -24,8 +24,9 @@ function Overlay({
   title,
   unsaved,
   onDismiss,
+  buttons,
   children
-}: OverlayProps & { shape: 'dialog' | 'sheet' }) {
+}: OverlayProps & { shape: 'dialog' | 'sheet'; buttons: ReactNode }) {
   const { scrim, screen, hairline } = usePalette();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
@@ -53,6 +54,7 @@ function Overlay({
           ]}
         >
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[layout.stack, styles.content]}
           >
@@ -61,6 +63,7 @@ function Overlay({
             </Text>
             {children}
           </ScrollView>
+          <View style={styles.buttons}>{buttons}</View>
         </View>
         <Pressable
           aria-hidden
@@ -92,14 +95,8 @@ export function Dialog({
 }: DialogProps) {
   const t = useWords();
   const firstLook = destructive ? 'destructive' : 'primary';
-  return (
-    <Overlay shape="dialog" {...overlay}>
-      {body !== undefined && (
-        <Text variant="prose" tone="quiet" centred style={styles.body}>
-          {body}
-        </Text>
-      )}
-      {children}
+  const buttons = (
+    <>
       {actions.map((action, index) => (
         <Button key={action.label} {...action} look={index === 0 ? firstLook : 'plain'} />
       ))}
@@ -108,6 +105,16 @@ export function Dialog({
         look="plain"
         onPress={overlay.onDismiss}
       />
+    </>
+  );
+  return (
+    <Overlay shape="dialog" buttons={buttons} {...overlay}>
+      {body !== undefined && (
+        <Text variant="prose" tone="quiet" centred style={styles.body}>
+          {body}
+        </Text>
+      )}
+      {children}
     </Overlay>
   );
 }
@@ -118,8 +125,9 @@ interface SheetProps extends OverlayProps {
 
 export function Sheet({ options, children, ...overlay }: SheetProps) {
   const t = useWords();
+  const cancel = <Button label={t.common.cancel} look="plain" onPress={overlay.onDismiss} />;
   return (
-    <Overlay shape="sheet" {...overlay}>
+    <Overlay shape="sheet" buttons={cancel} {...overlay}>
       <Group>
         {options.map(option => (
           <ActionRow
@@ -134,7 +142,6 @@ export function Sheet({ options, children, ...overlay }: SheetProps) {
         ))}
       </Group>
       {children}
-      <Button label={t.common.cancel} look="plain" onPress={overlay.onDismiss} />
     </Overlay>
   );
 }
@@ -151,6 +158,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet
   },
-  content: { padding: space.gutter, paddingTop: space.xl },
+  content: { paddingHorizontal: space.gutter, paddingTop: space.xl, paddingBottom: space.xs },
+  buttons: { gap: space.s, padding: space.gutter, paddingTop: space.s },
   body: { marginBottom: space.s }
 });

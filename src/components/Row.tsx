@@ -47,11 +47,13 @@ export function Row({
 const spoken = ({ label, hint }: RowProps) => (hint ? `${label}, ${hint}` : label);
 
 export function ActionRow({ onPress, ...row }: RowProps & { onPress(): void }) {
+  const { narrow } = useRoom();
+  const leadsOn = !row.tone && !narrow;
   return (
     <Touch aria-label={spoken(row)} onPress={() => onPress()}>
-      <View style={styles.withEnd}>
+      <View style={leadsOn && styles.withEnd}>
         <Row {...row} />
-        {!row.tone && <Icon name="chevron-forward" size={size.smallIcon} />}
+        {leadsOn && <Icon name="chevron-forward" size={size.smallIcon} />}
       </View>
     </Touch>
   );

@@ -1,3 +1,4 @@
+import { mkdirSync } from 'node:fs';
 import { manifestOf } from '../support/bytes';
 import { expect, test } from './fixtures';
 
@@ -78,8 +79,8 @@ test('any manifest can be extended, and the Hash tab never does so unasked', asy
   const archive = disk.folder('Archive', FILES);
   const old = disk.file('old.sha256', manifestOf({ 'a.jpg': 'as it was' }));
   async function pickOld() {
-    await app.openTab('Settings');
-    await app.tap('Add new files to a manifest');
+    await app.openTab('Hash');
+    await app.tap(/^Add new files to a manifest/);
     await app.pick('Pick old manifest', old);
     await expect(app.text('old.sha256')).toBeVisible();
   }
@@ -91,4 +92,35 @@ test('any manifest can be extended, and the Hash tab never does so unasked', asy
   await app.tap('Create output file');
   const { text } = await app.saved(() => app.tap('Add new files'));
   expect(text).toBe(manifestOf({ ...FILES, 'a.jpg': 'as it was' }));
+});
+
+test('Run again follows the Ignore system files setting', async ({ app, disk }) => {
+  const sides = [disk.folder('Card', FILES), disk.folder('Copy', { ...FILES, 'Thumbs.db': 'x' })];
+  await app.compare(...sides);
+  await app.expectResult('1 difference', { Matching: 2, 'Right only': 1 });
+  await app.openTab('Settings');
+  await app.press(app.role('switch', /^Ignore system files/));
+  await app.openTab('Jobs');
+  await app.press(app.jobRow('Card and Copy'));
+  await app.tap('Run again');
+  await app.pickAgain(...sides);
+  await app.expectResult('Identical, 1 item left out', { Matching: 2 });
+});
+
+test('Start again after a failed Add new files keeps the old manifest', async ({ app, disk }) => {
+  const old = { 'Archive/a.jpg': 'one', 'Archive/gone.jpg': 'as it was' };
+  async function extend(folder) {
+    await app.pick('Pick source folder', folder);
+    await app.tap('Create output file');
+    await app.tap('Add new files');
+  }
+  await app.tap(/^Add new files to a manifest/);
+  await app.pick('Pick old manifest', disk.file('old.sha256', manifestOf(old)));
+  mkdirSync(disk.folder('Unmounted', {}));
+  await extend(disk.folder('Unmounted', {}));
+  await app.tap('Start again');
+  await expect(app.text('old.sha256')).toBeVisible();
+  const now = { 'Archive/a.jpg': 'one', 'Archive/b.jpg': 'two' };
+  const { text } = await app.saved(() => extend(disk.folder('Drive', now)));
+  expect(text).toBe(manifestOf({ ...old, ...now }));
 });

@@ -1,27 +1,17 @@
 import { renameSync, utimesSync } from 'node:fs';
 import { manifestOf } from '../support/bytes';
 import { expect, test } from './fixtures';
-import { clips, stallDrive } from './slowDrive';
+import { clips, stallDrive, stalledHash } from './slowDrive';
 
 const SOME_TIME = 1_700_000_000;
 const EMPTY = 'No jobs yet — start on Hash or Compare.';
-const row = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}, `) });
 
-async function swipe(page, title, distance) {
-  const { x, y, width, height } = await row(page, title).boundingBox();
+async function swipe(page, row, distance) {
+  const { x, y, width, height } = await row.boundingBox();
   await page.mouse.move(x + width - 5, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width - distance, y + height / 2, { steps: 20 });
   await page.mouse.up();
-}
-
-async function stalledHash(app, disk, page) {
-  const files = clips();
-  const card = disk.folder('Card', files);
-  const release = await stallDrive(page);
-  await app.hash(card);
-  await expect(app.text('4 of 24')).toBeVisible();
-  return { files, card, release };
 }
 
 test('a paused job outlives a reload, and resumes to the same manifest', async ({
@@ -44,7 +34,8 @@ test('a paused job outlives a reload, and resumes to the same manifest', async (
 
   disk.file('Card/added.txt', 'during the pause');
   await app.tap('Resume');
-  const { text } = await app.saved(() => app.pick('Pick', card));
+  await app.pick('Pick', card);
+  const { text } = await app.saved(() => app.tap('Yes, the same folder'));
   expect(text).toBe(manifestOf({ ...files, 'added.txt': 'during the pause' }));
 });
 
@@ -63,7 +54,7 @@ test('a removed drive fails the job, which resumes once it is back', async ({
   expect(text).toBe(manifestOf(files));
 });
 
-test('leaving during a comparison asks first, and Resume then reads every file again', async ({
+test('leaving during a comparison asks first, and Resume can then read every file again', async ({
   app,
   disk,
   page
@@ -84,7 +75,9 @@ test('leaving during a comparison asks first, and Resume then reads every file a
   const damaged = disk.file('Copy/clip10.mov', clips()['clip11.mov']);
   utimesSync(damaged, SOME_TIME, SOME_TIME);
   await app.tap('Resume');
-  await app.pickAgain(...sides);
+  await app.pickAgain(sides[0]);
+  await app.tap('Read everything again');
+  await app.pickAgain(sides[1]);
   await app.expectResult('1 difference', { Matching: 23, Different: 1 });
 });
 
@@ -107,7 +100,7 @@ test('a second job queues, and a cancelled one leaves a partial output', async (
   expect(text).toMatch(/clip13\.mov\n# incomplete: .*\n$/);
   await expect(app.text('The output file is partial')).toBeVisible();
   await app.openTab('Jobs');
-  await expect(row(page, 'Next')).toContainText('Completed');
+  await expect(app.jobRow('Next')).toContainText('Completed');
 });
 
 test('files that change or vanish after the pick are skipped, with reasons', async ({
@@ -133,11 +126,11 @@ test('jobs are pinned, deleted in three ways, and cleared', async ({ app, disk, 
     await app.saved(() => app.hash(disk.folder(name, { a: name })));
   }
   await app.openTab('Jobs');
-  await swipe(page, 'Swiped', 280);
-  await expect(row(page, 'Swiped')).toBeHidden();
-  await swipe(page, 'Tapped', 110);
+  await swipe(page, app.jobRow('Swiped'), 280);
+  await expect(app.jobRow('Swiped')).toBeHidden();
+  await swipe(page, app.jobRow('Tapped'), 110);
   await app.tap('Delete Tapped');
-  await expect(row(page, 'Tapped')).toBeHidden();
+  await expect(app.jobRow('Tapped')).toBeHidden();
 
   await app.tap('Pin Kept');
   await app.openTab('Settings');
@@ -146,10 +139,10 @@ test('jobs are pinned, deleted in three ways, and cleared', async ({ app, disk, 
   await app.expectAccessible();
   await app.tap('Clear');
   await app.openTab('Jobs');
-  await expect(row(page, 'Kept')).toBeVisible();
-  await expect(row(page, 'Cleared')).toBeHidden();
+  await expect(app.jobRow('Kept')).toBeVisible();
+  await expect(app.jobRow('Cleared')).toBeHidden();
 
-  await row(page, 'Kept').click({ delay: 1000 });
+  await app.jobRow('Kept').click({ delay: 1000 });
   await app.tap('Delete');
   await expect(app.text(EMPTY)).toBeVisible();
 });
@@ -167,5 +160,5 @@ test('a second tab waits for the first, then has its history', async ({
   await page.bringToFront();
   await app.saved(() => app.hash(disk.folder('Card', { a: 'a' })));
   await page.close();
-  await expect(row(second, 'Card')).toContainText('Completed');
+  await expect(second.getByRole('button', { name: /^Card, / })).toContainText('Completed');
 });

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { noise } from '../support/bytes';
 
 /** More clips than lanes, each too large to share a worker's run with another. */
@@ -17,4 +18,23 @@ export async function stallDrive(page) {
     };
   });
   return () => page.evaluate(() => window.releaseDrive());
+}
+
+/** A hash job with four of its clips done. */
+export async function stalledHash(app, disk, page) {
+  const files = clips();
+  const card = disk.folder('Card', files);
+  const release = await stallDrive(page);
+  await app.hash(card);
+  await expect(app.text('4 of 24')).toBeVisible();
+  return { files, card, release };
+}
+
+export async function pausedHash(app, disk, page) {
+  const { release, ...job } = await stalledHash(app, disk, page);
+  await app.tap('Pause');
+  await expect(app.status).toContainText('Pausing…');
+  await release();
+  await expect(app.status).toContainText('Paused');
+  return job;
 }

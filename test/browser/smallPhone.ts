@@ -28,10 +28,19 @@ export function layoutFaults(insets: typeof CUT_OUT) {
       ? element
       : scrollerOf(element.parentElement));
 
+  function boxOf(element) {
+    // Text that is cut on purpose ends with its element. Other text ends with its last letter.
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    return (
+      getComputedStyle(element).overflowX === 'visible' ? range : element
+    ).getBoundingClientRect();
+  }
+
   const texts = [...root.querySelectorAll('[dir=auto]')]
     .filter(element => element.checkVisibility({ opacityProperty: true }))
     .filter(element => /[\p{L}\d]/u.test(element.textContent))
-    .map(element => ({ element, box: element.getBoundingClientRect(), list: scrollerOf(element) }));
+    .map(element => ({ element, box: boxOf(element), list: scrollerOf(element) }));
 
   for (const [at, { element, box, list }] of texts.entries()) {
     const fault = what => faults.push(`“${element.textContent}” ${what}`);

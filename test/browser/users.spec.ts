@@ -68,7 +68,7 @@ test('a backup user keeps a manifest, and rechecks the backup later', async ({
   const { text } = await app.saved(() => app.tap('Share output'));
   await app.compare(disk.file('Backup.sha256', text), backup);
   await app.expectResult('Identical', { Matching: 4 });
-  await expect(app.text('replug the drive')).toBeVisible();
+  await expect(app.text('“Backup” (right) may have been read from memory')).toBeVisible();
   await app.expectAccessible();
 });
 
@@ -89,7 +89,6 @@ test('an auditor filters and searches two snapshots, and shares JSON', async ({
   await expect(app.button('new.exe, Right only')).toBeVisible();
   await expect(app.button('IMG_001700.JPG, Different')).toBeHidden();
 
-  await app.choose('All');
   await app.tap('Search by path');
   await page.getByRole('textbox').fill('img_002999');
   await expect(page.getByRole('button', { name: /JPG, Matching$/ })).toHaveCount(1);
@@ -98,6 +97,7 @@ test('an auditor filters and searches two snapshots, and shares JSON', async ({
   await expect(app.text('Not recorded in a manifest')).toHaveCount(2);
   await app.tap('Close');
   await expect(page.getByRole('textbox')).toHaveValue('img_002999');
+  await app.tap('Close search');
 
   await app.tap('Share report');
   await expect(page.getByRole('dialog')).toBeVisible();

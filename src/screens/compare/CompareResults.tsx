@@ -1,10 +1,11 @@
 import { DetailPage } from '@/components/DetailPage';
 import { ProgressBar } from '@/components/ProgressBar';
-import { isFinished } from '@/engine';
+import { isFinished, SIDES } from '@/engine';
 import { useRoom } from '@/hooks/useRoom';
 import { useAppSelector } from '@/hooks/useStore';
 import { useWords } from '@/hooks/useWords';
-import type { CompareJob, SideName } from '@/types';
+import type { ScreenWords } from '@/lang/screens';
+import type { CompareJob } from '@/types';
 import { Footnotes } from '../jobParts/Footnotes';
 import { JobHero } from '../jobParts/JobHero';
 import { BriefProgress } from '../jobParts/JobProgress';
@@ -22,19 +23,25 @@ import { useSearch } from './useSearch';
 const statusWord: StatusWord = (status, t) =>
   (status.endsWith('Only') ? t.total : t.status)[status];
 
+/** Each side's drive, or else its kind, unless that says nothing. */
+function placesOf(job: CompareJob, t: ScreenWords) {
+  if (SIDES.every(side => job[side].kind === 'folder' && !job[side].ref.location)) return undefined;
+  return SIDES.map(side =>
+    t.common.field(t.side[side], job[side].ref.location ?? t.kind[job[side].kind])
+  ).join(' · ');
+}
+
 export function CompareResults({ job }: { job: CompareJob }) {
   const t = useWords();
   const { short } = useRoom();
   const { searching, openSearch, closeSearch } = useSearch();
   const errorsOnly = useAppSelector(state => state.results.view.filter === 'error');
 
-  const place = (side: SideName) =>
-    t.common.field(t.side[side], job[side].ref.location ?? t.kind[job[side].kind]);
   const refused = job.state === 'failed' && job.filesDone === 0;
-  // The outlook sits below the tree, so that no row moves at the verdict, unless it would fill the screen.
+  // Where there is room, the outlook sits below the tree, so that no row moves at the verdict.
   const header = (
     <>
-      <JobHero job={job} subtitle={`${place('left')} · ${place('right')}`} />
+      <JobHero job={job} subtitle={placesOf(job, t)} />
       {short && <Outlook job={job} />}
       {!refused && <Summary counts={job.counts} />}
       <Notices job={job} withoutBadLines={errorsOnly} />
@@ -61,6 +68,7 @@ export function CompareResults({ job }: { job: CompareJob }) {
   return (
     <DetailPage
       title={t.name(job)}
+      verdict={t.headline(job)}
       // A search takes the top of the screen, which leaves room for rows above the keyboard.
       topBar={searching ? <SearchBar onClose={closeSearch} /> : undefined}
       action={!refused && <ShareReportButton job={job} />}

@@ -30,7 +30,7 @@ function Actions({ job }: { job: HashJob }) {
 export function HashProgress({ job }: { job: HashJob }) {
   const t = useWords();
   return (
-    <DetailPage title={t.name(job)} footer={<Actions job={job} />}>
+    <DetailPage title={t.name(job)} verdict={t.headline(job)} footer={<Actions job={job} />}>
       <JobHero job={job} subtitle={t.hashJob.to(job.output.displayName)} />
       {isFinished(job) ? (
         job.state !== 'failed' && <HashOutcome job={job} />

@@ -25,7 +25,7 @@ export function FileDetail({ result, status, meaning, parent, children }: Props)
   const { path } = result;
   const name = printable(nameOf(path));
   return (
-    <DetailPage title={name} parent={parent}>
+    <DetailPage title={name} verdict={status} parent={parent}>
       <Hero
         icon={path.endsWith('/') ? 'folder' : 'document-text'}
         title={name}
