@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 
 const light = {
   screen: '#F2F2F7',
@@ -102,11 +102,7 @@ export const typeScale = {
   label: face(font.medium, 12, 17),
   tag: face(font.semibold, 12, 17),
   tiny: face(font.medium, 11, 14),
-  // Ligatures would draw `->` or `!=` in a file name as another sign. Android has no such switch.
-  mono: {
-    ...face(font.mono, 13, 21),
-    fontVariant: Platform.OS === 'web' ? ['no-contextual'] : undefined
-  }
+  mono: face(font.mono, 13, 21)
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typeScale;

@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { browserTextScale } from '@/hooks/useTextScale';
 import { growth, typeScale, type TextVariant, type Tone } from '@/theme';
@@ -37,4 +37,9 @@ export function Text({ variant = 'body', tone = 'text', centred, style, ...rest 
   );
 }
 
-const styles = StyleSheet.create({ ...typeScale, centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...typeScale,
+  // Ligatures would draw `->` or `!=` in a file name as another sign. Android has no such switch.
+  mono: { ...typeScale.mono, fontVariant: Platform.OS === 'web' ? ['no-contextual'] : undefined },
+  centred: { textAlign: 'center' }
+});

@@ -13,13 +13,13 @@ function FilterChips() {
   const t = useWords();
   const dispatch = useAppDispatch();
   const filter = useAppSelector(state => state.results.view.filter);
-  const names: Record<Filter, string> = { ...t.total, ...t.results.filters };
+  const names: Partial<Record<Filter, string>> = { ...t.total, ...t.results.filters };
   // A filter that was set elsewhere gets a chip too, so that none is ever on unseen.
   const offered = new Set<Filter>(['differences', 'all', filter]);
   return (
     <Chips
       label={t.results.filter}
-      options={[...offered].map(value => ({ value, text: names[value] }))}
+      options={[...offered].map(value => ({ value, text: names[value] ?? '' }))}
       value={filter}
       onChange={chosen => dispatch(filterChanged(chosen))}
     />
