@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/android/jest-preset');
 
 const alsoTransformed =
-  'react-redux|@reduxjs/toolkit|immer|@exodus/bytes|crypto-es|p-limit|yocto-queue|quick-lru|valibot';
+  'react-redux|@reduxjs/toolkit|immer|@exodus/bytes|crypto-es|p-limit|yocto-queue|quick-lru|saxen|valibot';
 
 module.exports = {
   displayName: 'android',
