@@ -32,8 +32,8 @@ const ENGLISH = {
 
 /** Runs in the page. The app would take a quick tap on the spot of the last for half a double tap. */
 async function awaitFreshTap(target) {
-  if (!window.lastClick) addEventListener('click', click => (window.lastClick = click), true);
-  const { x, y, timeStamp } = (window.lastClick ??= {});
+  if (!window.lastTap) addEventListener('pointerup', tap => (window.lastTap = tap), true);
+  const { x, y, timeStamp } = (window.lastTap ??= {});
   target.scrollIntoViewIfNeeded();
   const box = target.getBoundingClientRect();
   if (Math.hypot(box.x + box.width / 2 - x, box.y + box.height / 2 - y) < 48)

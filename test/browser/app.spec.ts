@@ -49,7 +49,7 @@ test('both digests agree with node:crypto at the edges of a chunk', async ({ app
 });
 
 test('two files that the browser gives one path are an error', async ({ app, disk }) => {
-  await app.hash(disk.folder('Card', { 'a\\b/c': 'one', 'a/b/c': 'two' }));
+  await app.hash(disk.folder('Card', { 'a\\b/c': 'one', 'a/b/c': 'two', d: 'three' }));
   await expect(app.status).toContainText('Incomplete');
   await expect(app.text('shares its name')).toBeVisible();
 });
