@@ -1,61 +1,127 @@
 import escapeHtml from 'escape-html';
-import { printable } from '@/lang';
-import type { CompareItem } from '@/types';
-import { detailsOf, type Report } from './model';
+import { printable, type Words } from '@/lang';
+import type { Content, Row } from './common/part';
+import type { Report } from './model';
+import { MARK, STYLE } from './style';
 
-/** A PDF is laid out in memory, and this many rows already fill a hundred pages. */
+/** A PDF is laid out in memory, and this many rows already fill two hundred pages. */
 const MAX_ROWS = 5000;
 
-const STYLE = `
-@page { margin: 18mm }
-body { font: 10pt/1.4 sans-serif; overflow-wrap: anywhere }
-h1 { font-size: 16pt }
-h2 { font-size: 12pt; margin-top: 18pt }
-table { border-collapse: collapse; width: 100%; margin-top: 10pt }
-tr { break-inside: avoid }
-th, td { border-top: 0.5pt solid silver; padding: 3pt 0; text-align: left; vertical-align: top }
-th { width: 32mm }
-code { white-space: pre-wrap; unicode-bidi: isolate }
-small { display: block }
-.unfinished { border: 2pt solid; padding: 8pt; font-weight: bold }`;
+type Markup = string | false | null | undefined;
 
-const element = (tag: string, text: string) => `<${tag}>${escapeHtml(text)}</${tag}>`;
-const row = (label: string, markup: string) => `<tr>${element('th', label)}<td>${markup}</td></tr>`;
-const table = (rows: string[]) => `<table>${rows.join('\n')}</table>`;
-const fields = (pairs: string[][]) =>
-  table(pairs.map(([label, value]) => row(label, escapeHtml(value))));
+/** An element around markup. Classes follow the name after dots, as in `p.aside`. */
+function wrap(selector: string, ...children: Markup[]): string {
+  const [name, ...classes] = selector.split('.');
+  const attribute = classes.length > 0 ? ` class="${classes.join(' ')}"` : '';
+  return `<${name}${attribute}>${children.filter(Boolean).join('')}</${name}>`;
+}
 
-function itemRow(item: CompareItem, report: Report): string {
-  const details = detailsOf(item, report).map(detail => element('small', detail));
-  return row(
-    report.words.status[item.status],
-    element('code', printable(item.path)) + details.join('')
+/** An element around text. */
+const element = (selector: string, text: string) => wrap(selector, escapeHtml(text));
+
+const wideCell = (markup: string) => `<td colspan="2">${markup}</td>`;
+
+function factTable({ sources, facts, words }: Report): string {
+  return wrap(
+    'table',
+    ...sources.flatMap(({ role, name, details, sha256 }) => [
+      wrap(
+        'tr',
+        element('th', role),
+        element('td', name),
+        wrap('td', ...details.map(detail => element('p', detail)))
+      ),
+      sha256 &&
+        wrap(
+          'tr.continued',
+          wrap('th'),
+          wideCell(`${element('small', words.report.ownHash)} ${element('code', sha256)}`)
+        )
+    ]),
+    ...facts.map(([label, value]) => wrap('tr', element('th', label), wideCell(escapeHtml(value))))
   );
+}
+
+function rowMarkup(row: Row, { format, report: text }: Words): string {
+  const sizeOf = ({ size }: Content) => size !== null && element('span', format.bytes(size));
+  // Two sizes that differ could round alike.
+  const exactSizeOf = ({ size }: Content) => size !== null && element('small', text.bytes(size));
+  return wrap(
+    'div.row',
+    wrap(
+      'p',
+      element('bdi', printable(row.path)),
+      !row.versions && sizeOf(row),
+      row.tone !== 'match' && element(`b.${row.tone}`, row.label),
+      ...(row.ticks ?? []).map(found =>
+        found ? wrap('span.tick.match') : element('b.cross.differ', '×')
+      )
+    ),
+    ...(row.versions?.map(version =>
+      wrap(
+        'p',
+        element('small.role', version.role),
+        element('code', version.hash ?? ''),
+        exactSizeOf(version)
+      )
+    ) ?? [row.hash && wrap('p', element('code', row.hash))]),
+    ...row.notes.map(note => wrap('p', element('small', note)))
+  );
+}
+
+/** Problems first, so that they are never the rows left over. */
+async function fileLists({ job, problems, others, words }: Report): Promise<string[]> {
+  const lists: string[] = [];
+  let room = MAX_ROWS;
+  for (const section of [...problems, others]) {
+    let heading = element('h2', section.heading);
+    for await (const rows of section.rows()) {
+      if (room > 0) lists.push(heading, ...rows.slice(0, room).map(row => rowMarkup(row, words)));
+      heading = '';
+      room -= rows.length;
+      if (room < 0)
+        return [...lists, element('p.aside', words.report.more(job.filesDone - MAX_ROWS))];
+    }
+  }
+  return lists;
 }
 
 /** The page that is printed to PDF. */
 export async function htmlReport(report: Report): Promise<string> {
-  const text = report.words.report;
-  const rows: string[] = [];
-  for await (const items of report.items()) {
-    rows.push(...items.slice(0, MAX_ROWS - rows.length).map(item => itemRow(item, report)));
-    if (rows.length === MAX_ROWS) break;
-  }
-  const notices = report.notices.map(({ message }) => element('li', message)).join('');
-
+  const { job, words, version } = report;
+  const text = words.report;
   return [
-    `<!doctype html><html lang="${report.words.language}"><meta charset="utf-8">`,
-    `<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">`,
-    element('title', text.title),
-    `<style>${STYLE}</style>`,
-    report.unfinished && `<p class="unfinished">${escapeHtml(report.unfinished)}</p>`,
-    element('h1', text.title),
-    fields(report.facts),
-    fields(report.totals),
-    notices && `${element('h2', text.warnings)}<ul>${notices}</ul>`,
-    element('h2', rows.length === 0 ? report.noItems : report.itemsHeading),
-    rows.length > 0 && table(rows),
-    report.itemCount > rows.length && element('p', text.more(report.itemCount - rows.length))
+    `<!doctype html><html lang="${words.language}"><meta charset="utf-8">`,
+    `<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; font-src 'self' data:">`,
+    element('title', text.fileName(words.name(job))),
+    wrap('style', STYLE),
+    report.unfinished && element('p.alarm', report.unfinished),
+    wrap(
+      'header',
+      `<svg viewBox="0 0 96 96"><path fill-rule="evenodd" d="${MARK}"/></svg>`,
+      // Older WebViews print nothing in a page's margins, so the version is here too.
+      wrap('b', 'Samesum ', element('small', version)),
+      element('small', `${text.title[report.kind]} · ${report.time}`)
+    ),
+    element('h1', words.name(job)),
+    wrap(
+      `div.verdict.${report.grade}`,
+      element('h2', words.headline(job)),
+      report.summary && element('p', report.summary)
+    ),
+    factTable(report),
+    // A clean verdict's own sentence has its totals.
+    report.grade !== 'clean' &&
+      wrap(
+        'div.totals',
+        ...report.totals.map(([label, n]) => wrap('p', element('small', label), element('b', n)))
+      ),
+    report.cacheLine && element('p.aside', report.cacheLine),
+    ...report.remarks.flatMap(({ heading, lines }) => [
+      element('h2', heading),
+      wrap('ul', ...lines.map(line => element('li', line)))
+    ]),
+    ...(await fileLists(report))
   ]
     .filter(Boolean)
     .join('\n');

@@ -1,75 +1,62 @@
-import { noticesOf, SIDES, verdictOf, wholeLog, type PageStore } from '@/engine';
-import { printable, type Words } from '@/lang';
-import type { CompareItem, CompareJob, Result, SideName, Status } from '@/types';
+import { blocksVerdict, gradeOf, isLeftOutNotice, noticesOf, type PageStore } from '@/engine';
+import type { Words } from '@/lang';
+import type { Notice } from '@/types';
+import { version } from '../../package.json';
+import type { Field } from './common/part';
+import { describeSource } from './common/sources';
+import { partOf, type ReportedJob } from './kinds';
 
-export const STATUSES: Status[] = ['match', 'leftOnly', 'rightOnly', 'differ', 'error'];
+export { STATUSES } from './kinds/compare';
+export type { ReportedJob };
 
-/** What every form of report says about a comparison. */
-export function reportOf(job: CompareJob, pages: PageStore, words: Words, withMatches = false) {
+function placeOf(notice: Notice) {
+  const { kind } = notice;
+  if (isLeftOutNotice(notice) || kind === 'manifestsLeftOut') return 'leftOut';
+  const isRepeat = kind === 'duplicate' || kind === 'moreDuplicates';
+  return blocksVerdict(notice) || isRepeat ? 'warnings' : 'notes';
+}
+
+/** What every form of report says about a job. With `all`, text and JSON list every file. */
+export function reportOf(job: ReportedJob, pages: PageStore, words: Words, all = false) {
   const text = words.report;
-  const verdict = verdictOf(job);
-  const itemCount = job.filesDone - (withMatches ? 0 : job.counts.match);
+  const part = partOf(job, { pages, words, all });
+  const grade = gradeOf(job);
+  const finished = grade !== 'unfinished';
+  const failures = job.failure ? [{ ...job.failure, message: words.failure(job.failure) }] : [];
+  const notices = noticesOf(job).map(notice => ({ ...notice, message: words.notice(notice) }));
+  const messagesFor = (place: ReturnType<typeof placeOf>) =>
+    notices.filter(notice => placeOf(notice) === place).map(({ message }) => message);
 
-  const itemOf = (result: Result): CompareItem => ({
-    jobId: job.id,
-    path: result.status === 'error' ? result.path.replace(/\/$/, '') : result.path,
-    status: result.status,
-    leftHash: result.leftHash,
-    rightHash: result.rightHash,
-    leftSize: result.leftSize,
-    rightSize: result.rightSize,
-    message: result.note && words.note(result.note)
-  });
-
-  const describe = (side: SideName) => {
-    const { kind, ref } = job[side];
-    return printable(
-      `${ref.displayName} (${[words.kind[kind], ref.location].filter(Boolean).join(', ')})`
-    );
-  };
-
-  const notices: { kind: string; message: string }[] = [
-    ...(job.failure ? [{ ...job.failure, message: words.failure(job.failure) }] : []),
-    ...noticesOf(job).map(notice => ({ ...notice, message: words.notice(notice) }))
+  const facts: Field[] = [
+    [text.algorithm, part.algorithms.join(', ')],
+    ...part.facts,
+    [text.leftOut, messagesFor('leftOut').join(' ') || (finished ? text.nothing : '')]
+  ];
+  const remarks = [
+    {
+      heading: text.warnings,
+      lines: [...failures.map(({ message }) => message), ...messagesFor('warnings')]
+    },
+    { heading: text.notes, lines: messagesFor('notes') }
   ];
 
   return {
+    ...part,
     job,
     words,
-    verdict,
+    all,
+    version,
+    grade,
     /** Goes before everything else. */
-    unfinished: verdict === 'unfinished' ? text.unfinished(words.headline(job)) : null,
-    facts: [
-      ...SIDES.map(side => [words.side[side], describe(side)]),
-      [text.time, words.format.dateAndTime(job.updatedAt)],
-      [text.verdict, words.headline(job)]
-    ],
-    totals: STATUSES.map(status => [words.total[status], words.format.number(job.counts[status])]),
-    notices,
-    itemsHeading: withMatches ? text.allFiles : text.differences,
-    itemCount,
-    /** Stands in for the items when there are none. */
-    noItems: verdict === 'identical' ? text.noDifferences : text.noneSoFar,
-
-    /** In path order, a page at a time, so that a million items need no more memory than one. */
-    async *items(): AsyncGenerator<CompareItem[]> {
-      if (itemCount === 0) return;
-      for await (const results of wholeLog(pages, job.log)) {
-        const listed = withMatches ? results : results.filter(({ status }) => status !== 'match');
-        if (listed.length > 0) yield listed.map(itemOf);
-      }
-    }
+    unfinished: finished ? null : text.unfinished(words.headline(job)),
+    summary: finished ? part.summary : null,
+    time: words.format.moment(job.updatedAt),
+    sources: part.sources.map(source => describeSource(source, job.updatedAt, words)),
+    cacheLine: words.cacheLine(job),
+    facts: facts.filter(([, value]) => value),
+    notices: [...failures, ...notices],
+    remarks: remarks.filter(({ lines }) => lines.length > 0)
   };
 }
 
 export type Report = ReturnType<typeof reportOf>;
-
-/** The lines that go under an item's path. */
-export function detailsOf(item: CompareItem, { words }: Report): string[] {
-  if (item.status !== 'differ') return item.message === null ? [] : [item.message];
-  return SIDES.map(side => {
-    const size = item[`${side}Size`];
-    const known = [size !== null && words.report.bytes(size), item[`${side}Hash`]].filter(Boolean);
-    return words.report.field(words.side[side], known.join(', '));
-  });
-}

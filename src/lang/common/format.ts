@@ -35,7 +35,11 @@ function zone(at: number): string {
 
 function formatsFor(language: Language) {
   const { months, group, point, percent, units } = CONVENTIONS[language];
-  const number = (value: number) => String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, group);
+  function number(value: number): string {
+    const whole = Math.round(value);
+    if (whole < 1000 || !Number.isFinite(whole)) return String(whole);
+    return number(Math.floor(whole / 1000)) + group + String(whole % 1000).padStart(3, '0');
+  }
 
   const unitOf = (bytes: number) => {
     const unit = units.findIndex((_, power) => bytes < 999.95 * 1000 ** power);

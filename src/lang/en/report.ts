@@ -1,20 +1,56 @@
+import type { HashAlgorithm, ManifestFacts } from '@/types';
 import { formats } from '../common/format';
 
-const { count, number } = formats.en;
+const { bytes, count, number, plural } = formats.en;
+
+const by = (algorithms: HashAlgorithm[]) => `by ${algorithms.join(' or ')}`;
+
+const allFilesAre = (n: number, size: number | null) =>
+  `${n === 1 ? 'The one file' : `All ${number(n)} files`}${size === null ? '' : ` (${bytes(size)})`} ${plural(n, 'is', 'are')}`;
+
+const someFilesAre = (n: number, total: number) =>
+  `${number(n)} of ${count(total, 'file', 'files')} ${n === 1 || total === 1 ? 'is' : 'are'}`;
 
 export const report = {
-  title: 'Samesum comparison report',
+  title: { compare: 'Comparison report' },
   fileName: (title: string) => `${title} report`,
   unfinished: (state: string) =>
-    `UNFINISHED (${state}): this comparison did not reach its end, so it proves nothing about the other files.`,
+    `UNFINISHED (${state}): this job did not reach its end, so it proves nothing about the other files.`,
   field: (label: string, value: string) => `${label}: ${value}`,
   bytes: (n: number) => count(n, 'byte', 'bytes'),
+  label: 'Label',
   time: 'Time',
   verdict: 'Verdict',
+  algorithm: 'Algorithm',
+  leftOut: 'Left out',
+  nothing: 'Nothing',
   warnings: 'Warnings',
+  notes: 'Notes',
+  files: 'Files',
+  noProof: 'That is not proof, for the reasons below.',
+  more: (n: number) =>
+    `${count(n, 'more file is', 'more files are')} not shown. A text or JSON report can list every file.`,
+
+  onDrive: (name: string, drive: string) => `${name}, on ${drive}`,
+  manifest: (facts?: ManifestFacts) =>
+    facts
+      ? `${facts.algorithms.join(', ')} manifest, ${count(facts.entries, 'entry', 'entries')}`
+      : 'manifest',
+  ownHash: 'its own SHA-256',
+  picked: (time: string) => `as picked on ${time}`,
+  range: (first: string, last: string) => `${first} to ${last}`,
+  read: (time: string) => `read ${time}`,
+  readFromDrive: (time: string) => `read from the drive, ${time}`,
+
+  allSame: (n: number, size: number | null, algorithms: HashAlgorithm[]) =>
+    `${allFilesAre(n, size)} the same on both sides, ${by(algorithms)}.`,
+  someSame: (n: number, total: number, algorithms: HashAlgorithm[]) =>
+    `${someFilesAre(n, total)} the same on both sides, ${by(algorithms)}.`,
+  hashed: 'Hashed',
+  hashedBytes: (size: number, folders: number) =>
+    bytes(size) + (folders > 1 ? ', both sides together' : ''),
   differences: 'Differences',
-  allFiles: 'Files',
+  matchingFiles: 'Matching files',
   noDifferences: 'No differences.',
-  noneSoFar: 'No file differs among those compared.',
-  more: (n: number) => `${number(n)} more are in the text and JSON reports.`
+  noneSoFar: 'No file differs among those compared.'
 };
