@@ -1,3 +1,4 @@
+export type * from './backup';
 export type * from './compare';
 export type * from './hash';
 export type * from './job';

@@ -1,8 +1,9 @@
+import type { BackupRequest } from './backup';
 import type { CompareRequest } from './compare';
 import type { HashRequest } from './hash';
 import type { JobRecord } from './record';
 
-export type JobRequest = HashRequest | CompareRequest;
+export type JobRequest = HashRequest | CompareRequest | BackupRequest;
 
 export type Job = JobRecord & JobRequest;
 

@@ -1,15 +1,24 @@
+import type { BackupFailure, BackupNotice } from './backup';
 import type { ManifestFailure, ManifestNotice, Prefixes } from './manifest';
 import type { SideName } from './result';
 
 /** A host's caveat, or the user's answer to what it could not tell. A job gets them as it starts. */
 export type HostNotice = {
-  kind: 'mediaLocationDenied' | 'browserLimits' | 'saidDifferentPlaces' | 'saidSameFolder';
+  kind:
+    | 'mediaLocationDenied'
+    | 'browserLimits'
+    | 'saidDifferentPlaces'
+    | 'saidSameFolder'
+    | 'saidSeparateDrives'
+    | 'saidOffOriginalDrive'
+    | 'saidSameDrive';
 };
 
 /** Something that a job found which belongs to no single result. `lang` has the words. */
 export type Notice =
   | HostNotice
   | ManifestNotice
+  | BackupNotice
   /** Comparing again with these as `stripPrefix` would line the sides up. */
   | { kind: 'leadingFolder'; prefixes: Prefixes }
   /** A folder side holds the other side's files one or more levels down. */
@@ -21,7 +30,15 @@ export type Notice =
   /** Likewise, but `count` of them lie in a trash or recovery folder. */
   | { kind: 'discardedFilesDiffer'; count: number; folders: string[] }
   | { kind: 'maybeSameSource' | 'keptChanging' }
-  | { kind: 'moved'; pairs: number; duplicates: number; noCopy: number; unchecked: number }
+  /** `noCopy` counts files on the left. Version 1.0 did not look at those on the right. */
+  | {
+      kind: 'moved';
+      pairs: number;
+      duplicates: number;
+      noCopy: number;
+      noCopyRight?: number;
+      unchecked: number;
+    }
   /** Only jobs stored by version 1.0 have the second. */
   | { kind: 'hashesReused' | 'oldHashesReused'; time: number }
   | { kind: 'baseIncomplete' }
@@ -30,6 +47,7 @@ export type Notice =
 /** Why a job failed or was refused. `name` is the display name of the pick at fault. */
 export type Failure =
   | ManifestFailure
+  | BackupFailure
   | {
       kind: 'storageGone' | 'diskFull' | 'writeFailed' | 'unreadable' | 'outputChanged';
       name: string;

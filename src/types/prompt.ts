@@ -26,6 +26,10 @@ export type Prompt =
   | { kind: 'otherPick'; name: string; picked: string }
   /** Whether two picks that the host cannot tell apart are two. */
   | { kind: 'differentPlaces'; name: string }
+  /** Whether the original and each backup have a drive of their own. `anyway` is no. */
+  | { kind: 'separateDrives'; names: string[] }
+  /** Follows a no to that: whether the backups at least avoid the original's drive. */
+  | { kind: 'offOriginalDrive'; name: string }
   /** Whether to delete a job whose output may be cut short with nothing to show it. */
   | { kind: 'deleteUnmarked'; name: string }
   /** Only informs: the new pick is not `name`. */

@@ -1,10 +1,11 @@
+import type { Whereabouts } from './backup';
 import type { HashAlgorithm } from './manifest';
 import type { Failure, HostNotice, Notice } from './notice';
 import type { Stamp } from './picks';
 import type { Counts, LogRef, SideName, SkipEntry } from './result';
 
 /** When the files of one folder were really read. */
-export interface Reading {
+export interface Reading extends Whereabouts {
   first: number;
   last: number;
   /** The host measured that every byte came from the drive and not from a cache. */

@@ -1,3 +1,4 @@
+import type { CopyResult } from './backup';
 import type { ListCause } from './manifest';
 
 export type SideName = 'left' | 'right';
@@ -36,6 +37,10 @@ export interface Result {
   readAt?: number;
   /** The start of the hash of the left file's head, with which a search for copies reads less. */
   head?: string;
+  /** After a search for copies: the side whose content is nowhere on the other. */
+  noCopy?: SideName | 'both';
+  /** In a backup check: by backup. */
+  copies?: CopyResult[];
 }
 
 /** A result as reports give it, with its note in words. */

@@ -8,6 +8,8 @@ export interface JobPick {
   kind: PickKind;
   side?: SideName;
   reading?: Reading;
+  /** The job can run while this is out of reach. */
+  optional?: boolean;
 }
 
 export type Ending = 'completed' | 'cancelled';
@@ -34,6 +36,8 @@ export interface JobKind<Kind extends Job> {
   output(job: Kind): ManifestOutput | null;
   /** Other jobs' logs that it reads, beside `earlierLogs`. They are kept for as long as it is. */
   needsLogs?(job: Kind): LogRef[];
+  /** The job whose record gives way to this one's once it has completed. */
+  supersedes?(job: Kind): string | null;
   /** Whether its review adds notes that rows show, so that they need loading again. */
   addsNotesLate?(job: Kind): boolean;
   /** What a completed job comes to. */

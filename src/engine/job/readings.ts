@@ -8,6 +8,7 @@ export const isRecent = (readAt: number, now: number) => Math.abs(now - readAt) 
 export const joinReadings = (a: Reading | undefined, b: Reading): Reading =>
   a
     ? {
+        ...b,
         first: Math.min(a.first, b.first),
         last: Math.max(a.last, b.last),
         fromDrive: a.fromDrive && b.fromDrive

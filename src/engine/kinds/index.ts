@@ -1,11 +1,13 @@
 import type { FileRef, Grade, HostNotice, Job, JobOf } from '@/types';
 import type { JobKind } from '../job/kind';
+import { backupKind } from './backup';
 import { compareKind } from './compare';
 import { hashKind } from './hash';
 
 const KINDS: { [Type in Job['type']]: JobKind<JobOf<Type>> } = {
   hash: hashKind,
-  compare: compareKind
+  compare: compareKind,
+  backup: backupKind
 };
 
 export const kindOf = (job: Job) => KINDS[job.type] as JobKind<Job>;
@@ -26,6 +28,8 @@ export const logsOf = (job: Job) => [
   ...job.earlierLogs,
   ...(kindOf(job).needsLogs?.(job) ?? [])
 ];
+
+export const supersededBy = (job: Job) => kindOf(job).supersedes?.(job) ?? null;
 
 export const addsNotesLate = (job: Job) => kindOf(job).addsNotesLate?.(job) ?? false;
 

@@ -17,7 +17,8 @@ export class LogWriter {
 
   constructor(
     private readonly pages: PageStore,
-    private readonly id: string
+    private readonly id: string,
+    private readonly pageSize = PAGE_SIZE
   ) {}
 
   /** Returns the number of the page that the result went to. */

@@ -64,7 +64,7 @@ export class Pass {
     private readonly control: JobControl
   ) {
     this.reusable = new ReusableHashes(before, sides, plan, host.pages);
-    this.log = new LogWriter(host.pages, nextLog(before.log).id);
+    this.log = new LogWriter(host.pages, nextLog(before.log).id, plan.pageSize);
     this.pool = new HashPool<SlotRead>(host.hasher, {
       settled: ({ slot, entry, side }, fromDrive) => {
         slot.unread--;
@@ -149,11 +149,10 @@ export class Pass {
     for (const side of SIDES) {
       const { reading } = this.readings[side];
       const unknown = earlierLogs.length > 0 && !readings[side];
-      if (reading)
-        readings[side] = joinReadings(readings[side], {
-          ...reading,
-          fromDrive: reading.fromDrive && !unknown
-        });
+      if (!reading) continue;
+      const { device, place } = this.sides[side].root?.description ?? {};
+      const fromDrive = reading.fromDrive && !unknown;
+      readings[side] = joinReadings(readings[side], { ...reading, fromDrive, device, place });
     }
     return readings;
   }
@@ -248,7 +247,9 @@ export class Pass {
         tally.leaveOut(leftOut, pair.path);
       } else {
         const result = resultOf(plan, pair);
-        tally.add(result, log.append(result));
+        const page = log.append(result);
+        tally.add(result, page);
+        plan.logged?.(result, page);
       }
     }
     this.room.fire();
@@ -272,7 +273,8 @@ export class Pass {
     this.control.changed.fire();
   }
 
-  private fail(error: unknown): void {
+  /** Ends the pass with an error, which `run` throws. */
+  fail(error: unknown): void {
     if (!(error instanceof Stopped)) this.failure ??= { error };
     this.wake();
   }

@@ -18,10 +18,22 @@ const MAX_PASSES = 3;
 /** Notices, and any fields of its own that a kind of job fills in at the end. */
 export type Findings<Kind extends Job> = Partial<Kind> & { notices: Notice[] };
 
+/** Work that goes on beside a pass, on other folders than its two sides. */
+export interface Companion {
+  /** Runs the pass too, and ends as a pass does. */
+  run(pass: Pass): Promise<void>;
+  publish(pass: Pass): void;
+  /** Adds its own progress to that of the pass. */
+  extend(snapshot: Snapshot): Snapshot;
+  /** Whether its folders have changed since they were read. */
+  hasChanged(): Promise<boolean>;
+}
+
 /** What a kind of job gives the pipeline for one pass. */
 export interface Setup<Kind extends Job> {
   sides: Sides;
   plan: Plan;
+  companion?: Companion;
   /** What can be said only once every path is logged. It may add notes, and changes no status. */
   review(log: FinishedLog, pass: Pass): Promise<Findings<Kind>>;
 }
@@ -41,6 +53,7 @@ type State =
  */
 export class Pipeline<Kind extends Job> implements Work {
   private state: State = { phase: 'preparing' };
+  private companion: Companion | undefined;
 
   constructor(
     private job: Kind,
@@ -60,19 +73,21 @@ export class Pipeline<Kind extends Job> implements Work {
         this.state = { phase: 'done', pass, progress };
         return;
       }
-      this.job = { ...this.job, ...progress, notices: [] };
+      this.job = { ...this.job, ...progressOf({ ...this.job, ...progress }), notices: [] };
     }
   }
 
   publish(): void {
-    if (this.state.phase !== 'preparing') this.state.pass.log.publish();
+    if (this.state.phase === 'preparing') return;
+    this.state.pass.log.publish();
+    this.companion?.publish(this.state.pass);
   }
 
   snapshot(): Snapshot {
     const { state } = this;
     const before = progressOf(this.job);
     if (state.phase === 'preparing') return snapshotBeforeWork(this.job);
-    const now = state.pass.snapshot();
+    const now = this.passSnapshot(state.pass);
     switch (state.phase) {
       case 'passing':
         // Until the new log has caught up with the old one, the old one is the better record.
@@ -91,18 +106,24 @@ export class Pipeline<Kind extends Job> implements Work {
     }
   }
 
+  private passSnapshot(pass: Pass, final = false): Snapshot {
+    const snapshot = pass.snapshot(final);
+    return this.companion?.extend(snapshot) ?? snapshot;
+  }
+
   private async passOnce() {
     const { job, host, control } = this;
     this.state = { phase: 'preparing' };
     control.finishing = false;
-    const { sides, plan, review } = await control.unlessCancelled(
+    const { sides, plan, companion, review } = await control.unlessCancelled(
       this.steps.prepare(job, host, control)
     );
     const manifests = manifestFactsOf(sides, host, control);
 
     const pass = new Pass(job, sides, plan, host, control);
+    this.companion = companion;
     this.state = { phase: 'passing', pass };
-    await pass.run();
+    await (companion ? companion.run(pass) : pass.run());
 
     this.state = { phase: 'reviewing', pass };
     control.finishing = true;
@@ -110,9 +131,9 @@ export class Pipeline<Kind extends Job> implements Work {
     await control.unlessCancelled(
       Promise.all(SIDES.map(side => sides[side].root?.assertPresent()))
     );
-    const log = new FinishedLog(pass.log, pass.tally.oneSidedPages, host.pages, control);
+    const log = new FinishedLog(pass.log, pass.tally.pages, host.pages, control);
     const findings = await control.unlessCancelled(review(log, pass));
-    const logged = pass.snapshot(true).progress;
+    const logged = this.passSnapshot(pass, true).progress;
     const progress = {
       ...logged,
       manifests: await control.unlessCancelled(manifests),

@@ -10,6 +10,9 @@ export interface Plan {
   judge(left: Entry, right: Entry): Status;
   /** Whether another job's result serves whatever its age, as it decides nothing. */
   acceptsOld?(old: Result, pair: Pair): boolean;
+  logged?(result: Result, page: number): void;
+  /** The most results on a page, where that is under PAGE_SIZE. */
+  pageSize?: number;
   /** The heads of the left side's files are logged, for a later search for their copies. */
   keepsHeads?: boolean;
   /** The job's record names its first unread files. */
@@ -51,9 +54,8 @@ export function resultOf(plan: Plan, pair: Pair): Result {
     rightModified: right && right.modified,
     note
   };
-  if (left?.uri || right?.uri) {
-    const readAt = Math.min(left?.readAt ?? Infinity, right?.readAt ?? Infinity);
-    if (readAt !== Infinity) result.readAt = readAt;
+  if (left?.readAt || right?.readAt) {
+    result.readAt = Math.min(left?.readAt ?? Infinity, right?.readAt ?? Infinity);
     if (left?.head) result.head = left.head;
   }
   return result;

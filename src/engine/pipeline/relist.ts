@@ -3,7 +3,7 @@ import type { JobControl } from '../core/control';
 import type { PageStore } from '../core/ports';
 import { LogCursor } from '../log/cursor';
 import { SIDES } from '../log/statuses';
-import type { Entry, Source } from '../sides/entry';
+import type { Entries, Entry } from '../sides/entry';
 import type { Sides } from '../sides/open';
 
 /** A job quicker than this has listings as fresh as a second look would be. */
@@ -17,13 +17,13 @@ const JOB_MS_PER_SNAPSHOT_FILE = 2;
 
 /** Whether a fresh listing of a folder side differs from what a log holds of it. */
 export async function listingDiffers(
-  source: Source,
+  listing: Entries,
   side: SideName,
   logged: { cursor: LogCursor; count: number | undefined },
   control: JobControl
 ): Promise<boolean> {
   let count = 0;
-  for await (const batch of source.entries()) {
+  for await (const batch of listing) {
     const entries = batch.filter(entry => !entry.leftOut);
     const results = await logged.cursor.find(entries);
     const differs = ({ size, modified, cause }: Entry, at: number) => {
@@ -54,7 +54,12 @@ export async function foldersChanged(
     const count = source.walked;
     if (root.ref.pickedAt !== undefined && (count ?? 0) * JOB_MS_PER_SNAPSHOT_FILE > ms)
       return false;
-    return listingDiffers(source, side, { cursor: new LogCursor(pages, log), count }, control);
+    return listingDiffers(
+      source.listAgain?.() ?? source.entries(),
+      side,
+      { cursor: new LogCursor(pages, log), count },
+      control
+    );
   });
   return (await Promise.all(changes)).includes(true);
 }

@@ -15,7 +15,7 @@ export class Tally {
   readonly counts = noCounts();
   readonly skipped: SkipEntry[] = [];
   /** Lets the review skip the pages that it has no use for. */
-  readonly oneSidedPages = new Set<number>();
+  readonly pages = { oneSided: new Set<number>(), unmatched: new Set<number>() };
   total = 0;
   cursor = '';
   stampsAlike = true;
@@ -41,7 +41,8 @@ export class Tally {
     this.onlySystemFilesDiffer &&= isSystemPath(path);
     const folder = this.onlySystemFilesDiffer && discardedIn(path);
     if (folder) this.discarded.set(folder, (this.discarded.get(folder) ?? 0) + 1);
-    if (status === 'leftOnly' || status === 'rightOnly') this.oneSidedPages.add(page);
+    if (status === 'leftOnly' || status === 'rightOnly') this.pages.oneSided.add(page);
+    this.pages.unmatched.add(page);
     if (note?.kind === 'failed' && this.skipped.length < MAX_LISTED) {
       this.skipped.push({
         path: truncatePath(path),

@@ -13,7 +13,8 @@ export class FinishedLog {
 
   constructor(
     private readonly log: LogWriter,
-    private readonly oneSidedPages: ReadonlySet<number>,
+    /** The pages with one-sided results, and those with anything but matches. */
+    private readonly marked: Record<'oneSided' | 'unmatched', ReadonlySet<number>>,
     private readonly pages: PageStore,
     private readonly control: JobControl
   ) {
@@ -30,19 +31,27 @@ export class FinishedLog {
   }
 
   async eachOneSided(visit: (result: Result) => void): Promise<void> {
-    for (const page of this.oneSidedPages)
+    for (const page of this.marked.oneSided)
       (await this.read(page)).filter(isOneSided).forEach(visit);
   }
 
-  async annotateOneSided(noteFor: (result: Result) => Note | null): Promise<void> {
-    for (const page of this.oneSidedPages) {
-      let changed = false;
-      const results = (await this.read(page)).map(result => {
-        const note = isOneSided(result) ? noteFor(result) : null;
-        changed ||= note !== null;
-        return note ? { ...result, note } : result;
-      });
-      if (changed) this.log.replace(page, results);
+  annotateOneSided(noteFor: (result: Result) => Note | null): Promise<void> {
+    const annotate = (result: Result) => {
+      const note = isOneSided(result) ? noteFor(result) : null;
+      return note ? { ...result, note } : result;
+    };
+    return this.rewrite(results => results.map(annotate), this.marked.oneSided);
+  }
+
+  /** Goes through the pages that hold anything but matches, in order, and stores those that `change` alters. */
+  async rewrite(
+    change: (results: Result[]) => Result[] | Promise<Result[]>,
+    pages = this.marked.unmatched
+  ): Promise<void> {
+    for (const page of pages) {
+      const before = await this.read(page);
+      const after = await change(before);
+      if (after.some((result, at) => result !== before[at])) this.log.replace(page, after);
       await this.log.keepPace();
     }
   }

@@ -1,6 +1,6 @@
 import type { Prefixes, SideName } from '@/types';
 import { SIDES } from '../log/statuses';
-import { nameOf, parentOf } from '../util/paths';
+import { nameOf, parentOf, sharedFolder } from '../util/paths';
 
 const SAMPLE_SIZE = 1000;
 
@@ -45,8 +45,6 @@ export class LeadingFolders {
   }
 
   private narrow(side: SideName, path: string): void {
-    let shared = this.shared[side] ?? parentOf(path);
-    while (shared !== '' && !path.startsWith(shared)) shared = parentOf(shared);
-    this.shared[side] = shared;
+    this.shared[side] = sharedFolder(this.shared[side], path);
   }
 }

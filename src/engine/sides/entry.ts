@@ -40,6 +40,8 @@ export type Entries = AsyncGenerator<Entry[], void>;
 export interface Source {
   /** A fresh stream of non-empty batches, in UTF-8 byte order of the whole path. */
   entries(): Entries;
+  /** For a source whose `entries` repeats one listing: a new listing. */
+  listAgain?(): Entries;
   /** How many entries there are, where that is known without listing. */
   size: number | null;
   /** Malformed lines, which count as errors and have no path. */

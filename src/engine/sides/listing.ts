@@ -14,8 +14,11 @@ export interface ListingRules {
   root: Root;
   filters: Filters;
   own: OwnManifests;
-  /** For its notices; null where a job has one folder. */
-  side: SideName | null;
+  /** For its notices, which name no side where the user sees only one. */
+  side: SideName;
+  onlySide?: boolean;
+  /** Leaves out more than the filters do. */
+  skips?(path: string): boolean;
 }
 
 const LONE_SURROGATE = /[\ud800-\udbff](?![\udc00-\udfff])|(^|[^\ud800-\udbff])[\udc00-\udfff]/;
@@ -61,7 +64,7 @@ class Listing {
   ) {}
 
   addBlock(children: Child[]): void {
-    const { own, filters } = this.rules;
+    const { own, filters, skips } = this.rules;
     const entries = children.map(child => {
       const name = segmentFor(child.name);
       const entry = entryOf(child, name, this.folder);
@@ -69,6 +72,7 @@ class Listing {
       if (namesake) namesake.cause = entry.cause = 'duplicateName';
       this.byName.set(name, entry);
       applyFilters(entry, filters);
+      if (skips?.(entry.path)) entry.leftOut = 'system';
       if (entry.cause || child.kind !== 'file') return entry;
       if (own.suspects(child, entry.path)) this.ownCandidates.push([entry, child]);
       if (own.isOutside(entry.path)) entry.leftOut ??= 'outside';

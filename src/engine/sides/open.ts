@@ -25,21 +25,21 @@ export const NO_SIDE: OpenSide = {
   source: { async *entries() {}, size: 0, badLines: 0, notices: () => [], release: () => {} }
 };
 
-export interface FolderRules extends Pick<ListingRules, 'side' | 'filters'> {
-  /** The job's output, and the side that the folder is held against. Either may lie inside it. */
-  output?: FileRef | null;
+export interface FolderRules extends Pick<ListingRules, 'side' | 'onlySide' | 'filters'> {
+  /** The job's outputs, and the side that the folder is held against. Any may lie inside it. */
+  outputs?: FileRef[];
   against?: OpenSide;
 }
 
 export async function openFolder(
   ref: FolderRef,
-  { output = null, against, ...rules }: FolderRules,
+  { outputs = [], against, ...rules }: FolderRules,
   storage: Storage,
   control: JobControl
 ): Promise<OpenSide & { root: Root }> {
   const root = await Root.open(storage, ref);
   const listed = against?.file ? { ref: against.file.ref, source: against.source } : null;
-  const own = await OwnManifests.open(storage, control, output, listed);
+  const own = await OwnManifests.open(storage, control, outputs, listed);
   return { root, source: folderSource({ ...rules, root, own }, control) };
 }
 

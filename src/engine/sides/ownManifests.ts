@@ -4,6 +4,7 @@ import type { JobControl } from '../core/control';
 import { JobError } from '../core/errors';
 import type { Child, Reader, Storage } from '../core/ports';
 import { haveSameBytes, isSameFile } from '../files/compare';
+import { extensionOf } from '../util/paths';
 import type { LeftOut, Source } from './entry';
 import { NO_FILTERS } from './filters';
 import { manifestSource } from './manifestSource';
@@ -22,8 +23,6 @@ const mayBe = (child: Child, file: KnownFile) =>
   child.name === file.displayName ||
   (child.modified !== null && child.modified === file.modified && child.size === file.size);
 
-const extensionOf = (name: string) => /(\.[^./]*)?$/.exec(name)?.[0];
-
 /** Tells a job's own manifests from the files of the folder that they lie in. */
 export class OwnManifests {
   private readonly judged = new Map<string, Promise<LeftOut | null>>();
@@ -31,7 +30,7 @@ export class OwnManifests {
   private constructor(
     private readonly storage: Storage,
     private readonly control: JobControl,
-    private readonly output: KnownFile | null,
+    private readonly outputs: KnownFile[],
     private readonly listed: (KnownFile & { source: Source }) | null
   ) {}
 
@@ -39,7 +38,7 @@ export class OwnManifests {
   static async open(
     storage: Storage,
     control: JobControl,
-    output: FileRef | null,
+    outputs: FileRef[],
     listed: OpenManifest | null
   ) {
     // The command's output does not exist until the job ends, so it may have no stamp.
@@ -50,7 +49,7 @@ export class OwnManifests {
     return new OwnManifests(
       storage,
       control,
-      output && (await known(output)),
+      await Promise.all(outputs.map(known)),
       listed && { ...(await known(listed.ref)), source: listed.source }
     );
   }
@@ -61,8 +60,8 @@ export class OwnManifests {
 
   /** A quick test, which `judge` settles. */
   suspects(child: Child, path: string): boolean {
-    const { output, listed } = this;
-    if (output && mayBe(child, output)) return true;
+    const { outputs, listed } = this;
+    for (const output of outputs) if (mayBe(child, output)) return true;
     return listed !== null && (mayBe(child, listed) || this.mayBeCopy(child) || mayBeOlder(path));
   }
 
@@ -83,9 +82,9 @@ export class OwnManifests {
   }
 
   private async identify(child: Child, path: string): Promise<LeftOut | null> {
-    const { storage, output, listed } = this;
-    if (output && mayBe(child, output) && (await isSameFile(storage, child.uri, output.uri)))
-      return 'own';
+    const { storage, outputs, listed } = this;
+    for (const output of outputs)
+      if (mayBe(child, output) && (await isSameFile(storage, child.uri, output.uri))) return 'own';
     if (!listed) return null;
     if (mayBe(child, listed) && (await isSameFile(storage, child.uri, listed.uri))) return 'own';
     const resembles = this.mayBeCopy(child) || mayBe(child, listed);

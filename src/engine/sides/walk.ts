@@ -126,7 +126,13 @@ export function folderSource(rules: ListingRules, control: JobControl): Source {
     badLines: 0,
     notices: () =>
       first?.emptyFolders.count
-        ? [{ kind: 'emptyFolders', side: rules.side, ...first.emptyFolders.summary }]
+        ? [
+            {
+              kind: 'emptyFolders',
+              side: rules.onlySide ? null : rules.side,
+              ...first.emptyFolders.summary
+            }
+          ]
         : [],
     release: () => {}
   };

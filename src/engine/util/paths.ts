@@ -28,3 +28,13 @@ export const nameOf = (path: string) => path.slice(parentOf(path).length);
 /** Bounds a path that is only quoted, so that no stored row outgrows what Android can read. */
 export const truncatePath = (path: string) =>
   path.length <= 1000 ? path : `${path.slice(0, 500)}…${path.slice(-499)}`;
+
+/** With its dot; '' if the name has none. */
+export const extensionOf = (path: string) => /[^/](\.[^./]*)$/.exec(path)?.[1] ?? '';
+
+/** The deepest folder that holds both a folder and a path. */
+export function sharedFolder(folder: string | undefined, path: string): string {
+  let shared = folder ?? parentOf(path);
+  while (shared !== '' && !path.startsWith(shared)) shared = parentOf(shared);
+  return shared;
+}

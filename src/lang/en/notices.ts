@@ -1,6 +1,7 @@
 import { MAX_DEPTH, MAX_ENTRIES } from '@/engine';
 import { formats } from '../common/format';
 import type { Causes, Sentences } from '../common/sentences';
+import { backupFindings } from './backup';
 import { manifests } from './manifests';
 
 const { count, dateAndTime, number, plural } = formats.en;
@@ -29,10 +30,11 @@ export const sentences: Sentences = {
     unicodeForm: ({ path }) => `the name differs only in Unicode form from ${path}`,
     outerSpace: ({ path }) => `the name differs only by a space at its start or end from “${path}”`,
     moved: ({ path }) => `same content as ${path}`,
-    duplicate: ({ path }) => `no copy of its own on the right; it duplicates ${path}`
+    duplicate: ({ path }) => `no copy of its own on the other side; it duplicates ${path}`
   },
   notice: {
     ...manifests.notice,
+    ...backupFindings.notice,
     leadingFolder: ({ prefixes }) =>
       Object.entries(prefixes)
         .filter(([, prefix]) => prefix)
@@ -61,17 +63,28 @@ export const sentences: Sentences = {
       'Both sides have the same names, sizes and times throughout, so this may be one folder or file picked twice.',
     saidDifferentPlaces: () =>
       'Samesum could not tell where the two sides are. The user said that they are in different places.',
+    saidSeparateDrives: () =>
+      'Samesum could not tell the drives apart. The user said that each folder is on a separate drive.',
+    saidOffOriginalDrive: () =>
+      'Samesum could not tell the drives apart. The user said that backups share a drive, but not the original’s.',
+    saidSameDrive: () =>
+      'Samesum could not tell the drives apart. The user said that a backup is on the original’s drive.',
     saidSameFolder: () =>
       'A folder was picked again to resume this job. The user said that it is the very same one.',
     mediaLocationDenied: () =>
       'Photo and video hashes may be wrong: without access to photo locations, Android can alter these files as they are read.',
     browserLimits: () =>
       'A browser hides links, unreadable folders and invalid names from Samesum, and reads a backslash in a folder’s name as a slash.',
-    moved: ({ pairs, duplicates, noCopy, unchecked }) =>
+    moved: ({ pairs, duplicates, noCopy, noCopyRight, unchecked }) =>
       [
-        noCopy + unchecked === 0
-          ? 'Every left-only file has a copy on the right.'
-          : `${count(noCopy, 'left-only file has', 'left-only files have')} no copy anywhere on the right.`,
+        ...[noCopy, noCopyRight].map((n, at) => {
+          const [side, other] = at === 0 ? ['left', 'right'] : ['right', 'left'];
+          if (n)
+            return `${count(n, 'file', 'files')} on the ${side} ${plural(n, 'has', 'have')} no copy anywhere on the ${other}.`;
+          return (
+            n === 0 && unchecked === 0 && `Every file on the ${side} has a copy on the ${other}.`
+          );
+        }),
         `${count(pairs, 'file was', 'files were')} moved or renamed.`,
         duplicates > 0 &&
           `${count(duplicates, 'has no copy of its own, but duplicates', 'have no copy of their own, but duplicate')} another file on the right.`,
@@ -93,6 +106,7 @@ export const sentences: Sentences = {
   },
   failure: {
     ...manifests.failure,
+    ...backupFindings.failure,
     storageGone: 'Storage no longer available',
     diskFull: 'The drive is full',
     writeFailed: 'The file could not be written',
@@ -112,6 +126,7 @@ export const sentences: Sentences = {
   },
   advice: {
     ...manifests.advice,
+    ...backupFindings.advice,
     storageGone: ({ name }) => `Reconnect the drive that holds “${name}”.`,
     diskFull: ({ name }) => `There is no room for “${name}”. Free some space and try again.`,
     writeFailed: ({ name }) => `Check that “${name}” and its drive are not read-only or faulty.`,

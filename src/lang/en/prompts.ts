@@ -55,6 +55,18 @@ export const prompts: Questions = {
     body: `Both sides are named “${name}”, and a browser does not say where a pick is. Anything matches itself, so go on only if one is the original and the other its copy. The report records your answer.`,
     yes: 'Yes, different places'
   }),
+  separateDrives: ({ names }) => ({
+    title: 'Are these on separate drives?',
+    body: `Samesum cannot tell which drives hold ${names.map(name => `“${name}”`).join(' and ')}. A copy on the original’s drive would be formatted with it, and two copies on one drive count as one. The report records your answer.`,
+    yes: 'Yes, separate drives',
+    anyway: 'No, a drive is shared'
+  }),
+  offOriginalDrive: ({ name }) => ({
+    title: 'Does the original have its own drive?',
+    body: `If a backup is on the drive that holds “${name}”, formatting that drive erases both.`,
+    yes: 'Yes, its own drive',
+    anyway: 'No, a backup is on it'
+  }),
   deleteUnmarked: ({ name }) => ({
     title: 'Its manifest may be cut short',
     body: `“${name}” was being written when this job stopped, and may look whole although it lacks files. Resume or cancel the job to put that right. If you delete the job, delete that file too.`,

@@ -1,12 +1,13 @@
 import type { SideName } from '@/types';
 import { formats } from '../common/format';
+import { backup } from './backup';
 import { report } from './report';
 
 const { count, number } = formats.en;
 
 /** The words that screens, reports, notifications and the command share. */
 export const results = {
-  type: { hash: 'Hash', compare: 'Compare' },
+  type: { hash: 'Hash', compare: 'Compare', backup: 'Backup check' },
   side: { left: 'Left', right: 'Right' },
   kind: { folder: 'Folder', manifest: 'Manifest' },
   emptyFolder: 'Empty folder',
@@ -34,7 +35,7 @@ export const results = {
     cancelled: 'Cancelled',
     failed: 'Failed'
   },
-  running: { hash: 'Hashing', compare: 'Comparing' },
+  running: { hash: 'Hashing', compare: 'Comparing', backup: 'Checking' },
   action: { pause: 'Pause', resume: 'Resume', cancel: 'Cancel' },
   both: (left: string, right: string) => `${left} and ${right}`,
   verdict: {
@@ -48,6 +49,13 @@ export const results = {
     nothingCompared: 'Nothing to compare',
     unproven: 'Not proven',
     incomplete: 'Incomplete'
+  },
+  backup,
+  /** By the side whose content the other lacks. */
+  noCopy: {
+    left: 'No copy on the right',
+    right: 'No copy on the left',
+    both: 'Neither version has a copy'
   },
   followUp: {
     runAgain: 'Run again',

@@ -1,6 +1,7 @@
 import { MAX_DEPTH, MAX_ENTRIES, SIDES } from '@/engine';
 import { formats } from '../common/format';
 import type { Causes, Sentences } from '../common/sentences';
+import { backupFindings } from './backup';
 import { manifests } from './manifests';
 import { cite, SIDE } from './phrases';
 
@@ -32,10 +33,11 @@ export const sentences: Sentences = {
     outerSpace: ({ path }) =>
       `le nom ne diffère de ${cite(path)} que par une espace au début ou à la fin`,
     moved: ({ path }) => `même contenu que ${path}`,
-    duplicate: ({ path }) => `sans copie propre à droite, mais c’est un doublon de ${path}`
+    duplicate: ({ path }) => `sans copie propre de l’autre côté, mais c’est un doublon de ${path}`
   },
   notice: {
     ...manifests.notice,
+    ...backupFindings.notice,
     leadingFolder: ({ prefixes }) =>
       SIDES.filter(side => prefixes[side])
         .map(
@@ -66,17 +68,26 @@ export const sentences: Sentences = {
       'Des fichiers n’ont cessé de changer pendant la lecture. Relancez quand plus rien n’écrit dans le dossier.',
     saidDifferentPlaces: () =>
       'Samesum n’a pas pu situer les deux côtés. L’utilisateur a indiqué qu’ils sont à des endroits différents.',
+    saidSeparateDrives: () =>
+      'Samesum n’a pas pu distinguer les disques. L’utilisateur a indiqué que chaque dossier est sur un disque distinct.',
+    saidOffOriginalDrive: () =>
+      'Samesum n’a pas pu distinguer les disques. L’utilisateur a indiqué que des sauvegardes partagent un disque, mais pas celui de l’original.',
+    saidSameDrive: () =>
+      'Samesum n’a pas pu distinguer les disques. L’utilisateur a indiqué qu’une sauvegarde est sur le disque de l’original.',
     saidSameFolder: () =>
       'Un dossier a été choisi à nouveau pour reprendre cette tâche. L’utilisateur a indiqué que c’est bien le même.',
     mediaLocationDenied: () =>
       'Les empreintes des photos et vidéos peuvent être fausses. Sans accès à la position des photos, Android peut altérer ces fichiers à la lecture.',
     browserLimits: () =>
       'Un navigateur cache à Samesum les liens, les dossiers illisibles et les noms invalides, et lit la barre inverse d’un nom de dossier comme une barre oblique.',
-    moved: ({ pairs, duplicates, noCopy, unchecked }) =>
+    moved: ({ pairs, duplicates, noCopy, noCopyRight, unchecked }) =>
       [
-        noCopy + unchecked === 0
-          ? 'Chaque fichier présent seulement à gauche a une copie à droite.'
-          : `${count(noCopy, 'fichier présent seulement à gauche est', 'fichiers présents seulement à gauche sont')} sans aucune copie à droite.`,
+        ...[noCopy, noCopyRight].map((n, at) => {
+          const [side, other] = at === 0 ? ['gauche', 'droite'] : ['droite', 'gauche'];
+          if (n)
+            return `${count(n, 'fichier', 'fichiers')} de ${side} ${plural(n, 'est', 'sont')} sans aucune copie à ${other}.`;
+          return n === 0 && unchecked === 0 && `Chaque fichier de ${side} a une copie à ${other}.`;
+        }),
         `${count(pairs, 'fichier a été déplacé ou renommé', 'fichiers ont été déplacés ou renommés')}.`,
         duplicates > 0 &&
           `${count(duplicates, 'est sans copie propre, mais fait', 'sont sans copie propre, mais font')} doublon avec un autre fichier de droite.`,
@@ -99,6 +110,7 @@ export const sentences: Sentences = {
   },
   failure: {
     ...manifests.failure,
+    ...backupFindings.failure,
     storageGone: 'Le stockage n’est plus disponible',
     diskFull: 'Le disque est plein',
     writeFailed: 'Le fichier n’a pas pu être écrit',
@@ -118,6 +130,7 @@ export const sentences: Sentences = {
   },
   advice: {
     ...manifests.advice,
+    ...backupFindings.advice,
     storageGone: ({ name }) => `Rebranchez le disque qui contient ${cite(name)}.`,
     diskFull: ({ name }) =>
       `Il n’y a plus de place pour ${cite(name)}. Libérez de l’espace et réessayez.`,

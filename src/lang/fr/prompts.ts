@@ -56,6 +56,18 @@ export const prompts: Questions = {
     body: `Les deux côtés s’appellent ${cite(name)}, et un navigateur ne dit pas où ils se trouvent. Tout est conforme à soi-même\u00a0: ne continuez que si l’un est l’original et l’autre sa copie. Le rapport consigne votre réponse.`,
     yes: 'Oui, deux endroits'
   }),
+  separateDrives: ({ names }) => ({
+    title: 'Sont-ils sur des disques distincts\u00a0?',
+    body: `Samesum ne sait pas sur quels disques sont ${names.map(cite).join(' et ')}. Une copie sur le disque de l’original serait formatée avec lui, et deux copies sur un même disque comptent pour une. Le rapport consigne votre réponse.`,
+    yes: 'Oui, disques distincts',
+    anyway: 'Non, un disque est partagé'
+  }),
+  offOriginalDrive: ({ name }) => ({
+    title: 'L’original a-t-il son propre disque\u00a0?',
+    body: `Si une sauvegarde est sur le disque qui contient ${cite(name)}, formater ce disque efface les deux.`,
+    yes: 'Oui, son propre disque',
+    anyway: 'Non, une sauvegarde y est'
+  }),
   deleteUnmarked: ({ name }) => ({
     title: 'Son manifeste est peut-être tronqué',
     body: `${cite(name)} était en cours d’écriture quand cette tâche s’est arrêtée, et peut sembler entier alors qu’il lui manque des fichiers. Reprenez ou annulez la tâche pour y remédier. Si vous la supprimez, supprimez aussi ce fichier.`,

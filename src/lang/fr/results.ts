@@ -1,12 +1,13 @@
 import { formats } from '../common/format';
 import type { results as english } from '../en/results';
+import { backup } from './backup';
 import { cite, SIDE } from './phrases';
 import { report } from './report';
 
 const { count, number } = formats.fr;
 
 export const results: typeof english = {
-  type: { hash: 'Empreintes', compare: 'Comparaison' },
+  type: { hash: 'Empreintes', compare: 'Comparaison', backup: 'Contrôle de sauvegarde' },
   side: { left: 'Gauche', right: 'Droite' },
   kind: { folder: 'Dossier', manifest: 'Manifeste' },
   emptyFolder: 'Dossier vide',
@@ -33,7 +34,11 @@ export const results: typeof english = {
     cancelled: 'Annulé',
     failed: 'Échec'
   },
-  running: { hash: 'Calcul en cours', compare: 'Comparaison en cours' },
+  running: {
+    hash: 'Calcul en cours',
+    compare: 'Comparaison en cours',
+    backup: 'Contrôle en cours'
+  },
   action: { pause: 'Pause', resume: 'Reprendre', cancel: 'Annuler' },
   both: (left, right) => `${left} et ${right}`,
   verdict: {
@@ -47,6 +52,12 @@ export const results: typeof english = {
     nothingCompared: 'Rien à comparer',
     unproven: 'Non prouvé',
     incomplete: 'Incomplet'
+  },
+  backup,
+  noCopy: {
+    left: 'Sans copie à droite',
+    right: 'Sans copie à gauche',
+    both: 'Aucune des deux versions n’a de copie'
   },
   followUp: {
     runAgain: 'Relance',

@@ -1,11 +1,13 @@
 import type { Job, JobOf } from '@/types';
+import { backupWording } from './backup';
 import { compareWording } from './compare';
 import { hashWording } from './hash';
 import type { JobWording } from './wording';
 
 const WORDINGS: { [Type in Job['type']]: JobWording<JobOf<Type>> } = {
   hash: hashWording,
-  compare: compareWording
+  compare: compareWording,
+  backup: backupWording
 };
 
 export const wordingOf = (job: Job) => WORDINGS[job.type] as JobWording<Job>;

@@ -35,9 +35,11 @@ export const resumeJob = (id: string) =>
 export const checkReachable =
   (job: Job): Task<boolean> =>
   async (_, __, { platform }) =>
-    (await Promise.all(picksOf(job).map(({ ref }) => isReachable(platform.storage, ref)))).every(
-      Boolean
-    );
+    (
+      await Promise.all(
+        picksOf(job).map(({ ref, optional }) => optional || isReachable(platform.storage, ref))
+      )
+    ).every(Boolean);
 
 export const pinJob = (id: string, pinned: boolean) => jobChanged({ id, pinned });
 

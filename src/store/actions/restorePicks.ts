@@ -57,12 +57,16 @@ const confirmFolder =
 
 /** Gets every pick of a job back in reach. `afresh` refuses a listing taken for an older job. */
 export const restorePicks =
-  (job: Job, afresh: boolean): Step<Job> =>
+  <Kind extends Job>(job: Kind, afresh: boolean): Step<Kind> =>
   async (dispatch, _, { storage }) => {
     const refs = [];
     let restored: Job | null = job;
     for (const pick of picksOf(job)) {
       const { kind, ref: old } = pick;
+      if (pick.optional) {
+        refs.push(old);
+        continue;
+      }
       const reachable = await isReachable(storage, old);
       const stale = reachable && afresh && kind === 'folder' && old.pickedAt !== undefined;
       const ref = reachable && !stale ? old : await dispatch(pickAgain(pick, stale, afresh));
@@ -77,5 +81,5 @@ export const restorePicks =
       if (kind === 'folder') restored = await dispatch(confirmFolder(restored, old, ref));
       if (!restored) return null;
     }
-    return withPicks(restored, refs);
+    return withPicks(restored, refs) as Kind;
   };

@@ -1,4 +1,4 @@
-import { PAGE_SIZE, readPage } from '@/engine';
+import { PAGE_SIZE, readPage, wholePage } from '@/engine';
 import type { Job, Result } from '@/types';
 import type { AppThunk } from './thunk';
 
@@ -8,3 +8,32 @@ export const loadResult =
   async (_, __, { pages }) =>
     (await readPage(pages, job.log, Math.floor(address / PAGE_SIZE)))?.[address % PAGE_SIZE] ??
     null;
+
+export interface Listed {
+  /** For the file's own screen. */
+  address: number;
+  result: Result;
+}
+
+const LISTED_AT_ONCE = 100;
+
+/**
+ * For a flat list of a finished job: the next results that pass a test, from a page on. `next` is
+ * the page to go on from, or null at the end. Rejects if a page is damaged.
+ */
+export const listResults =
+  (
+    { log }: Job,
+    passes: (result: Result) => boolean,
+    from = 0
+  ): AppThunk<Promise<{ listed: Listed[]; next: number | null }>> =>
+  async (_, __, { pages }) => {
+    const listed: Listed[] = [];
+    let page = from;
+    for (; page < log.pages && listed.length < LISTED_AT_ONCE; page++) {
+      for (const [row, result] of (await wholePage(pages, log, page)).entries()) {
+        if (passes(result)) listed.push({ address: page * PAGE_SIZE + row, result });
+      }
+    }
+    return { listed, next: page < log.pages ? page : null };
+  };

@@ -1,4 +1,5 @@
 import type { Filters, Job } from '@/types';
+import type { DraftName } from '../state/drafts';
 import type { RootState } from '../state/root';
 import { selectIncludeHidden } from '../state/selectors';
 import { restorePicks } from './restorePicks';
@@ -10,7 +11,7 @@ export const filtersOf = ({ includeHidden, ignoreSystem }: Filters): Filters => 
   ignoreSystem
 });
 
-export const filtersFor = (state: RootState, tab: 'hash' | 'compare'): Filters => ({
+export const filtersFor = (state: RootState, tab: DraftName): Filters => ({
   includeHidden: selectIncludeHidden(state, tab),
   ignoreSystem: state.settings.ignoreSystem
 });

@@ -9,6 +9,9 @@ const ref = v.looseObject({ uri: v.pipe(v.string(), v.nonEmpty()), displayName: 
 const side = v.object({ kind: v.picklist(['folder', 'manifest']), ref });
 const log = v.object({ id: v.string(), pages: count, tail: count });
 
+const amount = v.object({ files: count, bytes: v.nullable(count) });
+const findings = v.looseObject({ found: count, missing: amount, folder: v.string() });
+
 const record = v.looseObject({
   id: v.string(),
   state: v.picklist(['queued', 'running', 'paused', 'completed', 'cancelled', 'failed']),
@@ -39,6 +42,23 @@ const REQUESTS = {
     left: side,
     right: side,
     stripPrefix: v.object({ left: v.string(), right: v.string() })
+  }),
+  backup: v.looseObject({
+    type: v.literal('backup'),
+    original: side,
+    backups: v.array(ref),
+    output: v.nullable(ref),
+    basis: v.nullish(
+      v.looseObject({ log, notices: v.array(kinded), kept: v.array(v.nullable(findings)) })
+    ),
+    summary: v.optional(
+      v.looseObject({
+        original: amount,
+        missing: amount,
+        missingByExtension: v.array(amount),
+        backups: v.array(findings)
+      })
+    )
   })
 } satisfies Record<Job['type'], unknown>;
 

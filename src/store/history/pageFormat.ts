@@ -3,6 +3,8 @@ import type { Note, Result, Status } from '@/types';
 
 type Figure = number | null;
 
+type Marks = Pick<Result, 'noCopy' | 'copies'>;
+
 /** A page by column. Long strings make JSON several times cheaper on Hermes than rows do. */
 interface StoredPage {
   paths: string[];
@@ -19,6 +21,8 @@ interface StoredPage {
   readTimes?: Figure[];
   /** Like `leftHashes`. */
   heads?: string;
+  /** By row: what a review or a search has added. */
+  marks?: Record<number, Marks>;
 }
 
 const STATUSES: Status[] = ['match', 'leftOnly', 'rightOnly', 'differ', 'error'];
@@ -26,9 +30,12 @@ const DIGITS = Object.fromEntries(STATUSES.map((status, digit) => [status, Strin
 
 export function encodePage(results: Result[]): string {
   const notes: StoredPage['notes'] = {};
+  let marks: StoredPage['marks'];
   let stamped = false;
   results.forEach((result, at) => {
     if (result.note) notes[at] = result.note;
+    const { noCopy, copies } = result;
+    if (noCopy || copies) (marks ??= {})[at] = { noCopy, copies };
     stamped ||=
       (result.leftSize ?? result.rightSize ?? result.leftModified ?? result.rightModified) !== null;
   });
@@ -47,7 +54,8 @@ export function encodePage(results: Result[]): string {
           result.rightModified
         ])
       : [],
-    notes
+    notes,
+    marks
   };
   if (stamped) page.readTimes = results.map(result => result.readAt ?? null);
   if (stamped && results.some(result => result.head))
@@ -63,9 +71,8 @@ function hashOf(field: string): string | null {
 
 /** Throws if the page is damaged. */
 export function decodePage(text: string): Result[] {
-  const { paths, statuses, leftHashes, rightHashes, stamps, notes, readTimes, heads } = JSON.parse(
-    text
-  ) as StoredPage;
+  const { paths, statuses, leftHashes, rightHashes, stamps, notes, readTimes, heads, marks } =
+    JSON.parse(text) as StoredPage;
   const lefts = leftHashes.split(',');
   const rights = rightHashes.split(',');
   const headList = heads?.split(',');
@@ -90,6 +97,6 @@ export function decodePage(text: string): Result[] {
     };
     if (readTimes?.[at]) result.readAt = readTimes[at];
     if (headList?.[at]) result.head = headList[at];
-    return result;
+    return marks ? Object.assign(result, marks[at]) : result;
   });
 }

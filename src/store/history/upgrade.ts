@@ -15,7 +15,12 @@ function outputStateOf(job: Job): OutputState {
 export function upgrade({ mediaLocationDenied, ...fields }: FirstJob, caveats: HostNotice[]): Job {
   const old = { ...fields, readings: {}, manifests: {} };
   const { hashesFrom: time, createdAt } = old;
-  const notices = [...old.notices];
+  // That version's search for moved files passed over those that differ.
+  const notices = old.notices.map(notice =>
+    notice.kind === 'moved'
+      ? { ...notice, unchecked: notice.unchecked + old.counts.differ }
+      : notice
+  );
   if (time !== null)
     notices.push({ kind: isRecent(time, createdAt) ? 'hashesReused' : 'oldHashesReused', time });
   const hostNotices = readsFolder(old) ? [...caveats] : [];

@@ -1,4 +1,11 @@
-import { borrowingFrom, newJob, SIDES, withMissingHashes, type JobControl } from '@/engine';
+import {
+  borrowingFrom,
+  differencesIn,
+  newJob,
+  SIDES,
+  withMissingHashes,
+  type JobControl
+} from '@/engine';
 import type {
   CompareJob,
   CompareRequest,
@@ -88,8 +95,12 @@ export const confirmDifferentPlaces = (job: CompareJob) =>
     hostNotices: [...job.hostNotices, { kind: 'saidDifferentPlaces' }]
   });
 
-export const canFindMoved = ({ state, findMoved, counts }: CompareJob) =>
-  state === 'completed' && !findMoved && counts.leftOnly > 0 && counts.rightOnly > 0;
+/** Whenever a file that differs could have its content at another path. */
+export function canFindMoved({ state, findMoved, counts }: CompareJob): boolean {
+  const shared = counts.match + counts.differ;
+  const pairings = (shared + counts.leftOnly) * (shared + counts.rightOnly);
+  return state === 'completed' && !findMoved && differencesIn(counts) > 0 && pairings > shared;
+}
 
 /** Compares a hash job's manifest with its folder. */
 export const verify = (job: HashJob) =>

@@ -8,6 +8,7 @@ import {
   outputOf,
   portableHasher,
   runJob,
+  supersededBy,
   WatchedStorage,
   type Hasher,
   type Host,
@@ -18,7 +19,7 @@ import {
 import { words } from '@/lang';
 import type { Job, JobRecord } from '@/types';
 import type { Platform, ServiceEvent } from '../ports';
-import { jobChanged, jobProgressed, jobSaved } from '../state/jobs';
+import { jobChanged, jobProgressed, jobSaved, jobsRemoved } from '../state/jobs';
 import type { StoreAccess } from '../state/root';
 import { selectJob } from '../state/selectors';
 import { sessionChanged } from '../state/session';
@@ -198,11 +199,21 @@ export class JobQueue {
     const error = failure && words.en.failureTitle(failure);
     this.change(id, { ...progress, ...rest, ...moveTo(state), pausedBy, failure, error });
     const job = this.job(id);
+    if (job?.state === 'completed') await this.retireSuperseded(job);
     const output = job && outputOf(job);
     if (!output || (rest.outputState !== 'whole' && rest.outputState !== 'partial')) return;
     await this.platform.documents
       .deliver(output.file)
       .catch(error => console.warn('Could not deliver the output', error));
+  }
+
+  private async retireSuperseded(job: Job): Promise<void> {
+    const older = selectJob(this.store.getState(), supersededBy(job));
+    if (!older) return;
+    this.change(job.id, { pinned: job.pinned || older.pinned });
+    // The old record goes only once the new one is stored.
+    await this.flush();
+    if (!this.store.getState().session.historyTrouble) this.store.dispatch(jobsRemoved([older.id]));
   }
 
   private showCancelling(): void {

@@ -9,13 +9,15 @@ const FIRST_BATCH_PAGES = 20;
 
 function outlineOf(results: Result[], final: boolean): PageOutline {
   const partners: PageOutline['partners'] = {};
-  const paths = results.map(({ path, note }, row) => {
+  const marks: PageOutline['marks'] = {};
+  const paths = results.map(({ path, note, noCopy }, row) => {
+    if (noCopy) marks[row] = { noCopy };
     if (note?.kind === 'moved') partners[row] = note.path;
     return path;
   });
   const statuses = results.map(result => result.status);
   const distinct = STATUSES_BY_GRAVITY.filter(status => statuses.includes(status));
-  return { paths, statuses, distinct, partners, final };
+  return { paths, statuses, distinct, partners, marks, final };
 }
 
 /** The outlines of one log's pages, which grows every 250 ms while its job runs. */

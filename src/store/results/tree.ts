@@ -1,13 +1,16 @@
 import { nameOf, noCounts, PAGE_SIZE, parentOf, STATUSES_BY_GRAVITY } from '@/engine';
 import type { Counts, Status } from '@/types';
 import type { Filter, Results } from '../state/results';
-import type { FolderRow, PageOutline, RowList, Span } from '../state/rows';
+import type { FolderRow, PageOutline, RowList, RowMarks, Span } from '../state/rows';
 
-const passes = (filter: Filter, status: Status) =>
-  filter === 'differences' ? status !== 'match' : filter === 'all' || filter === status;
+function passes(filter: Filter, status: Status, marks?: RowMarks): boolean {
+  if (filter === 'differences') return status !== 'match';
+  if (filter === 'noCopy') return marks?.noCopy !== undefined;
+  return filter === 'all' || filter === status;
+}
 
-const hasRowsFor = (filter: Filter, page: PageOutline) =>
-  page.distinct.some(status => passes(filter, status));
+const hasRowsFor = (filter: Filter, { distinct, marks }: PageOutline) =>
+  distinct.some(status => passes(filter, status)) || Object.keys(marks).length > 0;
 
 /** The folders that hold the first this many results start open. */
 const OPEN_FOR = 12;
@@ -94,13 +97,13 @@ export class ResultTree {
     return { length, spans, pages };
   }
 
-  private addRows({ paths, statuses }: PageOutline): void {
+  private addRows({ paths, statuses, marks }: PageOutline): void {
     const { filter } = this.view;
     let added = noCounts();
     let count = 0;
     for (; this.row < paths.length; this.row++) {
       const status = statuses[this.row];
-      if (!passes(filter, status)) continue;
+      if (!passes(filter, status, marks[this.row])) continue;
       const path = paths[this.row];
       if (this.needles.length > 0 && !this.isFound(path.toLowerCase())) continue;
       const parent = parentOf(path);

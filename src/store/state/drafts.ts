@@ -22,17 +22,28 @@ export interface CompareDraft extends Record<SideName, SideDraft> {
 
 const noSide: SideDraft = { kind: 'folder', folder: null, manifest: null };
 
+export interface BackupDraft {
+  original: SideDraft;
+  backups: FolderRef[];
+  includeHidden: boolean | null;
+}
+
+/** The drafts that have the hidden files switch. */
+export type DraftName = 'hash' | 'compare' | 'backup';
+
 export interface Drafts {
+  backup: BackupDraft;
   hash: HashDraft;
   compare: CompareDraft;
 }
 
 const initialState: Drafts = {
+  backup: { original: noSide, backups: [], includeHidden: null },
   hash: { source: null, output: null, base: null, includeHidden: null },
   compare: { left: noSide, right: noSide, includeHidden: null }
 };
 
-/** What the Hash and Compare tabs hold before a job starts. */
+/** What the screens hold before a job starts. */
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
@@ -44,26 +55,33 @@ export const draftsSlice = createSlice({
       const { side, ...changes } = action.payload;
       Object.assign(compare[side], changes);
     },
+    backupDraftChanged({ backup }, action: PayloadAction<Partial<BackupDraft>>) {
+      Object.assign(backup, action.payload);
+    },
     sidesSwapped({ compare }) {
       [compare.left, compare.right] = [compare.right, compare.left];
     },
-    includeHiddenChanged(
-      state,
-      action: PayloadAction<{ tab: 'hash' | 'compare'; value: boolean | null }>
-    ) {
+    includeHiddenChanged(state, action: PayloadAction<{ tab: DraftName; value: boolean | null }>) {
       state[action.payload.tab].includeHidden = action.payload.value;
     }
   },
   extraReducers: builder =>
-    builder.addCase(settingsChanged, ({ hash, compare }, { payload }) => {
-      if ('includeHiddenDefault' in payload) hash.includeHidden = compare.includeHidden = null;
+    builder.addCase(settingsChanged, ({ hash, compare, backup }, { payload }) => {
+      if ('includeHiddenDefault' in payload)
+        hash.includeHidden = compare.includeHidden = backup.includeHidden = null;
     })
 });
 
-export const { hashDraftChanged, sideChanged, sidesSwapped, includeHiddenChanged } =
-  draftsSlice.actions;
+export const {
+  backupDraftChanged,
+  hashDraftChanged,
+  sideChanged,
+  sidesSwapped,
+  includeHiddenChanged
+} = draftsSlice.actions;
 
-export const picksInDrafts = ({ hash, compare: { left, right } }: Drafts) => [
+export const picksInDrafts = ({ hash, backup, compare: { left, right } }: Drafts) => [
+  ...[backup.original.folder, backup.original.manifest, ...backup.backups],
   ...[hash.source, hash.output, hash.base],
   ...[left.folder, left.manifest, right.folder, right.manifest]
 ];

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Status } from '@/types';
 import type { RowList } from './rows';
 
-export type Filter = 'differences' | 'all' | Status;
+export type Filter = 'differences' | 'all' | 'noCopy' | Status;
 
 /** What `OpenResults` makes of the user's choices. */
 export interface ShownRows {

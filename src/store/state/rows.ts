@@ -1,5 +1,5 @@
 import { nameOf, PAGE_SIZE } from '@/engine';
-import type { Status } from '@/types';
+import type { Result, Status } from '@/types';
 
 interface RowBase {
   path: string;
@@ -16,7 +16,9 @@ export interface FolderRow extends RowBase {
   count: number;
 }
 
-export interface FileRow extends RowBase {
+export type RowMarks = Pick<Result, 'noCopy'>;
+
+export interface FileRow extends RowBase, RowMarks {
   kind: 'file';
   /** For `loadResult`. */
   address: number;
@@ -33,6 +35,8 @@ export interface PageOutline {
   distinct: Status[];
   /** By row: the path on the other side that has the same content. */
   partners: Record<number, string>;
+  /** By row, for those that have any. */
+  marks: Record<number, RowMarks>;
   /** False for the last page of a log, which may grow. */
   final: boolean;
 }
@@ -61,7 +65,7 @@ export function rowAt({ spans, pages }: RowList, index: number): Row {
   const span = spanAt(spans, index);
   if ('folder' in span) return span.folder;
   const address = span.files[index - span.start];
-  const { paths, statuses, partners } = pages[Math.floor(address / PAGE_SIZE)];
+  const { paths, statuses, partners, marks } = pages[Math.floor(address / PAGE_SIZE)];
   const row = address % PAGE_SIZE;
   return {
     kind: 'file',
@@ -70,6 +74,7 @@ export function rowAt({ spans, pages }: RowList, index: number): Row {
     depth: span.depth,
     status: statuses[row],
     address,
+    ...marks[row],
     sameContentAs: partners[row] ?? null
   };
 }

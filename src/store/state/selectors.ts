@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { words } from '@/lang';
 import type { Job } from '@/types';
+import type { DraftName } from './drafts';
 import type { RootState } from './root';
 import { rowAt } from './rows';
 
@@ -36,7 +37,7 @@ export const selectRunningJob = createSelector([(state: RootState) => state.jobs
   Object.values(byId).find(job => job.state === 'running')
 );
 
-export const selectIncludeHidden = ({ drafts, settings }: RootState, tab: 'hash' | 'compare') =>
+export const selectIncludeHidden = ({ drafts, settings }: RootState, tab: DraftName) =>
   drafts[tab].includeHidden ?? settings.includeHiddenDefault;
 
 export const selectRows = createSelector([(state: RootState) => state.results.rows], rows => ({

@@ -4,8 +4,8 @@ import type { Host } from '../../core/ports';
 import type { JobKind } from '../../job/kind';
 import { SIDES } from '../../log/statuses';
 import { Pipeline, type Setup } from '../../pipeline/pipeline';
-import { openSide, pairsOf, type OpenSide, type Sides } from '../../sides/open';
-import { movedPlan } from './moved';
+import { openSide, type OpenSide, type Sides } from '../../sides/open';
+import { movedPlan } from './movedPlan';
 import { verdictOf } from './outcome';
 import { comparePlan } from './plan';
 import { provenDate } from './provenDate';
@@ -36,11 +36,12 @@ async function prepare(
 ): Promise<Setup<CompareJob>> {
   const maybeSame = await refuseSameSource(job, host.storage);
   const sides = await openSides(job, host, control);
+  const moved = job.findMoved ? await movedPlan(sides, host.hasher, control) : null;
   return {
     sides,
-    plan: job.findMoved ? await movedPlan(pairsOf(sides, control)) : comparePlan,
+    plan: moved ?? comparePlan,
     review: async (log, pass) => ({
-      notices: await reviewComparison(job, log, pass, maybeSame),
+      notices: await reviewComparison(job, log, pass, { maybeSame, moved }),
       unchangedSince: await provenDate(job, log, pass, host.pages)
     })
   };

@@ -4,7 +4,8 @@ import type { Pass } from '../../pipeline/pass';
 import type { Tally } from '../../pipeline/tally';
 import type { FinishedLog } from '../../review/finishedLog';
 import { reviewOneSided } from '../../review/oneSided';
-import { markMoved } from './moved';
+import { markMoved } from './markMoved';
+import type { MovedPlan } from './movedPlan';
 
 function leadingFolderNotices(found: Prefixes, job: CompareJob): Notice[] {
   const folders = SIDES.filter(side => found[side] && job[side].kind === 'folder');
@@ -26,13 +27,14 @@ function systemFilesNotice({ discarded }: Tally): Notice {
 export async function reviewComparison(
   job: CompareJob,
   log: FinishedLog,
-  { tally, badLines }: Pass,
-  maybeSame: boolean
+  pass: Pass,
+  { maybeSame, moved }: { maybeSame: boolean; moved: MovedPlan | null }
 ): Promise<Notice[]> {
+  const { tally, badLines } = pass;
   const { counts } = tally;
   const prefixes = await reviewOneSided(counts, log);
   const notices = prefixes ? leadingFolderNotices(prefixes, job) : [];
-  if (job.findMoved) notices.unshift(await markMoved(log, counts.error + badLines));
+  if (moved) notices.unshift(await markMoved(log, pass, moved));
   if (tally.onlySystemFilesDiffer && counts.match < tally.total && badLines === 0)
     notices.push(systemFilesNotice(tally));
   if (maybeSame && tally.stampsAlike && tally.total > 0) notices.push({ kind: 'maybeSameSource' });

@@ -4,6 +4,7 @@ import { JobError } from '../../core/errors';
 import type { Host } from '../../core/ports';
 import type { JobKind } from '../../job/kind';
 import { hasProblems } from '../../job/notices';
+import { manifestOutput } from '../../output/manifestText';
 import type { Pass } from '../../pipeline/pass';
 import { Pipeline, type Findings, type Setup } from '../../pipeline/pipeline';
 import type { Plan } from '../../pipeline/plan';
@@ -11,7 +12,6 @@ import type { FinishedLog } from '../../review/finishedLog';
 import { reviewOneSided } from '../../review/oneSided';
 import { NO_FILTERS } from '../../sides/filters';
 import { NO_SIDE, openFolder, openManifest } from '../../sides/open';
-import { manifestText } from './manifestText';
 import { hashCounts } from './outcome';
 
 /** Hashes what the extended manifest, on the right, lacks. Its lines are never recomputed. */
@@ -51,7 +51,7 @@ async function prepare(
   const right = base ? await openManifest({ ...rules, ref: base }, storage, control) : NO_SIDE;
   const left = await openFolder(
     source,
-    { side: null, filters: job, output, against: right },
+    { side: 'left', onlySide: true, filters: job, outputs: [output], against: right },
     storage,
     control
   );
@@ -69,13 +69,9 @@ export const hashKind: JobKind<HashJob> = {
   ],
   withPicks: (job, [source, output, base]) => ({ ...job, source, output, base: base ?? null }),
   work: (job, host, control) => new Pipeline(job, { prepare, grade }, host, control),
-  output: job => ({
-    job,
-    file: job.output,
-    base: job.base,
-    lineEnding: job.lineEnding,
-    hasFiles: hashCounts(job).hashed + hashCounts(job).kept > 0,
-    text: (ending, pages) => manifestText(job, ending, pages)
-  }),
+  output(job) {
+    const { hashed, kept } = hashCounts(job);
+    return manifestOutput(job, { file: job.output, base: job.base, hasFiles: hashed + kept > 0 });
+  },
   grade
 };

@@ -1,0 +1,138 @@
+import type { BackupJob, Basis, Counts, Whereabouts } from '@/types';
+import type { JobControl } from '../../core/control';
+import { JobError } from '../../core/errors';
+import type { Host } from '../../core/ports';
+import { isReachable } from '../../files/reach';
+import type { JobKind, JobPick } from '../../job/kind';
+import { manifestOutput } from '../../output/manifestText';
+import { Pipeline, type Setup } from '../../pipeline/pipeline';
+import { NO_SIDE } from '../../sides/open';
+import { CopyLog, keptCopies, rememberedCopies } from './copyLog';
+import { openBackup, refuseOverlaps } from './folders';
+import { listOriginal, recallOriginal } from './original';
+import { backupNotices, backupVerdictOf, MAX_BACKUPS } from './outcome';
+import { BackupSearches, searchIn, type BackupSearch } from './searches';
+import { summarise } from './summary';
+
+/** Each result names up to four more paths, and a page must stay small. */
+const RESULTS_PER_PAGE = 80;
+
+/** A job whose original has changed starts afresh, with those of the older backups that are in reach. */
+async function withoutBasis(job: BackupJob, basis: Basis, { storage }: Host) {
+  const inReach = await Promise.all(
+    job.backups.map((ref, at) => !basis.kept[at] || isReachable(storage, ref))
+  );
+  const dropped = job.backups.filter((_, at) => !inReach[at]).map(ref => ref.displayName);
+  return {
+    backups: job.backups.filter((_, at) => inReach[at]),
+    notice: { kind: 'originalChanged', dropped } as const
+  };
+}
+
+async function prepare(job: BackupJob, host: Host, control: JobControl): Promise<Setup<BackupJob>> {
+  if (job.backups.length > MAX_BACKUPS) throw new JobError({ kind: 'tooManyBackups' });
+  const recalled = job.basis && (await recallOriginal(job, job.basis, host, control));
+  const restart = job.basis && !recalled ? await withoutBasis(job, job.basis, host) : null;
+  const basis = recalled ? job.basis : null;
+  const original = recalled ?? (await listOriginal(job, host, control));
+  const { files } = original;
+  const name = job.original.ref.displayName;
+  if (job.output && [...files.algorithms].some(algorithm => algorithm !== 'SHA-256'))
+    throw new JobError({ kind: 'cannotSaveList', name });
+
+  const refs = restart?.backups ?? job.backups;
+  const where: Whereabouts = files.folder?.root.description ?? basis?.readings.left ?? {};
+  // Copies are logged by the position of their backup, which a restart changes.
+  const remembered =
+    refs.length === job.backups.length ? await rememberedCopies(job, host.pages) : [];
+  const log = new CopyLog();
+  const searches: BackupSearch[] = [];
+  const backups = await Promise.all(
+    refs.map(async (ref, at) => {
+      const kept = basis?.kept[at];
+      if (kept) return { ref, copies: await keptCopies(basis, at, host.pages), facts: () => kept };
+      const backup = await openBackup(ref, where, host, control);
+      const copies = searchIn(backup, remembered[at] ?? new Map(), { files, log }, host, control);
+      searches.push(copies);
+      return {
+        ref,
+        copies,
+        facts: () => ({ ...backup.root.description, unreadable: copies.search.unreadable })
+      };
+    })
+  );
+  log.sources = backups.map(({ copies }) => copies);
+  const located = backups.map(({ ref, facts }) => ({ ...facts(), ref }));
+  await refuseOverlaps(
+    job.original.kind === 'folder' ? { ...where, ref: job.original.ref } : null,
+    located,
+    host.storage
+  );
+
+  return {
+    sides: { left: original.side, right: NO_SIDE },
+    plan: {
+      needs: () => true,
+      judge: () => 'match',
+      logged: (result, page) => log.logged(result, page),
+      pageSize: RESULTS_PER_PAGE,
+      keepsHeads: true,
+      listsSkips: true
+    },
+    companion: new BackupSearches(original, searches, log, control),
+    async review(_, pass) {
+      if (job.output && !hasReadFiles(pass.tally))
+        throw new JobError({ kind: 'nothingToHash', name });
+      await log.finish(pass.log, control);
+      const findings = {
+        backups: refs,
+        basis,
+        summary: await summarise(
+          log.pages,
+          backups.map(({ facts }) => facts())
+        ),
+        readings: (basis ?? pass.snapshot(true).progress).readings,
+        ...(basis && { manifests: basis.manifests })
+      };
+      return {
+        ...findings,
+        notices: [...(restart ? [restart.notice] : []), ...backupNotices({ ...job, ...findings })]
+      };
+    }
+  };
+}
+
+/** A backup check logs its original as a hash job does, and adds the copies. */
+const hasReadFiles = ({ counts }: { counts: Counts }) => counts.leftOnly > 0;
+
+const grade: JobKind<BackupJob>['grade'] = job => {
+  const verdict = backupVerdictOf(job);
+  return verdict === 'backedUp' ? 'clean' : verdict === 'missing' ? 'different' : 'inconclusive';
+};
+
+export const backupKind: JobKind<BackupJob> = {
+  picks: ({ original, backups, output, basis, summary, readings }) => [
+    { ...original, reading: readings.left, optional: !!basis },
+    ...backups.map((ref, at): JobPick => ({
+      kind: 'folder',
+      ref,
+      reading: summary?.backups[at].reading ?? undefined,
+      optional: !!basis?.kept[at]
+    })),
+    ...(output ? [{ kind: 'output', ref: output } as const] : [])
+  ],
+  withPicks: (job, [ref, ...rest]) => ({
+    ...job,
+    original: { ...job.original, ref },
+    backups: rest.slice(0, job.backups.length),
+    output: rest[job.backups.length] ?? null
+  }),
+  work: (job, host, control) => new Pipeline(job, { prepare, grade }, host, control),
+  output: job =>
+    job.output &&
+    manifestOutput(job, { file: job.output, base: null, hasFiles: hasReadFiles(job) }),
+  needsLogs: ({ basis, state }) => (basis && state !== 'completed' ? [basis.log] : []),
+  supersedes: ({ basis }) => basis?.supersedes ?? null,
+  addsNotesLate: () => true,
+  grade
+};

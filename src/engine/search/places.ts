@@ -1,0 +1,27 @@
+import type { Whereabouts } from '@/types';
+import { toJobError } from '../files/reach';
+import type { Root } from '../sides/root';
+
+/** Null unless the host knows both devices. */
+export const onOneDevice = (a: Whereabouts, b: Whereabouts) =>
+  a.device === undefined || b.device === undefined ? null : a.device === b.device;
+
+/** The path of one folder in another, with its closing `/`: '' if they are one. Null if not known to be inside. */
+export function pathInside(outer: Whereabouts, inner: Whereabouts): string | null {
+  if (outer.place === undefined || inner.place === undefined) return null;
+  const [from, to] = [outer.place, inner.place].map(place => place.replace(/\/?$/, '/'));
+  return to.startsWith(from) ? to.slice(from.length) : null;
+}
+
+/** Whether a file of one folder could be a file of the other, and the host could tell. */
+export const mayShareFiles = (a: Root, b: Root) =>
+  a.description.id !== undefined &&
+  b.description.id !== undefined &&
+  onOneDevice(a.description, b.description) !== false;
+
+/** Equal for a file and its hard links. Rejects if the file cannot be reached. */
+export const fileId = ({ storage, ref }: Root, uri: string): Promise<string | undefined> =>
+  storage.describe(uri).then(
+    ({ id }) => id,
+    async (error: unknown) => Promise.reject(await toJobError(error, storage, ref, 'unreadable'))
+  );

@@ -1,0 +1,94 @@
+import type { FileRef, Filters, FolderRef, Side, Stamp } from './picks';
+import type { JobRecord, Progress, Reading } from './record';
+import type { LineEnding } from './settings';
+
+/** Where a file's content is in one backup. */
+export interface Copy extends Stamp {
+  path: string;
+  readAt: number;
+  fromDrive: boolean;
+}
+
+/**
+ * Why a backup has no copy of a file. All but `absent` speak of a file of that name in the backup:
+ * it has other content, cannot be read, or is the original file itself.
+ */
+export type MissingReason = 'absent' | 'otherContent' | 'unreadable' | 'sameFile';
+
+/** Null for a file that was not looked for: it is empty or unread, or the job is unfinished. */
+export type CopyResult = Copy | MissingReason | null;
+
+/** Where a folder is, as far as its host knows. These are as in the engine's `Description`. */
+export interface Whereabouts {
+  device?: string;
+  place?: string;
+}
+
+/** A number of files and their size. A manifest may not give sizes. */
+export interface Amount {
+  files: number;
+  bytes: number | null;
+}
+
+export interface BackupFindings extends Whereabouts {
+  found: number;
+  missing: Amount;
+  /** Of its copies; null if it has none. */
+  reading: Reading | null;
+  /** The deepest folder that holds all the copies, and how many folders they are in. */
+  folder: string;
+  folders: number;
+  renamed: number;
+  /** Files and folders that could not be read, and so might hold what is missing. */
+  unreadable: number;
+}
+
+export interface BackupSummary {
+  /** All the files that were read, the empty ones too. */
+  original: Amount;
+  empty: number;
+  /** The files that at least one backup lacks. */
+  missing: Amount;
+  /** The largest groups first. `extension` is in capitals, and '' for none. */
+  missingByExtension: (Amount & { extension: string })[];
+  backups: BackupFindings[];
+}
+
+/** An older job's reading of the original, which serves while the original is unplugged. */
+export interface Basis extends Pick<Progress, 'log' | 'notices' | 'readings' | 'manifests'> {
+  /** The check whose record this job replaces once it completes. */
+  supersedes: string | null;
+  /** Manifests that were written from that reading, and may lie in the original by now. */
+  outputs: FileRef[];
+  /** By backup: what that job found there, or null for one to read now. */
+  kept: (BackupFindings | null)[];
+}
+
+export interface BackupRequest extends Filters {
+  type: 'backup';
+  original: Side;
+  backups: FolderRef[];
+  /** A backup on the original's own drive counts. */
+  acceptSameDrive: boolean;
+  /** Where to write the original's manifest too. */
+  output: FileRef | null;
+  lineEnding: LineEnding;
+  basis?: Basis | null;
+  /** Set when the job completes. */
+  summary?: BackupSummary;
+}
+
+export type BackupJob = JobRecord & BackupRequest;
+
+export type BackupVerdict = 'backedUp' | 'missing' | 'inconclusive' | 'unfinished';
+
+export type BackupNotice =
+  | { kind: 'originalChanged'; dropped: string[] }
+  | { kind: 'onOriginalDrive'; name: string }
+  | { kind: 'sharedDrive'; names: [string, string] }
+  | { kind: 'unreadInBackup'; name: string; count: number };
+
+export type BackupFailure =
+  | { kind: 'backupsOverlap'; names: [string, string] }
+  | { kind: 'backupIsOriginal' | 'cannotSaveList'; name: string }
+  | { kind: 'tooManyBackups' };
