@@ -1,5 +1,6 @@
 // The engine's one entry point. Nothing outside this folder imports any other file of it.
 
+export { CHANGE_KINDS, changeCount, DEFAULT_ACCEPTANCE } from './changes/accept';
 export * from './core/algorithms';
 export { JobControl, Stopped } from './core/control';
 export { failureOf, faultOf, JobError } from './core/errors';
@@ -18,21 +19,22 @@ export { isRecent, longSpanOf } from './job/readings';
 export { borrowingFrom, fromScratch, newJob } from './job/record';
 export * from './job/state';
 export * from './kinds';
+export { isCopy, isLookedFor } from './kinds/backup/copyLog';
+export * from './kinds/backup/outcome';
 export { withMissingHashes } from './kinds/compare/hashLater';
 export * from './kinds/compare/outcome';
 export { refuseSameSource } from './kinds/compare/sameSource';
+export { fileVerdictOf } from './kinds/file/outcome';
 export * from './kinds/hash/outcome';
 export { readPage, wholeLog, wholePage } from './log/read';
 export { PAGE_SIZE, splitLogId } from './log/ref';
 export * from './log/statuses';
 export { incompleteLine, LINE_ENDS } from './manifest/line';
 export { normalisePrefix } from './manifest/parse';
+export { parseChecksum } from './manifest/pasted';
 export * from './output/inPlace';
 export * from './output/port';
 export * from './runJob';
 export { nameOf, parentOf } from './util/paths';
 export { Signal } from './util/signal';
 export { setNextTask, yieldToUi } from './util/yieldToUi';
-export * from './scanJob';
-export { isCopy, isLookedFor } from './kinds/backup/copyLog';
-export * from './kinds/backup/outcome';

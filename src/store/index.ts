@@ -5,8 +5,11 @@ export * from './actions/reports';
 export * from './actions/results';
 export type { AppDispatch, AppThunk } from './actions/thunk';
 export { createAppStore, type AppStore } from './create';
+export * from './kinds/backup';
 export * from './kinds/compare';
+export * from './kinds/file';
 export * from './kinds/hash';
+export * from './kinds/update';
 export * from './state/drafts';
 export {
   filterChanged,

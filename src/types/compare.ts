@@ -1,7 +1,7 @@
 import type { Prefixes } from './manifest';
 import type { Filters, Side } from './picks';
 import type { JobRecord } from './record';
-import type { LogRef } from './result';
+import type { WrittenBy } from './update';
 
 export interface CompareRequest extends Filters {
   type: 'compare';
@@ -10,7 +10,9 @@ export interface CompareRequest extends Filters {
   stripPrefix: Prefixes;
   findMoved: boolean;
   /** For Verify: the job that wrote the manifest on the left. */
-  writtenBy?: { log: LogRef; time: number };
+  writtenBy?: WrittenBy;
+  /** Set when a manifest has been compared with a folder: files that differ with no sign of an edit. */
+  suspects?: { count: number; paths: string[] };
   /** That job's time, once the manifest is known to be still what it wrote. */
   unchangedSince: number | null;
   /** `ignoreSystem` was chosen for this job, so Run again keeps it whatever the setting. */

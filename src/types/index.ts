@@ -1,5 +1,6 @@
 export type * from './backup';
 export type * from './compare';
+export type * from './file';
 export type * from './hash';
 export type * from './job';
 export type * from './manifest';
@@ -9,3 +10,4 @@ export type * from './prompt';
 export type * from './record';
 export type * from './result';
 export type * from './settings';
+export type * from './update';

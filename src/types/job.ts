@@ -1,9 +1,11 @@
 import type { BackupRequest } from './backup';
 import type { CompareRequest } from './compare';
+import type { FileRequest } from './file';
 import type { HashRequest } from './hash';
 import type { JobRecord } from './record';
+import type { UpdateRequest } from './update';
 
-export type JobRequest = HashRequest | CompareRequest | BackupRequest;
+export type JobRequest = HashRequest | CompareRequest | BackupRequest | UpdateRequest | FileRequest;
 
 export type Job = JobRecord & JobRequest;
 

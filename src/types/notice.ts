@@ -42,7 +42,9 @@ export type Notice =
   /** Only jobs stored by version 1.0 have the second. */
   | { kind: 'hashesReused' | 'oldHashesReused'; time: number }
   | { kind: 'baseIncomplete' }
-  | { kind: 'extended'; added: number; carried: number; gone: number };
+  | { kind: 'extended'; added: number; carried: number; gone: number; renamed?: number }
+  /** Files that moved with their folder and have other content, and so kept their old hash. */
+  | { kind: 'movedSuspects'; count: number; paths: string[] };
 
 /** Why a job failed or was refused. `name` is the display name of the pick at fault. */
 export type Failure =
@@ -53,6 +55,9 @@ export type Failure =
       name: string;
     }
   | { kind: 'baseMisaligned'; name: string; prefix: string }
-  | { kind: 'tooManyEntries' | 'tooDeep' | 'nothingToHash' | 'fileChanged'; name: string }
+  | {
+      kind: 'tooManyEntries' | 'tooDeep' | 'nothingToHash' | 'fileChanged' | 'algorithmUnproven';
+      name: string;
+    }
   | { kind: 'sameSource' | 'outputIsBase' | 'historyFull' | 'historyDamaged' | 'stalled' }
   | { kind: 'unexpected'; detail: string };

@@ -1,5 +1,6 @@
 import type { CopyResult } from './backup';
 import type { ListCause } from './manifest';
+import type { Change } from './update';
 
 export type SideName = 'left' | 'right';
 export type Status = 'match' | 'leftOnly' | 'rightOnly' | 'differ' | 'error';
@@ -20,7 +21,10 @@ export interface SkipEntry {
 export type Note =
   | { kind: 'failed'; side: SideName; cause: Cause }
   /** `path` is the related file on the other side. */
-  | { kind: 'letterCase' | 'unicodeForm' | 'outerSpace' | 'moved' | 'duplicate'; path: string };
+  | {
+      kind: 'letterCase' | 'unicodeForm' | 'outerSpace' | 'separator' | 'moved' | 'duplicate';
+      path: string;
+    };
 
 /** One path's row in the result log. A folder that could not be listed ends in `/`. */
 export interface Result {
@@ -39,6 +43,8 @@ export interface Result {
   head?: string;
   /** After a search for copies: the side whose content is nowhere on the other. */
   noCopy?: SideName | 'both';
+  /** Where a folder is held against its manifest. */
+  change?: Change;
   /** In a backup check: by backup. */
   copies?: CopyResult[];
 }

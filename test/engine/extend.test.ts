@@ -30,14 +30,14 @@ beforeEach(() => {
 
 const EXTENDED = manifestOf({ ...OLD, '2025/b': 'new' });
 
-test('hashes only new paths, carries old lines over as they are, and keeps those that are gone', async () => {
+test('hashes new paths and one old one as proof, carries old lines over as they are, and keeps those that are gone', async () => {
   const job = await extend();
   expect(storage.text('usb/new.sha256')).toBe(EXTENDED);
   expect(storage.urisOf('read').filter(uri => uri.includes('archive'))).toEqual([
-    'usb/archive/2025/b'
+    'usb/archive/.meta/x', 'usb/archive/2025/b'
   ]);
   expect(storage.urisOf('truncate')).not.toContain('usb/old.sha256');
-  expect(job.notices).toEqual([{ kind: 'extended', added: 1, carried: 4, gone: 1 }]);
+  expect(job.notices).toEqual([{ kind: 'extended', added: 1, carried: 4, gone: 1, renamed: 0 }]);
   expect(words.en.notice(job.notices[0])).toMatch(/old files were not rechecked/);
 });
 

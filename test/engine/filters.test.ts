@@ -39,11 +39,11 @@ describe.each(Object.entries(sides))('with a %s on the right', (_, side) => {
     expect((await compare({ ...PHOTOS, '.DS_Store': '' })).notices).toEqual([
       { kind: 'onlySystemFilesDiffer' }
     ]);
-    expect((await compare({ ...PHOTOS, ...CLUTTER, 'real.jpg': '' })).notices).toEqual([]);
     expect(await compare({ ...PHOTOS, ...CLUTTER })).toMatchObject({
       counts: counts({ match: 5, rightOnly: 11 }),
       notices: [{ kind: 'discardedFilesDiffer', count: 4 }]
     });
+    expect((await compare({ ...PHOTOS, ...CLUTTER, 'real.jpg': '' })).notices).toEqual([]);
   });
 
   test('ignoring them leaves out those and no others, and the verdict says how many', async () => {

@@ -33,6 +33,25 @@ const comparing = (left, right) => async phone => {
   return app.startCompare();
 };
 
+const checking = (kind, backups) => async phone => {
+  const original = { kind, [kind]: side(phone.storage, kind, 'sd/left', LEFT) };
+  const copies = { 'usb/right': RIGHT, 'ssd/copy': LEFT };
+  await phone.act(app.backupDraftChanged({ original, backups: backups.map(uri => phone.storage.folder(uri, copies[uri])) }));
+  return app.startBackupCheck();
+};
+
+/** Whenever the action opens a picker, the user picks the same thing. */
+const picking = (make, scenario) => async phone => {
+  const action = await scenario(phone);
+  const ref = make(phone.storage);
+  return (dispatch, _, { platform }) => {
+    platform.documents.picks = [ref];
+    return dispatch(action);
+  };
+};
+
+const newManifest = storage => storage.file('ssd/new.sha256');
+
 const after = (first, next) => async phone =>
   next(await phone.ended(phone.act(await first(phone))));
 
@@ -54,7 +73,16 @@ export const SCENARIOS = Object.entries({
   'ignoring system files': withSettings({ ignoreSystem: true }, comparing('folder', 'folder')),
   'run again': after(comparing('folder', 'folder'), app.runAgain),
   'moved files': after(comparing('folder', 'folder'), app.findMovedFiles),
-  verify: after(hashing(null), app.verify)
+  verify: after(hashing(null), app.verify),
+  'backup check': checking('folder', ['usb/right', 'ssd/copy']),
+  'backup check of a manifest': checking('manifest', ['usb/right']),
+  'add a backup': picking(storage => storage.folder('ssd/copy', LEFT), after(checking('folder', ['usb/right']), app.addBackup)),
+  'save a check’s manifest': picking(newManifest, after(checking('folder', ['ssd/copy']), app.saveCheckManifest)),
+  'sort changes': after(comparing('manifest', 'folder'), app.updateManifest),
+  'write the new manifest': picking(
+    newManifest,
+    after(after(comparing('manifest', 'folder'), app.updateManifest), job => app.writeUpdate(job, job.accept))
+  )
 });
 
 /** All that a user could learn from a job, as it is stored. */

@@ -1,4 +1,4 @@
-import { inPlaceOutput, JobControl, newJob, runJob, wholeLog } from '@/engine';
+import { DEFAULT_ACCEPTANCE, inPlaceOutput, JobControl, newJob, runJob, wholeLog } from '@/engine';
 import { memoryHasher } from '../standins/memoryHasher';
 import { MemoryStorage } from '../standins/memoryStorage';
 
@@ -43,11 +43,18 @@ export const compareJob = (left, right, changes = {}) =>
     ...changes
   });
 
+export const backupJob = (original, backups, changes = {}) =>
+  jobFor({ type: 'backup', original: sideOf(original), backups, acceptSameDrive: false, output: null, lineEnding: 'LF', ...FILTERS, ...changes });
+
+export const updateJob = (manifest, folder, output, changes = {}) =>
+  jobFor({ type: 'update', manifest, folder, output, accept: DEFAULT_ACCEPTANCE, lineEnding: 'LF', ...FILTERS, ...changes });
+
 export async function resultsOf(job, pages) {
   const results = [];
   for await (const page of wholeLog(pages, job.log)) results.push(...page);
   // Two runs never read at the same moment.
-  return results.map(result => ({ ...result, readAt: undefined }));
+  const untimed = value => (value?.readAt ? { ...value, readAt: undefined } : value);
+  return results.map(result => ({ ...untimed(result), copies: result.copies?.map(untimed) }));
 }
 
 export const statusesOf = results =>

@@ -36,6 +36,8 @@ export interface JobKind<Kind extends Job> {
   output(job: Kind): ManifestOutput | null;
   /** Other jobs' logs that it reads, beside `earlierLogs`. They are kept for as long as it is. */
   needsLogs?(job: Kind): LogRef[];
+  /** Whether the user has asked more of the job than it has done, so that it runs again. */
+  hasMoreWork?(job: Kind): boolean;
   /** The job whose record gives way to this one's once it has completed. */
   supersedes?(job: Kind): string | null;
   /** Whether its review adds notes that rows show, so that they need loading again. */

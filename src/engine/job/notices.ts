@@ -27,6 +27,7 @@ const BLOCKS: Record<Notice['kind'], boolean> = {
   onlySystemFilesDiffer: false,
   discardedFilesDiffer: false,
   moved: false,
+  movedSuspects: false,
   hashesReused: false,
   baseIncomplete: false,
   extended: false

@@ -16,6 +16,7 @@ const RESUMES: Record<Failure['kind'], boolean> = {
   unexpected: true,
   nothingToHash: false,
   sameSource: false,
+  algorithmUnproven: false,
   backupsOverlap: false,
   backupIsOriginal: false,
   cannotSaveList: false,

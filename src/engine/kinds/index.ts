@@ -2,12 +2,16 @@ import type { FileRef, Grade, HostNotice, Job, JobOf } from '@/types';
 import type { JobKind } from '../job/kind';
 import { backupKind } from './backup';
 import { compareKind } from './compare';
+import { fileKind } from './file';
 import { hashKind } from './hash';
+import { updateKind } from './update';
 
 const KINDS: { [Type in Job['type']]: JobKind<JobOf<Type>> } = {
   hash: hashKind,
   compare: compareKind,
-  backup: backupKind
+  backup: backupKind,
+  update: updateKind,
+  file: fileKind
 };
 
 export const kindOf = (job: Job) => KINDS[job.type] as JobKind<Job>;
@@ -17,6 +21,10 @@ export const picksOf = (job: Job) => kindOf(job).picks(job);
 export const withPicks = (job: Job, refs: FileRef[]) => kindOf(job).withPicks(job, refs);
 
 export const readsFolder = (job: Job) => picksOf(job).some(({ kind }) => kind === 'folder');
+
+/** As opposed to manifests alone. */
+export const readsFiles = (job: Job) =>
+  readsFolder(job) || picksOf(job).some(({ kind }) => kind === 'file');
 
 export const outputOf = (job: Job) => kindOf(job).output(job);
 
@@ -28,6 +36,8 @@ export const logsOf = (job: Job) => [
   ...job.earlierLogs,
   ...(kindOf(job).needsLogs?.(job) ?? [])
 ];
+
+export const hasMoreWork = (job: Job) => kindOf(job).hasMoreWork?.(job) ?? false;
 
 export const supersededBy = (job: Job) => kindOf(job).supersedes?.(job) ?? null;
 

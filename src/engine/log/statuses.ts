@@ -14,4 +14,7 @@ export const noCounts = (): Counts => ({
 });
 
 /** The hash on a path's line, in the log of a job that writes a manifest; null if it has no line. */
-export const writtenHash = ({ leftHash, rightHash }: Result) => rightHash ?? leftHash;
+export function writtenHash({ leftHash, rightHash, change }: Result): string | null {
+  if (!change) return rightHash ?? leftHash;
+  return change.accepted ? leftHash : (rightHash ?? change.oldHash ?? null);
+}

@@ -5,15 +5,11 @@ import { wholeLog } from '../log/read';
 import { writtenHash } from '../log/statuses';
 import { formatLine, incompleteLine, LINE_ENDS, UNPROVEN_MARK } from '../manifest/line';
 
-type Line = (result: Result) => { hash: string | null; path: string };
-
-const ownLine: Line = result => ({ hash: writtenHash(result), path: result.path });
-
-function linesOf(results: Result[], lineOf: Line, end: string): string {
+function linesOf(results: Result[], oldOnly: boolean, end: string): string {
   const lines = [];
   for (const result of results) {
-    const { hash, path } = lineOf(result);
-    if (hash !== null) lines.push(formatLine(hash, path), end);
+    const hash = oldOnly && !result.change ? result.rightHash : writtenHash(result);
+    if (hash !== null) lines.push(formatLine(hash, result.path), end);
   }
   return lines.join('');
 }
@@ -29,7 +25,6 @@ function reasonIncomplete(job: Job, ending: Ending, skipped: number): string | n
 }
 
 interface Contents extends Pick<ManifestOutput, 'file' | 'base' | 'hasFiles'> {
-  lineOf?: Line;
   /** How many files lack a line because they could not be read. */
   skipped?: number;
 }
@@ -37,14 +32,16 @@ interface Contents extends Pick<ManifestOutput, 'file' | 'base' | 'hasFiles'> {
 /** The manifest of a job's log: a line for each result, then the marks that it calls for. */
 export const manifestOutput = (
   job: Job & { lineEnding: LineEnding },
-  { lineOf = ownLine, skipped = job.counts.error, ...output }: Contents
+  { skipped = job.counts.error, ...output }: Contents
 ): ManifestOutput => ({
   ...output,
   job,
   lineEnding: job.lineEnding,
   async *text(ending, pages) {
     const end = LINE_ENDS[job.lineEnding];
-    for await (const results of wholeLog(pages, job.log)) yield linesOf(results, lineOf, end);
+    // Until the changes are sorted, a new path may be an old file that was moved and damaged.
+    const oldOnly = ending === 'cancelled' && output.base !== null;
+    for await (const results of wholeLog(pages, job.log)) yield linesOf(results, oldOnly, end);
     if (hasNotice(noticesOf(job), 'mediaLocationDenied')) yield UNPROVEN_MARK + end;
     const reason = reasonIncomplete(job, ending, skipped);
     if (reason) yield incompleteLine(reason) + end;

@@ -8,6 +8,8 @@ export interface Plan {
   needs(entry: Entry, pair: Pair): boolean;
   /** The status of a path that both sides have, once the needed hashes are in. */
   judge(left: Entry, right: Entry): Status;
+  /** Puts another job's result in this job's terms. */
+  adaptBorrowed?(result: Result): Result;
   /** Whether another job's result serves whatever its age, as it decides nothing. */
   acceptsOld?(old: Result, pair: Pair): boolean;
   logged?(result: Result, page: number): void;

@@ -2,6 +2,7 @@ import type { Job, LogRef, Result } from '@/types';
 import type { PageStore } from '../core/ports';
 import { isRecent } from '../job/readings';
 import { readPage } from '../log/read';
+import { splitLogId } from '../log/ref';
 import { SIDES } from '../log/statuses';
 import type { Entry } from '../sides/entry';
 import type { Pair } from '../sides/merge';
@@ -98,7 +99,9 @@ export class ReusableHashes {
   private async turnPage(): Promise<boolean> {
     const log = this.logs[this.logIndex];
     if (!log) return false;
-    this.results = (await readPage(this.pages, log, this.nextPage++)) ?? [];
+    const results = (await readPage(this.pages, log, this.nextPage++)) ?? [];
+    const adapt = splitLogId(log.id).jobId !== this.job.id && this.plan.adaptBorrowed;
+    this.results = adapt ? results.map(adapt) : results;
     this.at = 0;
     if (this.nextPage === log.pages) {
       const last = this.results[this.results.length - 1];

@@ -17,6 +17,10 @@ export class Tally {
   /** Lets the review skip the pages that it has no use for. */
   readonly pages = { oneSided: new Set<number>(), unmatched: new Set<number>() };
   total = 0;
+  /** Matches whose two hashes are both known. */
+  equalHashes = 0;
+  /** Files that differ and are not known to differ in size. */
+  differInContent = 0;
   cursor = '';
   stampsAlike = true;
   onlySystemFilesDiffer = true;
@@ -37,7 +41,11 @@ export class Tally {
     this.cursor = path;
     this.stampsAlike &&=
       status === 'match' && timesAlike(result.leftModified, result.rightModified);
-    if (status === 'match') return;
+    if (status === 'match') {
+      if (result.leftHash === result.rightHash) this.equalHashes++;
+      return;
+    }
+    if (status === 'differ' && result.leftHash && result.rightHash) this.differInContent++;
     this.onlySystemFilesDiffer &&= isSystemPath(path);
     const folder = this.onlySystemFilesDiffer && discardedIn(path);
     if (folder) this.discarded.set(folder, (this.discarded.get(folder) ?? 0) + 1);

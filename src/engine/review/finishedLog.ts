@@ -26,8 +26,12 @@ export class FinishedLog {
     return new LogCursor(this.pages, this.ref);
   }
 
+  async *everyPage(): AsyncGenerator<Result[]> {
+    for (let page = 0; page < this.ref.pages; page++) yield await this.read(page);
+  }
+
   async each(visit: (result: Result) => void): Promise<void> {
-    for (let page = 0; page < this.ref.pages; page++) (await this.read(page)).forEach(visit);
+    for await (const results of this.everyPage()) results.forEach(visit);
   }
 
   async eachOneSided(visit: (result: Result) => void): Promise<void> {

@@ -1,17 +1,8 @@
 import type { Prefixes, SideName } from '@/types';
 import { SIDES } from '../log/statuses';
-import { nameOf, parentOf, sharedFolder } from '../util/paths';
+import { differingStarts, nameOf, sharedFolder } from '../util/paths';
 
 const SAMPLE_SIZE = 1000;
-
-/** What is left of two paths once the folders and the name that they end in are taken away. */
-function differingStarts(leftPath: string, rightPath: string): Prefixes {
-  let [left, right] = [leftPath, rightPath];
-  while (left !== '' && right !== '' && nameOf(left) === nameOf(right)) {
-    [left, right] = [parentOf(left), parentOf(right)];
-  }
-  return { left, right };
-}
 
 /** Finds the folders that, taken off the front of every path, would line the sides up. */
 export class LeadingFolders {

@@ -5,9 +5,10 @@ const NOT_ASCII = /[\u0080-\uffff]/;
 
 const composed = (path: string) => (NOT_ASCII.test(path) ? path.normalize('NFC') : path);
 const caseless = (path: string) => composed(path).toLowerCase();
-const folded = (path: string) => caseless(path).trim();
+const trimmed = (path: string) => caseless(path).trim();
+const folded = (path: string) => trimmed(path.includes('\\') ? path.replaceAll('\\', '/') : path);
 
-/** Finds one-sided paths that differ only in case, Unicode form or outer spaces. */
+/** Finds one-sided paths that differ only in case, Unicode form, outer spaces or separators. */
 export class NearMisses {
   private readonly left = new Map<string, string>();
   /** Only the right paths that have a twin. */
@@ -32,7 +33,13 @@ export class NearMisses {
     const twin = (status === 'leftOnly' ? this.right : this.left).get(folded(path));
     if (twin === undefined) return null;
     const alike = (form: (path: string) => string) => form(twin) === form(path);
-    const kind = alike(composed) ? 'unicodeForm' : alike(caseless) ? 'letterCase' : 'outerSpace';
+    const kind = alike(composed)
+      ? 'unicodeForm'
+      : alike(caseless)
+        ? 'letterCase'
+        : alike(trimmed)
+          ? 'outerSpace'
+          : 'separator';
     return { kind, path: truncatePath(twin) };
   }
 }

@@ -3,6 +3,7 @@ import type { JobControl } from '../core/control';
 import type { Storage } from '../core/ports';
 import { describePick } from '../files/reach';
 import type { Source } from './entry';
+import { NO_FILTERS } from './filters';
 import type { ListingRules } from './listing';
 import { manifestSource, type ManifestRules } from './manifestSource';
 import { merge, type Pair } from './merge';
@@ -85,3 +86,7 @@ export async function* pairsOf(
     await control.proceed();
   }
 }
+
+/** The manifest that a new one is made from. No filter may drop a line of it. */
+export const openBase = (ref: FileRef, prefix: string, storage: Storage, control: JobControl) =>
+  openManifest({ ref, prefix, side: 'right', filters: NO_FILTERS, isBase: true }, storage, control);

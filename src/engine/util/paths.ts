@@ -38,3 +38,12 @@ export function sharedFolder(folder: string | undefined, path: string): string {
   while (shared !== '' && !path.startsWith(shared)) shared = parentOf(shared);
   return shared;
 }
+
+/** What is left of two paths once the folders and the name that they end in are taken away. */
+export function differingStarts(leftPath: string, rightPath: string) {
+  let [left, right] = [leftPath, rightPath];
+  while (left !== '' && right !== '' && nameOf(left) === nameOf(right)) {
+    [left, right] = [parentOf(left), parentOf(right)];
+  }
+  return { left, right };
+}

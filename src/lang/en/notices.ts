@@ -29,6 +29,7 @@ export const sentences: Sentences = {
     letterCase: ({ path }) => `the name differs only in letter case from ${path}`,
     unicodeForm: ({ path }) => `the name differs only in Unicode form from ${path}`,
     outerSpace: ({ path }) => `the name differs only by a space at its start or end from “${path}”`,
+    separator: ({ path }) => `the name differs only in \\ against / from ${path}`,
     moved: ({ path }) => `same content as ${path}`,
     duplicate: ({ path }) => `no copy of its own on the other side; it duplicates ${path}`
   },
@@ -98,8 +99,13 @@ export const sentences: Sentences = {
       `Matching files were last read on ${dateAndTime(time)}. Run again to check them as they are now.`,
     baseIncomplete: () =>
       'The old manifest was incomplete. The files that it lacked were hashed as they are now, and any that this folder lacks too are not listed.',
-    extended: ({ added, carried, gone }) =>
+    movedSuspects: notice =>
+      `${count(notice.count, 'file moved with its folder and has', 'files moved with their folder and have')} other content, which may be damage. The old checksum was kept for: ${namesIn(notice)}`,
+    extended: ({ added, carried, gone, renamed }) =>
       `${count(added, 'new file was', 'new files were')} added. ${count(carried + gone, 'old line was', 'old lines were')} carried over; old files were not rechecked.` +
+      (renamed
+        ? ` ${count(renamed, 'renamed file is', 'renamed files are')} listed under the new path.`
+        : '') +
       (gone > 0
         ? ` ${count(gone, 'listed file is', 'listed files are')} gone from the folder and ${plural(gone, 'is', 'are')} kept in the manifest.`
         : '')
@@ -113,6 +119,7 @@ export const sentences: Sentences = {
     unreadable: 'It could not be read',
     baseMisaligned: 'This manifest does not line up with the folder',
     outputChanged: 'The output file has changed',
+    algorithmUnproven: 'This list may not be SHA-256',
     nothingToHash: 'Nothing to hash',
     stalled: 'The drive does not answer',
     fileChanged: 'The file has changed',
@@ -135,6 +142,8 @@ export const sentences: Sentences = {
       `The paths in “${name}” and in the folder differ by “${prefix}”. Use the folder that the manifest’s paths start from.`,
     outputChanged: ({ name }) =>
       `Something else has written to “${name}”, so it was left as it is. Resume asks before replacing it.`,
+    algorithmUnproven: ({ name }) =>
+      `None of the files that were read matches its line in “${name}”. The list may use another algorithm, such as BLAKE3, or those files have all changed. No manifest was written.`,
     nothingToHash: ({ name }) =>
       `With no files found to read in “${name}”, no manifest was written. Check that it is the right folder and that its drive is connected.`,
     stalled: () => 'Replug the drive, or check the app that provides it, and try again.',

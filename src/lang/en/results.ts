@@ -7,7 +7,13 @@ const { count, number } = formats.en;
 
 /** The words that screens, reports, notifications and the command share. */
 export const results = {
-  type: { hash: 'Hash', compare: 'Compare', backup: 'Backup check' },
+  type: {
+    hash: 'Hash',
+    compare: 'Compare',
+    backup: 'Backup check',
+    update: 'Manifest update',
+    file: 'File check'
+  },
   side: { left: 'Left', right: 'Right' },
   kind: { folder: 'Folder', manifest: 'Manifest' },
   emptyFolder: 'Empty folder',
@@ -35,7 +41,13 @@ export const results = {
     cancelled: 'Cancelled',
     failed: 'Failed'
   },
-  running: { hash: 'Hashing', compare: 'Comparing', backup: 'Checking' },
+  running: {
+    hash: 'Hashing',
+    compare: 'Comparing',
+    backup: 'Checking',
+    update: 'Updating',
+    file: 'Checking'
+  },
   action: { pause: 'Pause', resume: 'Resume', cancel: 'Cancel' },
   both: (left: string, right: string) => `${left} and ${right}`,
   verdict: {
@@ -44,6 +56,7 @@ export const results = {
     leftOut: (n: number) => `${count(n, 'item', 'items')} left out`,
     differences: (n: number) => count(n, 'difference', 'differences'),
     errors: (n: number) => count(n, 'error', 'errors'),
+    suspects: (n: number) => count(n, 'suspect', 'suspects'),
     skipped: (n: number) => `${number(n)} skipped`,
     gone: (n: number) => `${number(n)} gone`,
     nothingCompared: 'Nothing to compare',
@@ -56,6 +69,25 @@ export const results = {
     left: 'No copy on the right',
     right: 'No copy on the left',
     both: 'Neither version has a copy'
+  },
+  update: {
+    changes: (n: number) => (n === 0 ? 'No changes' : count(n, 'change', 'changes')),
+    mayBeDamaged: (n: number) => `${count(n, 'file', 'files')} may be damaged`,
+    written: 'Manifest updated',
+    left: (n: number) => `${count(n, 'change', 'changes')} not accepted`
+  },
+  change: {
+    suspect: 'Suspect',
+    added: 'Added',
+    renamed: 'Renamed',
+    edited: 'Edited',
+    deleted: 'Deleted'
+  },
+  fileCheck: {
+    hashed: 'Hashed',
+    matches: 'Matches',
+    differs: 'Does not match',
+    notListed: 'Not in the list'
   },
   followUp: {
     runAgain: 'Run again',

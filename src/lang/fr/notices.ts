@@ -32,6 +32,7 @@ export const sentences: Sentences = {
     unicodeForm: ({ path }) => `le nom ne diffère de ${path} que par sa forme Unicode`,
     outerSpace: ({ path }) =>
       `le nom ne diffère de ${cite(path)} que par une espace au début ou à la fin`,
+    separator: ({ path }) => `le nom ne diffère de ${path} que par \\ au lieu de /`,
     moved: ({ path }) => `même contenu que ${path}`,
     duplicate: ({ path }) => `sans copie propre de l’autre côté, mais c’est un doublon de ${path}`
   },
@@ -102,8 +103,13 @@ export const sentences: Sentences = {
       `Les fichiers conformes ont été lus pour la dernière fois le ${dateAndTime(time)}. Relancez pour les vérifier dans leur état actuel.`,
     baseIncomplete: () =>
       'L’ancien manifeste était incomplet. Les fichiers qui lui manquaient ont été lus dans leur état actuel, et ceux qui manquent aussi à ce dossier ne sont pas listés.',
-    extended: ({ added, carried, gone }) =>
+    movedSuspects: notice =>
+      `${count(notice.count, 'fichier a suivi son dossier mais a', 'fichiers ont suivi leur dossier mais ont')} un autre contenu, peut-être abîmé. L’ancienne empreinte a été gardée pour\u00a0: ${namesIn(notice)}`,
+    extended: ({ added, carried, gone, renamed }) =>
       `${count(added, 'nouveau fichier a été ajouté', 'nouveaux fichiers ont été ajoutés')}. ${count(carried + gone, 'ancienne ligne a été reprise', 'anciennes lignes ont été reprises')}, sans revérifier les anciens fichiers.` +
+      (renamed
+        ? ` ${count(renamed, 'fichier renommé est listé', 'fichiers renommés sont listés')} sous le nouveau chemin.`
+        : '') +
       (gone > 0
         ? ` ${count(gone, 'fichier listé a', 'fichiers listés ont')} disparu du dossier et ${plural(gone, 'reste', 'restent')} dans le manifeste.`
         : '')
@@ -117,6 +123,7 @@ export const sentences: Sentences = {
     unreadable: 'Lecture impossible',
     baseMisaligned: 'Ce manifeste ne s’aligne pas sur le dossier',
     outputChanged: 'Le fichier de sortie a changé',
+    algorithmUnproven: 'Cette liste n’est peut-être pas en SHA-256',
     nothingToHash: 'Aucune empreinte à calculer',
     stalled: 'Le disque ne répond pas',
     fileChanged: 'Le fichier a changé',
@@ -142,6 +149,8 @@ export const sentences: Sentences = {
       `Les chemins de ${cite(name)} et ceux du dossier diffèrent de ${cite(prefix)}. Utilisez le dossier d’où partent les chemins du manifeste.`,
     outputChanged: ({ name }) =>
       `${cite(name)} a été modifié entre-temps et a donc été laissé tel quel. La reprise demandera avant de le remplacer.`,
+    algorithmUnproven: ({ name }) =>
+      `Aucun des fichiers lus n’est conforme à sa ligne de ${cite(name)}. La liste utilise peut-être un autre algorithme, comme BLAKE3, ou ces fichiers ont tous changé. Aucun manifeste n’a été écrit.`,
     nothingToHash: ({ name }) =>
       `Faute de fichier lisible dans ${cite(name)}, aucun manifeste n’a été écrit. Vérifiez que c’est le bon dossier et que son disque est branché.`,
     stalled: () =>

@@ -7,7 +7,13 @@ import { report } from './report';
 const { count, number } = formats.fr;
 
 export const results: typeof english = {
-  type: { hash: 'Empreintes', compare: 'Comparaison', backup: 'Contrôle de sauvegarde' },
+  type: {
+    hash: 'Empreintes',
+    compare: 'Comparaison',
+    backup: 'Contrôle de sauvegarde',
+    update: 'Mise à jour de manifeste',
+    file: 'Contrôle de fichier'
+  },
   side: { left: 'Gauche', right: 'Droite' },
   kind: { folder: 'Dossier', manifest: 'Manifeste' },
   emptyFolder: 'Dossier vide',
@@ -37,7 +43,9 @@ export const results: typeof english = {
   running: {
     hash: 'Calcul en cours',
     compare: 'Comparaison en cours',
-    backup: 'Contrôle en cours'
+    backup: 'Contrôle en cours',
+    update: 'Mise à jour en cours',
+    file: 'Contrôle en cours'
   },
   action: { pause: 'Pause', resume: 'Reprendre', cancel: 'Annuler' },
   both: (left, right) => `${left} et ${right}`,
@@ -47,6 +55,7 @@ export const results: typeof english = {
     leftOut: n => count(n, 'élément écarté', 'éléments écartés'),
     differences: n => count(n, 'différence', 'différences'),
     errors: n => count(n, 'erreur', 'erreurs'),
+    suspects: n => count(n, 'suspect', 'suspects'),
     skipped: n => count(n, 'ignoré', 'ignorés'),
     gone: n => count(n, 'disparu', 'disparus'),
     nothingCompared: 'Rien à comparer',
@@ -58,6 +67,25 @@ export const results: typeof english = {
     left: 'Sans copie à droite',
     right: 'Sans copie à gauche',
     both: 'Aucune des deux versions n’a de copie'
+  },
+  update: {
+    changes: n => (n === 0 ? 'Aucun changement' : count(n, 'changement', 'changements')),
+    mayBeDamaged: n => count(n, 'fichier est peut-être abîmé', 'fichiers sont peut-être abîmés'),
+    written: 'Manifeste mis à jour',
+    left: n => count(n, 'changement non accepté', 'changements non acceptés')
+  },
+  change: {
+    suspect: 'Suspect',
+    added: 'Ajouté',
+    renamed: 'Renommé',
+    edited: 'Modifié',
+    deleted: 'Supprimé'
+  },
+  fileCheck: {
+    hashed: 'Empreinte calculée',
+    matches: 'Conforme',
+    differs: 'Non conforme',
+    notListed: 'Absent de la liste'
   },
   followUp: {
     runAgain: 'Relance',

@@ -15,10 +15,16 @@ export const compareWording: JobWording<CompareJob> = {
           leftOut
         ];
       case 'different':
-        return [verdict.differences(differencesIn(counts)), errors, leftOut];
+        return [
+          verdict.differences(differencesIn(counts)),
+          !!job.suspects?.count && verdict.suspects(job.suspects.count),
+          errors,
+          leftOut
+        ];
       default:
         return [
-          errors || counts.match > 0 ? verdict.unproven : verdict.nothingCompared,
+          errors || job.filesDone > 0 ? verdict.unproven : verdict.nothingCompared,
+          differencesIn(counts) > 0 && verdict.differences(differencesIn(counts)),
           errors,
           leftOut
         ];

@@ -7,7 +7,9 @@ export const hashWording: JobWording<HashJob> = {
   verdict(job, { verdict, state }) {
     const counts = hashCounts(job);
     const gone = counts.gone > 0 && verdict.gone(counts.gone);
-    if (counts.skipped > 0) return [verdict.incomplete, verdict.skipped(counts.skipped), gone];
-    return [hasProblems(job) ? verdict.unproven : state.completed, gone];
+    const suspects = counts.suspect > 0 && verdict.suspects(counts.suspect);
+    if (counts.skipped > 0)
+      return [verdict.incomplete, verdict.skipped(counts.skipped), suspects, gone];
+    return [hasProblems(job) ? verdict.unproven : state.completed, suspects, gone];
   }
 };

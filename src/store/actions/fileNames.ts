@@ -14,6 +14,10 @@ export function fileNameFor(name: string, extension: string): string {
   return `${letters.join('')}.${extension}`;
 }
 
-/** "2027-01-07", in the user's time zone. */
-export const localDate = (date: Date) =>
-  new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
+/** "2027-01-07" and "21.58.03", in the user's time zone. */
+export const localDateAndTime = (date: Date) =>
+  new Date(date.getTime() - date.getTimezoneOffset() * 60_000)
+    .toISOString()
+    .slice(0, 19)
+    .replaceAll(':', '.')
+    .split('T');

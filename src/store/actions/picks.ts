@@ -1,20 +1,20 @@
-import type { FolderRef, PickKind, SideName } from '@/types';
+import type { FileRef, FolderRef, PickKind, SideName } from '@/types';
 import type { Documents } from '../ports';
 import { hashDraftChanged, sideChanged } from '../state/drafts';
-import { fileNameFor, localDate } from './fileNames';
+import { fileNameFor, localDateAndTime } from './fileNames';
 import { userAction } from './prompts';
 
+/** A manifest that is made from `base` gets a date, and if need be a time, to have a name of its own. */
 export function createManifestFor(
   documents: Documents,
   source: FolderRef | null,
-  extending: boolean
+  base: FileRef | null
 ) {
-  // The date keeps the picker from offering the name of the manifest being extended.
-  const date = extending ? ` ${localDate(new Date())}` : '';
-  return documents.create(
-    fileNameFor((source?.displayName ?? 'checksums') + date, 'sha256'),
-    'manifest'
-  );
+  const nameWith = (...parts: string[]) =>
+    fileNameFor([source?.displayName ?? 'checksums', ...parts].join(' '), 'sha256');
+  const [date, time] = localDateAndTime(new Date());
+  const parts = !base ? [] : base.displayName.includes(date) ? [date, time] : [date];
+  return documents.create(nameWith(...parts), 'manifest');
 }
 
 export const pickOfKind = (documents: Documents, kind: Exclude<PickKind, 'output'>) =>
@@ -38,7 +38,7 @@ export const pickSource = () =>
 export const createOutput = () =>
   userAction(async (dispatch, getState, { platform }) => {
     const { source, base } = getState().drafts.hash;
-    const output = await createManifestFor(platform.documents, source, base !== null);
+    const output = await createManifestFor(platform.documents, source, base);
     if (output) dispatch(hashDraftChanged({ output }));
   });
 

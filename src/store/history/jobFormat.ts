@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { STATUSES_BY_GRAVITY } from '@/engine';
+import { CHANGE_KINDS, STATUSES_BY_GRAVITY } from '@/engine';
 import type { HostNotice, Job } from '@/types';
 import { upgrade, type FirstJob } from './upgrade';
 
@@ -58,6 +58,27 @@ const REQUESTS = {
         missingByExtension: v.array(amount),
         backups: v.array(findings)
       })
+    )
+  }),
+  update: v.looseObject({
+    type: v.literal('update'),
+    folder: ref,
+    manifest: ref,
+    output: v.nullable(ref),
+    accept: v.object({ groups: v.array(v.string()), suspects: v.array(v.string()) }),
+    changes: v.optional(
+      v.looseObject({
+        counts: v.object(v.entriesFromList(CHANGE_KINDS, count)),
+        renames: v.array(v.unknown())
+      })
+    )
+  }),
+  file: v.looseObject({
+    type: v.literal('file'),
+    file: ref,
+    expected: v.nullable(v.union([v.object({ checksum: v.string() }), v.object({ list: ref })])),
+    findings: v.optional(
+      v.looseObject({ stamp: v.looseObject({}), digests: v.record(v.string(), v.string()) })
     )
   })
 } satisfies Record<Job['type'], unknown>;

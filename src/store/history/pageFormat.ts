@@ -3,7 +3,7 @@ import type { Note, Result, Status } from '@/types';
 
 type Figure = number | null;
 
-type Marks = Pick<Result, 'noCopy' | 'copies'>;
+type Marks = Pick<Result, 'noCopy' | 'change' | 'copies'>;
 
 /** A page by column. Long strings make JSON several times cheaper on Hermes than rows do. */
 interface StoredPage {
@@ -34,8 +34,8 @@ export function encodePage(results: Result[]): string {
   let stamped = false;
   results.forEach((result, at) => {
     if (result.note) notes[at] = result.note;
-    const { noCopy, copies } = result;
-    if (noCopy || copies) (marks ??= {})[at] = { noCopy, copies };
+    const { noCopy, change, copies } = result;
+    if (noCopy || change || copies) (marks ??= {})[at] = { noCopy, change, copies };
     stamped ||=
       (result.leftSize ?? result.rightSize ?? result.leftModified ?? result.rightModified) !== null;
   });

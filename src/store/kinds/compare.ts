@@ -2,6 +2,7 @@ import {
   borrowingFrom,
   differencesIn,
   newJob,
+  picksOf,
   SIDES,
   withMissingHashes,
   type JobControl
@@ -13,7 +14,8 @@ import type {
   Prefixes,
   Result,
   Side,
-  SideName
+  SideName,
+  UpdateJob
 } from '@/types';
 import { showProblem, userAction } from '../actions/prompts';
 import { refreshFilePick } from '../actions/restorePicks';
@@ -102,16 +104,18 @@ export function canFindMoved({ state, findMoved, counts }: CompareJob): boolean 
   return state === 'completed' && !findMoved && differencesIn(counts) > 0 && pairings > shared;
 }
 
-/** Compares a hash job's manifest with its folder. */
-export const verify = (job: HashJob) =>
-  userAction((dispatch, getState, { platform }) => {
+/** Compares the manifest that a job wrote with its folder. */
+export const verify = (job: HashJob | UpdateJob) =>
+  userAction(async (dispatch, getState, { platform }) => {
+    const [folder] = picksOf(job);
+    if (!job.output) return null;
     const request: CompareRequest = {
       ...PLAIN_COMPARE,
       includeHidden: job.includeHidden,
       ignoreSystem: job.ignoreSystem || getState().settings.ignoreSystem,
       keepsIgnoring: job.ignoreSystem,
       left: { kind: 'manifest', ref: job.output },
-      right: { kind: 'folder', ref: job.source },
+      right: { kind: 'folder', ref: folder.ref },
       writtenBy: { log: job.log, time: job.updatedAt }
     };
     const record = { followUp: 'verify', label: job.label } as const;

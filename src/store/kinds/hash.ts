@@ -37,7 +37,7 @@ export const startHash = () =>
 export const addNewFiles = (job: HashJob) =>
   userAction(async (dispatch, getState, { platform }) => {
     const { source, lineEnding } = job;
-    const output = await createManifestFor(platform.documents, source, true);
+    const output = await createManifestFor(platform.documents, source, job.output);
     if (!output) return null;
     const request = {
       type: 'hash',

@@ -2,13 +2,14 @@ import pLimit from 'p-limit';
 import {
   cancelIdleJob,
   chooseHasher,
+  hasMoreWork,
   inPlaceOutput,
   isResumable,
+  isUnderWay,
   JobControl,
   outputOf,
   portableHasher,
   runJob,
-  supersededBy,
   WatchedStorage,
   type Hasher,
   type Host,
@@ -19,12 +20,13 @@ import {
 import { words } from '@/lang';
 import type { Job, JobRecord } from '@/types';
 import type { Platform, ServiceEvent } from '../ports';
-import { jobChanged, jobProgressed, jobSaved, jobsRemoved } from '../state/jobs';
+import { jobChanged, jobProgressed, jobSaved } from '../state/jobs';
 import type { StoreAccess } from '../state/root';
 import { selectJob } from '../state/selectors';
 import { sessionChanged } from '../state/session';
 import { lacksMediaLocation } from './mediaLocation';
 import { Notifier } from './notifier';
+import { takeOver } from './takeOver';
 
 /** How long an output may take over one call, such as a sync, and how long once the user has cancelled. */
 const OUTPUT_LIMIT_MS = 60_000;
@@ -68,7 +70,11 @@ export class JobQueue {
   /** Queues a new job, or one that can be resumed. */
   submit(job: Job): void {
     const known = this.job(job.id);
-    if ((known && !isResumable(known)) || this.cancelling.has(job.id)) return;
+    if (
+      (known && !isResumable(known) && (isUnderWay(known) || !hasMoreWork(job))) ||
+      this.cancelling.has(job.id)
+    )
+      return;
     this.store.dispatch(jobSaved({ ...job, ...moveTo('queued') }));
     this.waiting = [...this.waiting.filter(id => id !== job.id), job.id];
     if (!this.draining) void this.drain();
@@ -152,6 +158,8 @@ export class JobQueue {
     const ended = this.end(id, end, end.state === 'paused' ? running.pausedBy : null);
     // A cancel can arrive after the engine has already stopped for a pause or a failure.
     await Promise.all([ended, running.control.request === 'cancel' && this.cancel(id)]);
+    const job = this.job(id);
+    if (job?.state === 'completed' && hasMoreWork(job)) this.submit(job);
   }
 
   private async attempt(running: Running): Promise<Partial<JobEnd> & Pick<JobEnd, 'state'>> {
@@ -199,21 +207,12 @@ export class JobQueue {
     const error = failure && words.en.failureTitle(failure);
     this.change(id, { ...progress, ...rest, ...moveTo(state), pausedBy, failure, error });
     const job = this.job(id);
-    if (job?.state === 'completed') await this.retireSuperseded(job);
+    if (job?.state === 'completed') await takeOver(job, this.store, this.flush);
     const output = job && outputOf(job);
     if (!output || (rest.outputState !== 'whole' && rest.outputState !== 'partial')) return;
     await this.platform.documents
       .deliver(output.file)
       .catch(error => console.warn('Could not deliver the output', error));
-  }
-
-  private async retireSuperseded(job: Job): Promise<void> {
-    const older = selectJob(this.store.getState(), supersededBy(job));
-    if (!older) return;
-    this.change(job.id, { pinned: job.pinned || older.pinned });
-    // The old record goes only once the new one is stored.
-    await this.flush();
-    if (!this.store.getState().session.historyTrouble) this.store.dispatch(jobsRemoved([older.id]));
   }
 
   private showCancelling(): void {

@@ -10,8 +10,8 @@ const FIRST_BATCH_PAGES = 20;
 function outlineOf(results: Result[], final: boolean): PageOutline {
   const partners: PageOutline['partners'] = {};
   const marks: PageOutline['marks'] = {};
-  const paths = results.map(({ path, note, noCopy }, row) => {
-    if (noCopy) marks[row] = { noCopy };
+  const paths = results.map(({ path, note, noCopy, change }, row) => {
+    if (noCopy || change) marks[row] = { noCopy, change };
     if (note?.kind === 'moved') partners[row] = note.path;
     return path;
   });

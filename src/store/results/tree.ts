@@ -1,4 +1,4 @@
-import { nameOf, noCounts, PAGE_SIZE, parentOf, STATUSES_BY_GRAVITY } from '@/engine';
+import { isGone, nameOf, noCounts, PAGE_SIZE, parentOf, STATUSES_BY_GRAVITY } from '@/engine';
 import type { Counts, Status } from '@/types';
 import type { Filter, Results } from '../state/results';
 import type { FolderRow, PageOutline, RowList, RowMarks, Span } from '../state/rows';
@@ -6,7 +6,8 @@ import type { FolderRow, PageOutline, RowList, RowMarks, Span } from '../state/r
 function passes(filter: Filter, status: Status, marks?: RowMarks): boolean {
   if (filter === 'differences') return status !== 'match';
   if (filter === 'noCopy') return marks?.noCopy !== undefined;
-  return filter === 'all' || filter === status;
+  if (filter === 'gone') return isGone({ status, ...marks });
+  return filter === 'all' || filter === status || filter === marks?.change?.kind;
 }
 
 const hasRowsFor = (filter: Filter, { distinct, marks }: PageOutline) =>

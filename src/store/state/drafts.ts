@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { FileRef, FolderRef, Side, SideName } from '@/types';
+import type { Expected, FileRef, FolderRef, Side, SideName } from '@/types';
 import { settingsChanged } from './settings';
 
 export interface HashDraft {
@@ -32,12 +32,15 @@ export interface BackupDraft {
 export type DraftName = 'hash' | 'compare' | 'backup';
 
 export interface Drafts {
+  /** For the next check of one file. */
+  expected: Expected | null;
   backup: BackupDraft;
   hash: HashDraft;
   compare: CompareDraft;
 }
 
 const initialState: Drafts = {
+  expected: null,
   backup: { original: noSide, backups: [], includeHidden: null },
   hash: { source: null, output: null, base: null, includeHidden: null },
   compare: { left: noSide, right: noSide, includeHidden: null }
@@ -58,6 +61,9 @@ export const draftsSlice = createSlice({
     backupDraftChanged({ backup }, action: PayloadAction<Partial<BackupDraft>>) {
       Object.assign(backup, action.payload);
     },
+    expectedChanged(state, action: PayloadAction<Expected | null>) {
+      state.expected = action.payload;
+    },
     sidesSwapped({ compare }) {
       [compare.left, compare.right] = [compare.right, compare.left];
     },
@@ -74,13 +80,15 @@ export const draftsSlice = createSlice({
 
 export const {
   backupDraftChanged,
+  expectedChanged,
   hashDraftChanged,
   sideChanged,
   sidesSwapped,
   includeHiddenChanged
 } = draftsSlice.actions;
 
-export const picksInDrafts = ({ hash, backup, compare: { left, right } }: Drafts) => [
+export const picksInDrafts = ({ expected, hash, backup, compare: { left, right } }: Drafts) => [
+  expected && 'list' in expected ? expected.list : null,
   ...[backup.original.folder, backup.original.manifest, ...backup.backups],
   ...[hash.source, hash.output, hash.base],
   ...[left.folder, left.manifest, right.folder, right.manifest]

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Status } from '@/types';
+import type { ChangeKind, Status } from '@/types';
 import type { RowList } from './rows';
 
-export type Filter = 'differences' | 'all' | 'noCopy' | Status;
+export type Filter = 'differences' | 'all' | 'noCopy' | 'gone' | ChangeKind | Status;
 
 /** What `OpenResults` makes of the user's choices. */
 export interface ShownRows {

@@ -16,7 +16,7 @@ export interface FolderRow extends RowBase {
   count: number;
 }
 
-export type RowMarks = Pick<Result, 'noCopy'>;
+export type RowMarks = Pick<Result, 'noCopy' | 'change'>;
 
 export interface FileRow extends RowBase, RowMarks {
   kind: 'file';

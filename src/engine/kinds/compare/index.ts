@@ -2,8 +2,10 @@ import type { CompareJob, SideName } from '@/types';
 import type { JobControl } from '../../core/control';
 import type { Host } from '../../core/ports';
 import type { JobKind } from '../../job/kind';
+import { hasNotice } from '../../job/notices';
 import { SIDES } from '../../log/statuses';
 import { Pipeline, type Setup } from '../../pipeline/pipeline';
+import { settleAlgorithm } from '../../sides/manifestSource';
 import { openSide, type OpenSide, type Sides } from '../../sides/open';
 import { movedPlan } from './movedPlan';
 import { verdictOf } from './outcome';
@@ -11,6 +13,7 @@ import { comparePlan } from './plan';
 import { provenDate } from './provenDate';
 import { reviewComparison } from './review';
 import { refuseSameSource } from './sameSource';
+import { markSuspects } from './suspects';
 
 async function openSides(job: CompareJob, { storage }: Host, control: JobControl): Promise<Sides> {
   const open = (side: SideName, against?: OpenSide) =>
@@ -36,14 +39,20 @@ async function prepare(
 ): Promise<Setup<CompareJob>> {
   const maybeSame = await refuseSameSource(job, host.storage);
   const sides = await openSides(job, host, control);
+  settleAlgorithm(sides.left.source, sides.right.source);
   const moved = job.findMoved ? await movedPlan(sides, host.hasher, control) : null;
   return {
     sides,
     plan: moved ?? comparePlan,
-    review: async (log, pass) => ({
-      notices: await reviewComparison(job, log, pass, { maybeSame, moved }),
-      unchangedSince: await provenDate(job, log, pass, host.pages)
-    })
+    async review(log, pass) {
+      const notices = await reviewComparison(job, log, pass, { maybeSame, moved });
+      const understood = !hasNotice(notices, 'maybeOtherAlgorithm');
+      return {
+        notices,
+        suspects: understood ? await markSuspects(job, log, pass, host.pages) : undefined,
+        unchangedSince: await provenDate(job, log, pass, host.pages)
+      };
+    }
   };
 }
 
@@ -62,6 +71,6 @@ export const compareKind: JobKind<CompareJob> = {
   work: (job, host, control) => new Pipeline(job, { prepare, grade }, host, control),
   output: () => null,
   needsLogs: ({ writtenBy }) => (writtenBy ? [writtenBy.log] : []),
-  addsNotesLate: job => job.findMoved,
+  addsNotesLate: job => job.findMoved || job.left.kind !== job.right.kind,
   grade
 };

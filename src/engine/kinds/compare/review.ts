@@ -4,6 +4,7 @@ import type { Pass } from '../../pipeline/pass';
 import type { Tally } from '../../pipeline/tally';
 import type { FinishedLog } from '../../review/finishedLog';
 import { reviewOneSided } from '../../review/oneSided';
+import { unmatchedListNotices } from '../../sides/manifestSource';
 import { markMoved } from './markMoved';
 import type { MovedPlan } from './movedPlan';
 
@@ -15,6 +16,15 @@ function leadingFolderNotices(found: Prefixes, job: CompareJob): Notice[] {
   return [
     { kind: 'leadingFolder', prefixes: { left: left + found.left, right: right + found.right } }
   ];
+}
+
+/** A list that was not understood must not pass for plain differences. */
+function listNotices({ writtenBy }: CompareJob, { tally, sides }: Pass): Notice[] {
+  const { match, differ } = tally.counts;
+  if (match + differ === 0) return SIDES.flatMap(side => unmatchedListNotices(sides[side].source));
+  const side = SIDES.find(name => sides[name].file);
+  const mayBeOther = side && !writtenBy && match === 0 && tally.differInContent > 1;
+  return mayBeOther ? [{ kind: 'maybeOtherAlgorithm', side }] : [];
 }
 
 function systemFilesNotice({ discarded }: Tally): Notice {
@@ -33,7 +43,7 @@ export async function reviewComparison(
   const { tally, badLines } = pass;
   const { counts } = tally;
   const prefixes = await reviewOneSided(counts, log);
-  const notices = prefixes ? leadingFolderNotices(prefixes, job) : [];
+  const notices = prefixes ? leadingFolderNotices(prefixes, job) : listNotices(job, pass);
   if (moved) notices.unshift(await markMoved(log, pass, moved));
   if (tally.onlySystemFilesDiffer && counts.match < tally.total && badLines === 0)
     notices.push(systemFilesNotice(tally));

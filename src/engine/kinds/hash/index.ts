@@ -1,4 +1,6 @@
-import type { HashJob } from '@/types';
+import type { HashJob, Notice } from '@/types';
+import { DEFAULT_ACCEPTANCE } from '../../changes/accept';
+import { sortChanges } from '../../changes/sortChanges';
 import type { JobControl } from '../../core/control';
 import { JobError } from '../../core/errors';
 import type { Host } from '../../core/ports';
@@ -10,9 +12,9 @@ import { Pipeline, type Findings, type Setup } from '../../pipeline/pipeline';
 import type { Plan } from '../../pipeline/plan';
 import type { FinishedLog } from '../../review/finishedLog';
 import { reviewOneSided } from '../../review/oneSided';
-import { NO_FILTERS } from '../../sides/filters';
-import { NO_SIDE, openFolder, openManifest } from '../../sides/open';
+import { NO_SIDE, openBase, openFolder } from '../../sides/open';
 import { hashCounts } from './outcome';
+import { proveAlgorithm } from './proveAlgorithm';
 
 /** Hashes what the extended manifest, on the right, lacks. Its lines are never recomputed. */
 const hashPlan: Plan = {
@@ -27,7 +29,7 @@ async function review(
   log: FinishedLog,
   { tally }: Pass
 ): Promise<Findings<HashJob>> {
-  const { hashed, kept, gone } = hashCounts(tally);
+  const { hashed, kept } = hashCounts(tally);
   // The mount point of a drive that is not there is an empty folder.
   if (hashed + kept === 0) throw new JobError({ kind: 'nothingToHash', name: source.displayName });
   if (!base) return { notices: [] };
@@ -37,29 +39,36 @@ async function review(
     const prefix = prefixes.right || prefixes.left;
     throw new JobError({ kind: 'baseMisaligned', name: base.displayName, prefix });
   }
-  return { notices: [{ kind: 'extended', added: hashed, carried: kept, gone }] };
+  const { changes, suspects } = await sortChanges(log, new Set(), DEFAULT_ACCEPTANCE);
+  const { added, renamed, deleted: gone } = changes.counts;
+  const notices: Notice[] = [{ kind: 'extended', added, carried: kept, gone, renamed }];
+  if (suspects.count > 0) notices.unshift({ kind: 'movedSuspects', ...suspects });
+  return { notices };
 }
 
-async function prepare(
-  job: HashJob,
-  { storage }: Host,
-  control: JobControl
-): Promise<Setup<HashJob>> {
+async function prepare(job: HashJob, host: Host, control: JobControl): Promise<Setup<HashJob>> {
   const { source, output, base } = job;
-  // A line that cannot be carried over would have its file hashed anew, and its damage blessed.
-  const rules = { side: 'right', prefix: '', filters: NO_FILTERS, isBase: true } as const;
-  const right = base ? await openManifest({ ...rules, ref: base }, storage, control) : NO_SIDE;
-  const left = await openFolder(
-    source,
-    { side: 'left', onlySide: true, filters: job, outputs: [output], against: right },
-    storage,
-    control
-  );
-  return { sides: { left, right }, plan: hashPlan, review: (log, pass) => review(job, log, pass) };
+  const right = base ? await openBase(base, '', host.storage, control) : NO_SIDE;
+  const open = () =>
+    openFolder(
+      source,
+      { side: 'left', onlySide: true, filters: job, outputs: [output], against: right },
+      host.storage,
+      control
+    );
+  // On a side of its own, since a side's first walk must be a whole one.
+  if (base) await proveAlgorithm({ left: await open(), right }, job, host, control);
+  return {
+    sides: { left: await open(), right },
+    plan: hashPlan,
+    review: (log, pass) => review(job, log, pass)
+  };
 }
 
-const grade: JobKind<HashJob>['grade'] = job =>
-  hashCounts(job).gone > 0 || hasProblems(job) ? 'inconclusive' : 'clean';
+const grade: JobKind<HashJob>['grade'] = job => {
+  const { gone, suspect } = hashCounts(job);
+  return suspect > 0 ? 'different' : gone > 0 || hasProblems(job) ? 'inconclusive' : 'clean';
+};
 
 export const hashKind: JobKind<HashJob> = {
   picks: ({ source, output, base, readings }) => [
