@@ -182,7 +182,7 @@ describe('after the verdict, with no pick', () => {
     expect(JSON.parse(json.text).verdict).toBe('identical');
     expect(pdf).toEqual({
       name: 'Trip_ Iceland and copy report.pdf',
-      text: expect.stringContaining('<td>Identical')
+      text: expect.stringContaining('<h2>Identical')
     });
   });
 });

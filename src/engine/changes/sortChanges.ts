@@ -1,6 +1,7 @@
-import type { Acceptance, Change, Result } from '@/types';
+import type { Acceptance, Change, Filters, Result } from '@/types';
 import { PathList } from '../core/pathList';
 import type { FinishedLog } from '../review/finishedLog';
+import { isFilteredOut } from '../sides/filters';
 import { truncatePath } from '../util/paths';
 import { ChangeTally } from './accept';
 import { pairMoves, type PathHash } from './moves';
@@ -13,16 +14,24 @@ function moveOf({ hash, partner }: PathHash, isNew: boolean): Change {
 }
 
 /** Gives each result that is no match its `change`. `edited` are the differing paths that are no suspects. */
-export async function sortChanges(log: FinishedLog, edited: Set<string>, acceptance: Acceptance) {
+export async function sortChanges(
+  log: FinishedLog,
+  edited: Set<string>,
+  acceptance: Acceptance,
+  filters: Filters
+) {
   const gone: PathHash[] = [];
   const added: PathHash[] = [];
-  await log.eachOneSided(({ path, leftHash, rightHash }) =>
-    (rightHash ? gone : added).push({ path, hash: rightHash ?? leftHash ?? '' })
+  await log.eachOneSided(
+    ({ path, leftHash, rightHash }) =>
+      isFilteredOut(path, filters) ||
+      (rightHash ? gone : added).push({ path, hash: rightHash ?? leftHash ?? '' })
   );
   await pairMoves(gone, added);
 
   const [nextGone, nextAdded] = [gone, added].map(files => files.values());
   function changeOf({ path, status }: Result): Change | undefined {
+    if (isFilteredOut(path, filters)) return undefined;
     if (status === 'differ') return { kind: edited.has(path) ? 'edited' : 'suspect' };
     const file =
       status === 'leftOnly'

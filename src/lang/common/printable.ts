@@ -1,5 +1,5 @@
 // Everything but visible text: controls, line separators and the marks that reorder text.
-const UNSAFE = /[^ -~\u00a0-\uffff]|[\u061c\u200e\u200f\u2028-\u202e\u2066-\u2069]/g;
+const UNSAFE = /[^ -~\u00a0-\u061b\u061d-\u200d\u2010-\u2027\u202f-\u2065\u206a-\uffff]/g;
 const SHORT_FORMS: Record<string, string | undefined> = { '\n': '\\n', '\r': '\\r', '\t': '\\t' };
 
 /**

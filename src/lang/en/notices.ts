@@ -4,7 +4,7 @@ import type { Causes, Sentences } from '../common/sentences';
 import { backupFindings } from './backup';
 import { manifests } from './manifests';
 
-const { count, dateAndTime, number, plural } = formats.en;
+const { count, moment, number, plural } = formats.en;
 
 const namesIn = ({ count, paths }: { count: number; paths: string[] }) =>
   paths.join(', ') + (count > paths.length ? ` and ${number(count - paths.length)} more` : '');
@@ -94,9 +94,9 @@ export const sentences: Sentences = {
         .filter(Boolean)
         .join(' '),
     hashesReused: ({ time }) =>
-      `Files with the same size and time as on ${dateAndTime(time)} were not read again.`,
+      `Files with the same size and time as on ${moment(time)} were not read again.`,
     oldHashesReused: ({ time }) =>
-      `Matching files were last read on ${dateAndTime(time)}. Run again to check them as they are now.`,
+      `Matching files were last read on ${moment(time)}. Run again to check them as they are now.`,
     baseIncomplete: () =>
       'The old manifest was incomplete. The files that it lacked were hashed as they are now, and any that this folder lacks too are not listed.',
     movedSuspects: notice =>

@@ -5,7 +5,7 @@ import { backupFindings } from './backup';
 import { manifests } from './manifests';
 import { cite, SIDE } from './phrases';
 
-const { count, dateAndTime, number, plural } = formats.fr;
+const { count, moment, number, plural } = formats.fr;
 
 const namesIn = ({ count: total, paths }: { count: number; paths: string[] }) =>
   paths.join(', ') +
@@ -98,9 +98,9 @@ export const sentences: Sentences = {
         .filter(Boolean)
         .join(' '),
     hashesReused: ({ time }) =>
-      `Les fichiers de mêmes taille et date que le ${dateAndTime(time)} n’ont pas été relus.`,
+      `Les fichiers de mêmes taille et date que le ${moment(time)} n’ont pas été relus.`,
     oldHashesReused: ({ time }) =>
-      `Les fichiers conformes ont été lus pour la dernière fois le ${dateAndTime(time)}. Relancez pour les vérifier dans leur état actuel.`,
+      `Les fichiers conformes ont été lus pour la dernière fois le ${moment(time)}. Relancez pour les vérifier dans leur état actuel.`,
     baseIncomplete: () =>
       'L’ancien manifeste était incomplet. Les fichiers qui lui manquaient ont été lus dans leur état actuel, et ceux qui manquent aussi à ce dossier ne sont pas listés.',
     movedSuspects: notice =>

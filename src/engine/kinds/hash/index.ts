@@ -12,6 +12,7 @@ import { Pipeline, type Findings, type Setup } from '../../pipeline/pipeline';
 import type { Plan } from '../../pipeline/plan';
 import type { FinishedLog } from '../../review/finishedLog';
 import { reviewOneSided } from '../../review/oneSided';
+import { NO_FILTERS } from '../../sides/filters';
 import { NO_SIDE, openBase, openFolder } from '../../sides/open';
 import { hashCounts } from './outcome';
 import { proveAlgorithm } from './proveAlgorithm';
@@ -39,7 +40,7 @@ async function review(
     const prefix = prefixes.right || prefixes.left;
     throw new JobError({ kind: 'baseMisaligned', name: base.displayName, prefix });
   }
-  const { changes, suspects } = await sortChanges(log, new Set(), DEFAULT_ACCEPTANCE);
+  const { changes, suspects } = await sortChanges(log, new Set(), DEFAULT_ACCEPTANCE, NO_FILTERS);
   const { added, renamed, deleted: gone } = changes.counts;
   const notices: Notice[] = [{ kind: 'extended', added, carried: kept, gone, renamed }];
   if (suspects.count > 0) notices.unshift({ kind: 'movedSuspects', ...suspects });
