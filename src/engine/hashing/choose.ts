@@ -6,7 +6,11 @@ import { portableHasher } from './portable';
 // Every byte value, over several blocks, ending inside one.
 const SAMPLE = Uint8Array.from({ length: 1000 }, (_, at) => at * 7);
 
-async function passesCheck(hasher: AcceleratedHasher, algorithm: HashAlgorithm): Promise<boolean> {
+/** Whether a host's digest agrees with the portable one on a known input. */
+export async function passesCheck(
+  hasher: AcceleratedHasher,
+  algorithm: HashAlgorithm
+): Promise<boolean> {
   let answer: unknown;
   try {
     answer = await hasher.digestSample(SAMPLE.slice(), algorithm);
