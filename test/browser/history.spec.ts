@@ -1,6 +1,7 @@
 import { manifestOf } from '../support/bytes';
 import { expect, test } from './fixtures';
 import { clips, stallDrive, stalledHash } from './slowDrive';
+import { damageStoredJobs } from './storedJobs';
 
 const FILES = { 'a.jpg': 'one', 'b.jpg': 'two' };
 const sidesOn = disk => [disk.folder('Card', FILES), disk.folder('Copy', { 'a.jpg': 'one' })];
@@ -110,15 +111,7 @@ test('a damaged record is shown as damaged until it is deleted', async ({ app, d
   await app.saved(() => app.hash(disk.folder('Card', FILES)));
   await page.goto('/jobs');
   await expect(app.jobRow('Card')).toBeVisible();
-  await page.evaluate(async () => {
-    const done = request =>
-      new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
-    const database = await done(indexedDB.open('samesum-history'));
-    const rows = database.transaction('history', 'readwrite').objectStore('history');
-    const key = (await done(rows.getAllKeys())).find(key => key.includes(':job:'));
-    rows.put((await done(rows.get(key))).slice(0, 100), key);
-    await new Promise(resolve => (rows.transaction.oncomplete = resolve));
-  });
+  await damageStoredJobs(page);
   await page.reload();
   await expect(app.text('Damaged job')).toBeVisible();
   await expect(app.text('No jobs yet')).toBeHidden();

@@ -2,6 +2,7 @@ import { renameSync, utimesSync } from 'node:fs';
 import { manifestOf } from '../support/bytes';
 import { expect, test } from './fixtures';
 import { clips, stallDrive, stalledHash } from './slowDrive';
+import { storedJobs } from './storedJobs';
 
 const SOME_TIME = 1_700_000_000;
 const EMPTY = 'No jobs yet — start on Hash or Compare.';
@@ -65,6 +66,7 @@ test('leaving during a comparison asks first, and Resume can then read every fil
   await app.compare(...sides);
   await app.expectResult('Comparing', { Matching: 4 });
   await expect(app.text('No differences so far.')).toBeVisible();
+  await expect.poll(async () => (await storedJobs(page))[0]?.filesDone).toBe(4);
   const asked = page
     .waitForEvent('dialog')
     .then(dialog => dialog.accept().then(() => dialog.type()));

@@ -59,9 +59,9 @@ for (const [name, content, headline, counts, notice] of [
   });
 }
 
-test('what is not a SHA-256 manifest is refused, with the reason', async ({ app, disk }) => {
+test('a list that cannot be checked is refused, with the reason', async ({ app, disk }) => {
   for (const [content, reason] of [
-    [written((hash, path) => `${hash.slice(32)}  ${path}`), 'look like MD5'],
+    [written((hash, path) => `BLAKE3 (${path}) = ${hash}`), 'look like BLAKE3'],
     [sha256('one'), 'has no file name']
   ]) {
     await withClean(app, disk, 'left', content);

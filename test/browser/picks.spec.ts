@@ -114,7 +114,7 @@ test('an empty folder has nothing to hash', async ({ app, disk, page }) => {
   mkdirSync(disk.folder('Unmounted', {}));
   await app.hash(disk.folder('Unmounted', {}));
   await expect(app.status).toContainText('Nothing to hash');
-  await expect(app.text('The output file was left as it was.')).toBeVisible();
+  await expect(app.text('The output file is not a whole manifest.')).toBeVisible();
   await app.tap('Start again');
   await expect(app.button('Compute hashes')).toBeVisible();
   expect(downloads).toEqual([]);

@@ -1,7 +1,10 @@
+import { execSync } from 'node:child_process';
+import { utimesSync } from 'node:fs';
 import { manifestOf, manyFiles, sha256 } from '../support/bytes';
 import { expect, test } from './fixtures';
 import { clips, stallDrive } from './slowDrive';
 
+const SOME_TIME = 1_700_000_000;
 const FILES = { 'a.jpg': 'one', 'b.jpg': 'two' };
 
 test('a search during a job shows its progress, and waits for a file not reached', async ({
@@ -137,4 +140,41 @@ test('no percentage or total is shown before the total is known', async ({ app, 
   expect(counting).not.toEqual([]);
   expect(counting.filter(text => text.includes('%'))).toEqual([]);
   expect(shown.filter(text => /Files\n[\d,]+ of (?!5,000)/.test(text))).toEqual([]);
+});
+
+test('damage leads the result, and is told from an edit', async ({ app, disk }) => {
+  const archive = disk.folder('Archive', { ...FILES, 'c.jpg': 'three' });
+  const backdate = name => utimesSync(`${archive}/${name}`, SOME_TIME, SOME_TIME);
+  ['a.jpg', 'b.jpg', 'c.jpg'].forEach(backdate);
+  await app.saved(() => app.hash(archive));
+  disk.folder('Archive', { 'a.jpg': 'edited', 'c.jpg': 'thrEe' });
+  backdate('c.jpg');
+  await app.tap('Verify');
+  await app.pickAgain(archive);
+  await app.expectResult('2 differences, 1 suspect', { Matching: 1, Different: 2 });
+  await expect(app.text('1 file may be damaged')).toBeInViewport();
+  await expect(app.button('a.jpg, Different, Edited')).toBeVisible();
+  await app.expectFits('suspects');
+  await app.tap('Show suspects');
+  await expect(app.button(/^a\.jpg/)).toBeHidden();
+  await expect(app.button('c.jpg, Different, Suspect')).toBeInViewport();
+  await app.expectFits('suspects only');
+  await app.tap('c.jpg, Different, Suspect');
+  await expect(app.text('It may be damaged')).toBeVisible();
+  await expect(app.text(/Nov 2023/)).toBeVisible();
+  await app.expectFits('suspect');
+});
+
+test('the result names a list’s algorithm, and a report lists every file on request', async ({
+  app,
+  disk
+}) => {
+  const list = execSync('md5sum *', { cwd: disk.folder('Card', FILES) });
+  await app.compare(disk.file('Card.md5', list), disk.folder('Card', {}));
+  await app.expectResult('Identical', { Matching: 2 });
+  await expect(app.text('Right: Folder · MD5')).toBeVisible();
+  expect((await app.saved(() => app.tap('Export report'))).text).not.toContain('a.jpg');
+  await app.tap('Share report');
+  await app.press(app.role('switch', /^List every file/));
+  expect((await app.saved(() => app.tap('Save as text'))).text).toContain('a.jpg');
 });

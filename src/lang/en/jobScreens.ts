@@ -59,14 +59,20 @@ export const jobScreens = {
       count(n, 'empty folder', 'empty folders') + (side ? ` on the ${side}` : ''),
     manifestsLeftOut: (n: number) => `${count(n, 'manifest', 'manifests')} of this folder left out`,
     more: (n: number) => `and ${number(n)} more`,
-    saidDifferentPlaces: 'You said that the two sides are in different places.',
-    saidSameFolder: 'You picked a folder again to resume, and said that it is the very same one.'
+    answers: {
+      saidDifferentPlaces: 'You said that the two sides are in different places.',
+      saidSameFolder: 'You picked a folder again to resume, and said that it is the very same one.',
+      saidSeparateDrives: 'You said that each folder is on a separate drive.',
+      saidOffOriginalDrive: 'You said that backups share a drive, but not the original’s.',
+      saidSameDrive: 'You said that a backup is on the original’s drive.'
+    }
   },
   hashJob: {
     to: (output: string) => `to ${output}`,
     totalRead: 'Total read',
     share: 'Share output',
     verify: 'Verify',
+    backupHint: 'Is each of these files on another drive?',
     extendHint: 'Hash only what the folder has gained',
     lists: { skipped: 'Skipped files', gone: 'Files that are gone' },
     status: { kept: 'Kept', hashed: 'Hashed', gone: 'Gone', skipped: 'Skipped' }
@@ -74,7 +80,7 @@ export const jobScreens = {
   results: {
     summary: 'Summary',
     filter: 'Filter',
-    filters: { differences: 'Differences only', all: 'All' },
+    filters: { differences: 'Differences only', all: 'All', noCopy: 'No copy' },
     search: 'Search by path',
     endSearch: 'Close search',
     loading: 'Loading results',
@@ -94,6 +100,10 @@ export const jobScreens = {
       `${count(n, 'file matches', 'files match')}${read === null ? '' : `, ${read} read`}.`,
     runAgain: 'Run again',
     findMoved: 'Find moved files',
+    update: 'Update manifest',
+    showNoCopy: 'Show files with no copy',
+    suspectMeaning: 'The content changed with no sign of an edit.',
+    showSuspects: 'Show suspects',
     stripPrefix: 'Compare without it',
     differentPlaces: 'They are in different places',
     export: 'Export report',
@@ -103,7 +113,7 @@ export const jobScreens = {
     asJson: 'Share as JSON',
     asText: 'Save as text',
     listAll: 'List every file',
-    listAllHint: 'In text and JSON, not only the problems'
+    listAllHint: 'In text and JSON reports'
   },
   file: {
     size: 'Size',
@@ -123,6 +133,11 @@ export const jobScreens = {
       differ: 'Same path, different content.',
       error: 'It could not be compared.'
     },
+    suspect:
+      'Its content changed, and its time does not show an edit. It may be damaged: open it, or restore it from another copy.',
+    listedAs: (path: string) => `The manifest lists it as ${path}`,
+    edited: 'It was modified after its checksum was recorded.',
+    noCopy: 'Samesum looked for the same content in every folder, under any name.',
     sameSize: 'Same size, different content.',
     gone: 'No longer in the folder, and kept in the manifest.',
     absent: 'Not on this side.',

@@ -43,6 +43,8 @@ export const tabScreens = {
   compare: {
     purpose: 'Check that a copy matches its original.',
     pick: { left: 'Pick left side', right: 'Pick right side' },
+    backup: { label: 'Check a backup', hint: 'Is every file of a card on my drives?' },
+    oneFile: { label: 'Check one file', hint: 'Against a checksum or a list' },
     swap: 'Swap',
     start: 'Compare'
   },

@@ -63,15 +63,22 @@ export const jobScreens: typeof english = {
     manifestsLeftOut: n =>
       count(n, 'manifeste de ce dossier écarté', 'manifestes de ce dossier écartés'),
     more: n => `et ${count(n, 'autre', 'autres')}`,
-    saidDifferentPlaces: 'Vous avez indiqué que les deux côtés sont à des endroits différents.',
-    saidSameFolder:
-      'Vous avez rechoisi un dossier pour reprendre, en indiquant que c’est bien le même.'
+    answers: {
+      saidDifferentPlaces: 'Vous avez indiqué que les deux côtés sont à des endroits différents.',
+      saidSameFolder:
+        'Vous avez rechoisi un dossier pour reprendre, en indiquant que c’est bien le même.',
+      saidSeparateDrives: 'Vous avez indiqué que chaque dossier est sur un disque distinct.',
+      saidOffOriginalDrive:
+        'Vous avez indiqué que des sauvegardes partagent un disque, autre que celui de l’original.',
+      saidSameDrive: 'Vous avez indiqué qu’une sauvegarde est sur le disque de l’original.'
+    }
   },
   hashJob: {
     to: output => `vers ${output}`,
     totalRead: 'Total lu',
     share: 'Partager',
     verify: 'Vérifier',
+    backupHint: 'Ces fichiers sont-ils tous sur un autre disque\u00a0?',
     extendHint: 'Ne lire que ce qui s’est ajouté',
     lists: { skipped: 'Fichiers ignorés', gone: 'Fichiers disparus' },
     status: { kept: 'Conservé', hashed: 'Calculé', gone: 'Disparu', skipped: 'Ignoré' }
@@ -79,7 +86,7 @@ export const jobScreens: typeof english = {
   results: {
     summary: 'Résumé',
     filter: 'Filtre',
-    filters: { differences: 'Différences', all: 'Tout' },
+    filters: { differences: 'Différences', all: 'Tout', noCopy: 'Sans copie' },
     search: 'Chercher un chemin',
     endSearch: 'Fermer la recherche',
     loading: 'Chargement des résultats',
@@ -98,6 +105,10 @@ export const jobScreens: typeof english = {
       `${count(n, 'fichier conforme', 'fichiers conformes')}${read === null ? '' : `, ${read} lus`}.`,
     runAgain: 'Relancer',
     findMoved: 'Chercher les fichiers déplacés',
+    update: 'Mettre à jour le manifeste',
+    showNoCopy: 'Voir les fichiers sans copie',
+    suspectMeaning: 'Le contenu a changé sans trace de modification.',
+    showSuspects: 'Voir les suspects',
     stripPrefix: 'Comparer sans ce dossier',
     differentPlaces: 'Ce sont deux endroits différents',
     export: 'Exporter',
@@ -107,7 +118,7 @@ export const jobScreens: typeof english = {
     asJson: 'Partager en JSON',
     asText: 'Enregistrer en texte',
     listAll: 'Lister tous les fichiers',
-    listAllHint: 'En texte et en JSON, pas seulement les problèmes'
+    listAllHint: 'Dans les rapports texte et JSON'
   },
   file: {
     size: 'Taille',
@@ -127,6 +138,11 @@ export const jobScreens: typeof english = {
       differ: 'Même chemin, contenu différent.',
       error: 'La comparaison n’a pas été possible.'
     },
+    suspect:
+      'Son contenu a changé, et sa date n’indique pas de modification. Il est peut-être endommagé\u00a0: ouvrez-le, ou restaurez-le depuis une autre copie.',
+    listedAs: path => `Le manifeste le liste sous ${path}`,
+    edited: 'Il a été modifié après l’enregistrement de son empreinte.',
+    noCopy: 'Samesum a cherché le même contenu dans tous les dossiers, sous n’importe quel nom.',
     sameSize: 'Même taille, contenu différent.',
     gone: 'Absent du dossier, mais conservé dans le manifeste.',
     absent: 'Absent de ce côté.',

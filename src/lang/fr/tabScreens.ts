@@ -44,6 +44,11 @@ export const tabScreens: typeof english = {
   compare: {
     purpose: 'Vérifiez qu’une copie est fidèle à l’original.',
     pick: { left: 'Choisir le côté gauche', right: 'Choisir le côté droit' },
+    backup: {
+      label: 'Vérifier une sauvegarde',
+      hint: 'Toute la carte est-elle sur mes disques\u00a0?'
+    },
+    oneFile: { label: 'Vérifier un fichier', hint: 'Avec une empreinte ou une liste' },
     swap: 'Inverser',
     start: 'Comparer'
   },

@@ -1,10 +1,13 @@
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Group } from '@/components/Card';
 import { HiddenFilesSwitch } from '@/components/HiddenFilesSwitch';
 import { layout } from '@/components/layout';
 import { PickRow } from '@/components/PickRow';
+import { ActionRow } from '@/components/Row';
 import { Segments } from '@/components/Segments';
+import { jobIcons } from '@/components/statusStyles';
 import { TabPage } from '@/components/TabPage';
 import { Text } from '@/components/Text';
 import { useJobStarter } from '@/hooks/useJobStarter';
@@ -75,6 +78,20 @@ export function Compare() {
         <SidePicker side="right" />
       </View>
       <HiddenFilesSwitch tab="compare" />
+      <Group>
+        <ActionRow
+          icon={jobIcons.backup}
+          iconTone="primary"
+          {...t.compare.backup}
+          onPress={() => router.navigate('/check-backup')}
+        />
+        <ActionRow
+          icon={jobIcons.file}
+          iconTone="primary"
+          {...t.compare.oneFile}
+          onPress={() => router.navigate('/check-file')}
+        />
+      </Group>
     </TabPage>
   );
 }

@@ -17,18 +17,21 @@ import { Filters, SearchBar } from './Filters';
 import { NoRows } from './NoRows';
 import { Outlook, ResultActions } from './ResultActions';
 import { Summary } from './Summary';
+import { Suspects } from './Suspects';
 import { useSearch } from './useSearch';
 
 // The summary's words for these are as short as they can be, which leaves room for the name.
 const statusWord: StatusWord = (status, t) =>
   (status.endsWith('Only') ? t.total : t.status)[status];
 
-/** Each side's drive, or else its kind, unless that says nothing. */
-function placesOf(job: CompareJob, t: ScreenWords) {
+/** Each side's drive, or else its kind, and the algorithm where a list decides it. */
+function subtitleOf(job: CompareJob, t: ScreenWords) {
   if (SIDES.every(side => job[side].kind === 'folder' && !job[side].ref.location)) return undefined;
-  return SIDES.map(side =>
+  const places = SIDES.map(side =>
     t.common.field(t.side[side], job[side].ref.location ?? t.kind[job[side].kind])
-  ).join(' · ');
+  );
+  const [first = [], second = first] = Object.values(job.manifests).map(list => list.algorithms);
+  return [...places, ...first.filter(algorithm => second.includes(algorithm))].join(' · ');
 }
 
 export function CompareResults({ job }: { job: CompareJob }) {
@@ -41,7 +44,8 @@ export function CompareResults({ job }: { job: CompareJob }) {
   // Where there is room, the outlook sits below the tree, so that no row moves at the verdict.
   const header = (
     <>
-      <JobHero job={job} subtitle={placesOf(job, t)} />
+      <JobHero job={job} subtitle={subtitleOf(job, t)} />
+      <Suspects job={job} />
       {short && <Outlook job={job} />}
       {!refused && <Summary counts={job.counts} />}
       <Notices job={job} withoutBadLines={errorsOnly} />

@@ -13,7 +13,7 @@ function FilterChips() {
   const t = useWords();
   const dispatch = useAppDispatch();
   const filter = useAppSelector(state => state.results.view.filter);
-  const names: Partial<Record<Filter, string>> = { ...t.total, ...t.results.filters };
+  const names: Partial<Record<Filter, string>> = { ...t.total, ...t.change, ...t.results.filters };
   // A filter that was set elsewhere gets a chip too, so that none is ever on unseen.
   const offered = new Set<Filter>(['differences', 'all', filter]);
   return (

@@ -28,7 +28,7 @@ export function HashList({ id, status }: { id: string; status: 'skipped' | 'gone
       {scroll => (
         <Tree
           job={job}
-          firstFilter={LOGGED_AS[status]}
+          firstFilter={status === 'gone' ? status : LOGGED_AS[status]}
           statusWord={statusWord}
           header={header}
           scroll={scroll}

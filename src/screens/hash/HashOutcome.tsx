@@ -5,12 +5,13 @@ import { Card, Group } from '@/components/Card';
 import { Facts } from '@/components/Facts';
 import { PathText } from '@/components/PathText';
 import { ActionRow } from '@/components/Row';
+import { jobIcons } from '@/components/statusStyles';
 import { Text } from '@/components/Text';
 import { hashCounts } from '@/engine';
 import { useJobStarter } from '@/hooks/useJobStarter';
 import { NO_VALUE } from '@/hooks/usePace';
 import { useWords } from '@/hooks/useWords';
-import { addNewFiles } from '@/store';
+import { addNewFiles, checkBackupOf } from '@/store';
 import type { HashJob } from '@/types';
 import { Footnotes } from '../jobParts/Footnotes';
 import { Notices } from '../jobParts/Notices';
@@ -81,7 +82,15 @@ export function HashOutcome({ job }: { job: HashJob }) {
             />
           )}
           <ActionRow
+            icon={jobIcons.backup}
+            iconTone="primary"
+            label={t.compare.backup.label}
+            hint={t.hashJob.backupHint}
+            onPress={() => start(checkBackupOf(job))}
+          />
+          <ActionRow
             icon="duplicate-outline"
+            iconTone="primary"
             label={t.extend.start}
             hint={t.hashJob.extendHint}
             onPress={() => start(addNewFiles(job))}

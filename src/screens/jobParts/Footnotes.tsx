@@ -45,9 +45,8 @@ function Footnote({ notice }: { notice: Notice }) {
   if (notice.kind === 'manifestsLeftOut')
     return <Counted {...notice} title={t.footnotes.manifestsLeftOut(notice.count)} />;
   // A report speaks of the user; the screen speaks to them.
-  if (notice.kind === 'saidDifferentPlaces' || notice.kind === 'saidSameFolder')
-    return <Caption variant="label">{t.footnotes[notice.kind]}</Caption>;
-  return <Caption variant="label">{t.notice(notice)}</Caption>;
+  const answers: Partial<Record<Notice['kind'], string>> = t.footnotes.answers;
+  return <Caption variant="label">{answers[notice.kind] ?? t.notice(notice)}</Caption>;
 }
 
 /** The terms of a result: whether the drives were really read, and what was left out. */

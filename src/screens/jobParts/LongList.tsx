@@ -25,7 +25,7 @@ export interface ListParts {
 
 interface Props extends ListParts {
   count: number;
-  /** Names the choice of rows. When it changes, the list goes back to its first row. */
+  /** Names the choice of rows. When it changes, the list goes to its first row. */
   view: string;
   /** Of a row that does not wrap. */
   rowHeight: number;
@@ -56,20 +56,24 @@ export function LongList({
 }: Props) {
   const { screen, hairline } = usePalette();
   const list = useRef<InstanceType<typeof VirtualizedList>>(null);
+  const scrolled = useRef(0);
   const rows = useRowHeights(rowHeight);
+  const [height, measure] = useHeight();
   const [headerHeight, measureHeader] = useHeight();
   const [toolbarHeight, measureToolbar] = useHeight();
   const [pastHeader, setPastHeader] = useState(false);
   const rowsStart = layout.scrollContent.paddingTop + headerHeight;
   const headerEnd = Math.max(0, rowsStart - toolbarHeight - TOP_BAR);
 
-  const rewind = useEffectEvent(() => {
-    if (pastHeader) list.current?.scrollToOffset({ offset: headerEnd, animated: false });
+  const showFirstRow = useEffectEvent(() => {
+    const belowSight = headerHeight > 0 && rowsStart + rowHeight > scrolled.current + height;
+    if (pastHeader || belowSight)
+      list.current?.scrollToOffset({ offset: headerEnd, animated: false });
   });
-  useEffect(() => rewind(), [view]);
+  useEffect(() => showFirstRow(), [view]);
 
   return (
-    <View style={layout.fill}>
+    <View style={layout.fill} onLayout={measure}>
       {!!toolbar && pastHeader && (
         <View style={[styles.held, { backgroundColor: screen, borderColor: hairline }]}>
           <View style={layout.column}>{toolbar}</View>
@@ -80,7 +84,8 @@ export function LongList({
         ref={list}
         onScroll={event => {
           scroll.onScroll?.(event);
-          setPastHeader(event.nativeEvent.contentOffset.y > headerEnd);
+          scrolled.current = event.nativeEvent.contentOffset.y;
+          setPastHeader(scrolled.current > headerEnd);
         }}
         data={renderRow}
         getItem={indexAt}

@@ -12,7 +12,8 @@ const FOLDED_LINES = 3;
 const warns = (notice: Notice) =>
   blocksVerdict(notice) ||
   notice.kind === 'discardedFilesDiffer' ||
-  (notice.kind === 'moved' && notice.noCopy + notice.unchecked > 0);
+  notice.kind === 'movedSuspects' ||
+  (notice.kind === 'moved' && notice.noCopy + (notice.noCopyRight ?? 0) + notice.unchecked > 0);
 
 function Lines({ kind, notices }: { kind: BannerKind; notices: Notice[] }) {
   const t = useWords();

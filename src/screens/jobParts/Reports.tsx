@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { IconButton, type Action } from '@/components/Button';
+import { Group } from '@/components/Card';
 import { Sheet } from '@/components/Overlay';
+import { SwitchRow } from '@/components/Row';
 import { Snackbar } from '@/components/Snackbar';
 import { useBriefly } from '@/hooks/useBriefly';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -19,6 +21,7 @@ export function ShareReportButton({ job }: { job: ReportedJob }) {
   const { results: text } = useWords();
   const dispatch = useAppDispatch();
   const [open, setOpen] = useState(false);
+  const [all, setAll] = useState(false);
   return (
     <>
       <IconButton icon="share-outline" label={text.share} onPress={() => setOpen(true)} />
@@ -34,16 +37,26 @@ export function ShareReportButton({ job }: { job: ReportedJob }) {
             {
               icon: 'code-slash-outline',
               label: text.asJson,
-              onPress: () => dispatch(shareReport(job, 'json'))
+              onPress: () => dispatch(shareReport(job, 'json', all))
             },
             {
               icon: 'download-outline',
               label: text.asText,
-              onPress: () => dispatch(exportReport(job))
+              onPress: () => dispatch(exportReport(job, all))
             }
           ]}
           onDismiss={() => setOpen(false)}
-        />
+        >
+          <Group>
+            <SwitchRow
+              icon="list-outline"
+              label={text.listAll}
+              hint={text.listAllHint}
+              value={all}
+              onChange={setAll}
+            />
+          </Group>
+        </Sheet>
       )}
     </>
   );

@@ -13,7 +13,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { useWords } from '@/hooks/useWords';
 import { printable } from '@/lang';
 import type { ScreenWords } from '@/lang/screens';
-import { folderToggled, type Row } from '@/store';
+import { folderToggled, type FileRow, type Row } from '@/store';
 import { growth, radius, size, space } from '@/theme';
 import type { Status } from '@/types';
 
@@ -33,6 +33,17 @@ interface Props {
   last: boolean;
 }
 
+const isAlarming = ({ noCopy, change }: FileRow) => !!noCopy || change?.kind === 'suspect';
+
+const remarkOn = ({ sameContentAs: path, noCopy, change }: FileRow, t: ScreenWords) =>
+  [
+    (change?.kind === 'suspect' || change?.kind === 'edited') && t.change[change.kind],
+    noCopy && t.noCopy[noCopy],
+    path !== null && t.note({ kind: 'moved', path })
+  ]
+    .filter(Boolean)
+    .join(', ');
+
 function Line({ row, jobId, statusWord, narrow, first, last }: Props) {
   const t = useWords();
   const dispatch = useAppDispatch();
@@ -41,8 +52,7 @@ function Line({ row, jobId, statusWord, narrow, first, last }: Props) {
   const name = printable(row.name);
   const status = statusWord(row.status, t);
   const folder = row.kind === 'folder';
-  const moved =
-    !folder && row.sameContentAs !== null && t.note({ kind: 'moved', path: row.sameContentAs });
+  const remark = folder ? '' : remarkOn(row, t);
   const indent = INDENTS[Math.min(row.depth, INDENTS.length - 1)];
   const paddingLeft = space.m + (narrow ? indent / 3 : indent + (folder ? 0 : CHEVRON + space.s));
   const statusBelow = narrow && !folder;
@@ -62,7 +72,7 @@ function Line({ row, jobId, statusWord, narrow, first, last }: Props) {
       aria-label={
         folder
           ? t.results.folder(name, row.count, status)
-          : [name, status, moved].filter(Boolean).join(', ')
+          : [name, status, remark].filter(Boolean).join(', ')
       }
       aria-expanded={folder ? row.open : undefined}
       onPress={() =>
@@ -87,7 +97,13 @@ function Line({ row, jobId, statusWord, narrow, first, last }: Props) {
       )}
       <View style={layout.fill}>
         <Name variant={folder ? 'strong' : 'prose'} name={row.name} />
-        {moved && <Name variant="tiny" tone="quiet" name={moved} />}
+        {remark !== '' && (
+          <Name
+            variant="tiny"
+            tone={!folder && isAlarming(row) ? 'differ' : 'quiet'}
+            name={remark}
+          />
+        )}
         {statusBelow && tag}
       </View>
       {!statusBelow && tag}

@@ -29,6 +29,9 @@ const PLACES: Partial<Record<Notice['kind'], Place>> = {
   hashesReused: 'footnote',
   saidDifferentPlaces: 'footnote',
   saidSameFolder: 'footnote',
+  saidSeparateDrives: 'footnote',
+  saidOffOriginalDrive: 'footnote',
+  saidSameDrive: 'footnote',
   browserLimits: 'footnote'
 };
 
