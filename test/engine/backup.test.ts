@@ -8,7 +8,8 @@ import { backupJob, memoryEngine } from '../support/jobs';
 const CARD = { 'DCIM/a.cr3': 'one', 'DCIM/b.cr3': 'two', 'CLIP/c.mp4': 'three' };
 const RAW_BYTES = 200_000;
 
-const under = (folder, files) => Object.fromEntries(Object.entries(files).map(([path, content]) => [folder + path, content]));
+const under = (folder, files) =>
+  Object.fromEntries(Object.entries(files).map(([path, content]) => [folder + path, content]));
 
 let storage, run, card;
 beforeEach(() => {
@@ -17,7 +18,13 @@ beforeEach(() => {
 });
 
 const check = (backups, changes) =>
-  run(backupJob(card, Object.entries(backups).map(([uri, files]) => storage.folder(uri, files)), changes));
+  run(
+    backupJob(
+      card,
+      Object.entries(backups).map(([uri, files]) => storage.folder(uri, files)),
+      changes
+    )
+  );
 const headline = async (...values) => words.en.headline(await check(...values));
 
 test.each([
@@ -31,7 +38,10 @@ test.each([
   ['3 files are missing', { sd: {} }],
   ['3 files are missing', { 'sd/card/DCIM': {} }],
   ['3 files are missing', { 'ssd/.Trashes/501': CARD }],
-  ['3 files are missing', { 'ssd/lib': { '.Trash-1000/a': 'one', 'x/.trashed-17-b': 'two', '$Recycle.Bin/s/c': 'three' } }],
+  [
+    '3 files are missing',
+    { 'ssd/lib': { '.Trash-1000/a': 'one', 'x/.trashed-17-b': 'two', '$Recycle.Bin/s/c': 'three' } }
+  ],
   ['Two backups overlap', { 'ssd/lib': CARD, 'ssd/lib/DCIM': {} }],
   ['The backup is the original', { 'sd/card': {} }]
 ])('"%s" for %j', async (verdict, backups) => {
@@ -48,7 +58,12 @@ test('each missing file has its reason, and they are summed by extension', async
   storage.hardLink('sd/lib/d.cr3', 'sd/card/DCIM/d.cr3');
   storage.faults.set('sd/lib/b.cr3', 'unreadable');
   const { results, summary } = await check({ 'sd/lib': { 'b.cr3': 'two', 'c.mp4': 'THREE' } });
-  expect(results.map(({ copies }) => copies[0])).toEqual(['otherContent', 'absent', 'unreadable', 'sameFile']);
+  expect(results.map(({ copies }) => copies[0])).toEqual([
+    'otherContent',
+    'absent',
+    'unreadable',
+    'sameFile'
+  ]);
   expect(summary.missingByExtension).toEqual([
     { extension: 'CR3', files: 3, bytes: 10 },
     { extension: 'MP4', files: 1, bytes: 5 }
@@ -57,14 +72,18 @@ test('each missing file has its reason, and they are summed by extension', async
 
 test('an unreadable file withholds the verdict in the original, and not in a backup', async () => {
   storage.faults.set('ssd/lib/locked', 'permission').set('ssd/lib/a.cr3', 'unreadable');
-  expect(await headline({ 'ssd/lib': { ...under('z/', CARD), 'locked/x': 'x', 'a.cr3': 'uno' } })).toBe('Backed up');
+  expect(
+    await headline({ 'ssd/lib': { ...under('z/', CARD), 'locked/x': 'x', 'a.cr3': 'uno' } })
+  ).toBe('Backed up');
   storage.faults.set('sd/card/CLIP', 'permission');
   expect(await headline({ 'ssd/lib': {} })).toBe('Not proven, 1 error');
 });
 
 test('so do an incomplete manifest and a card of empty files, and filters are stated', async () => {
   storage.file('sd/card/.note', 'hidden');
-  expect(await headline({ 'ssd/lib': CARD }, { includeHidden: false })).toBe('Backed up, 1 item left out');
+  expect(await headline({ 'ssd/lib': CARD }, { includeHidden: false })).toBe(
+    'Backed up, 1 item left out'
+  );
   card = storage.file('sd/card.sha256', `${manifestOf(CARD)}# incomplete: 1 skipped\n`);
   expect(await headline({ 'ssd/lib': CARD })).toBe('Not proven');
   card = storage.folder('sd/blank', { empty: '' });
@@ -75,19 +94,28 @@ test('two backups and a manifest read the card once', async () => {
   const output = storage.file('sd/card/card.sha256');
   expect(await headline({ 'ssd/lib': CARD, 'hdd/lib': CARD }, { output })).toBe('Backed up twice');
   expect(storage.text(output.uri)).toBe(manifestOf(CARD));
-  expect(storage.urisOf('read').filter(uri => /^sd.*\d$/.test(uri) && uri !== output.uri)).toHaveLength(3);
+  expect(
+    storage.urisOf('read').filter(uri => /^sd.*\d$/.test(uri) && uri !== output.uri)
+  ).toHaveLength(3);
 });
 
 test('among files of one size, only heads and one copy of each are read', async () => {
   const raw = at => noise(RAW_BYTES, at);
   card = storage.folder('sd/raws', manyFiles(4, raw));
-  const library = Object.fromEntries(Array.from({ length: 60 }, (_, at) => [`shot ${59 - at}`, raw(at % 30)]));
+  const library = Object.fromEntries(
+    Array.from({ length: 60 }, (_, at) => [`shot ${59 - at}`, raw(at % 30)])
+  );
   expect(await headline({ 'ssd/lib': library })).toBe('Backed up');
   expect(storage.bytesRead).toBeLessThanOrEqual(8 * RAW_BYTES + 64 * 4096);
 });
 
 test('a library with more candidates than are held in memory is listed a second time', async () => {
-  const library = { ...manyFiles(21_000, () => 'six'), 'a.cr3': 'one', 'c.mp4': 'three', 'z/renamed': 'two' };
+  const library = {
+    ...manyFiles(21_000, () => 'six'),
+    'a.cr3': 'one',
+    'c.mp4': 'three',
+    'z/renamed': 'two'
+  };
   expect(await headline({ 'ssd/lib': library })).toBe('Backed up');
   expect(storage.urisOf('list').filter(uri => uri === 'ssd/lib')).toHaveLength(2);
 });
@@ -95,10 +123,18 @@ test('a library with more candidates than are held in memory is listed a second 
 test('on any card and backups, with any pauses, it agrees with a naive search', () => {
   const flipped = bytes => Buffer.concat([bytes.subarray(0, -1), Buffer.from([bytes.at(-1) ^ 1])]);
   const large = [noise(40_000, 1), noise(40_000, 2), noise(50_000, 3)];
-  const contents = [...['', 'x', 'y', 'xy'].map(text => Buffer.from(text)), ...large, ...large.map(flipped)];
+  const contents = [
+    ...['', 'x', 'y', 'xy'].map(text => Buffer.from(text)),
+    ...large,
+    ...large.map(flipped)
+  ];
   const files = fc.dictionary(
     fc.constantFrom('a', 'b', 'c', 'd/a', 'd/b', 'd/e/c', 'z/a'),
-    fc.record({ content: fc.constantFrom(...contents), unreadable: fc.nat(9).map(n => n === 9), unknownSize: fc.nat(9).map(n => n === 9) })
+    fc.record({
+      content: fc.constantFrom(...contents),
+      unreadable: fc.nat(9).map(n => n === 9),
+      unknownSize: fc.nat(9).map(n => n === 9)
+    })
   );
   return fc.assert(
     fc.asyncProperty(
@@ -108,7 +144,8 @@ test('on any card and backups, with any pauses, it agrees with a naive search', 
       fc.array(fc.nat(40), { maxLength: 3 }),
       async (original, backups, asManifest, pauses) => {
         const { storage, run } = memoryEngine();
-        const contentsOf = some => Object.fromEntries(Object.entries(some).map(([path, file]) => [path, file.content]));
+        const contentsOf = some =>
+          Object.fromEntries(Object.entries(some).map(([path, file]) => [path, file.content]));
         const mount = (uri, some) => {
           const ref = storage.folder(uri, contentsOf(some));
           for (const [path, { unreadable, unknownSize }] of Object.entries(some)) {
@@ -118,7 +155,9 @@ test('on any card and backups, with any pauses, it agrees with a naive search', 
           return ref;
         };
         let job = backupJob(
-          asManifest ? storage.file('sd/card.sha256', manifestOf(contentsOf(original))) : mount('sd/card', original),
+          asManifest
+            ? storage.file('sd/card.sha256', manifestOf(contentsOf(original)))
+            : mount('sd/card', original),
           backups.map((some, at) => mount(`ssd${at}/lib`, some))
         );
         for (let left of [...pauses, Infinity]) {
@@ -127,9 +166,12 @@ test('on any card and backups, with any pauses, it agrees with a naive search', 
           if (job.state !== 'completed') job = await run(job, control);
         }
 
-        const has = (backup, content) => Object.values(backup).some(file => file.content === content && !file.unreadable);
+        const has = (backup, content) =>
+          Object.values(backup).some(file => file.content === content && !file.unreadable);
         const isRead = file => asManifest || !file.unreadable;
-        const wanted = Object.values(original).filter(file => isRead(file) && file.content.length > 0);
+        const wanted = Object.values(original).filter(
+          file => isRead(file) && file.content.length > 0
+        );
         expect(job.results).toHaveLength(Object.keys(original).length);
         for (const { path, copies } of job.results) {
           const { content } = original[path];
@@ -138,10 +180,14 @@ test('on any card and backups, with any pauses, it agrees with a naive search', 
             if (isCopy(copy)) expect(backups[at][copy.path].content).toBe(content);
           });
         }
-        const missing = wanted.filter(({ content }) => !backups.every(backup => has(backup, content)));
+        const missing = wanted.filter(
+          ({ content }) => !backups.every(backup => has(backup, content))
+        );
         const proven = wanted.length > 0 && Object.values(original).every(isRead);
         expect(job.summary.missing.files).toBe(missing.length);
-        expect(backupVerdictOf(job)).toBe(missing.length > 0 ? 'missing' : proven ? 'backedUp' : 'inconclusive');
+        expect(backupVerdictOf(job)).toBe(
+          missing.length > 0 ? 'missing' : proven ? 'backedUp' : 'inconclusive'
+        );
       }
     ),
     { ...SEEDED, numRuns: 400 }

@@ -34,7 +34,8 @@ test('hashes new paths and one old one as proof, carries old lines over as they 
   const job = await extend();
   expect(storage.text('usb/new.sha256')).toBe(EXTENDED);
   expect(storage.urisOf('read').filter(uri => uri.includes('archive'))).toEqual([
-    'usb/archive/.meta/x', 'usb/archive/2025/b'
+    'usb/archive/.meta/x',
+    'usb/archive/2025/b'
   ]);
   expect(storage.urisOf('truncate')).not.toContain('usb/old.sha256');
   expect(job.notices).toEqual([{ kind: 'extended', added: 1, carried: 4, gone: 1, renamed: 0 }]);

@@ -13,7 +13,13 @@ async function findMoved(leftFiles, rightFiles) {
   const notes = Object.fromEntries(
     job.results.filter(r => r.note).map(r => [r.path, words.en.note(r.note)])
   );
-  return { results: job.results, bytes: storage.bytesRead, notes, summary: job.notices[0], read: storage.urisOf('read').sort() };
+  return {
+    results: job.results,
+    bytes: storage.bytesRead,
+    notes,
+    summary: job.notices[0],
+    read: storage.urisOf('read').sort()
+  };
 }
 
 test('marks both files of a pair, and reads only files that could pair', async () => {
@@ -47,7 +53,10 @@ test('one copy pairs with one of two equal files, and the other is named as havi
 });
 
 test('a file lost to a name clash has no copy', async () => {
-  const { summary, results } = await findMoved({ clip: 'ours', a: 'moved' }, { clip: 'old!', b: 'moved' });
+  const { summary, results } = await findMoved(
+    { clip: 'ours', a: 'moved' },
+    { clip: 'old!', b: 'moved' }
+  );
   expect(words.en.notice(summary)).toMatch(/^1 file on the left has no copy/);
   expect(results.at(-1)).toMatchObject({ status: 'differ', noCopy: 'both' });
 });
@@ -55,12 +64,18 @@ test('a file lost to a name clash has no copy', async () => {
 test.each([
   [true, { noCopy: 1, noCopyRight: 1 }],
   [false, { unchecked: 2 }]
-])('a file is never paired with itself, on a host that knows places: %s', async (knowsPlaces, found) => {
-  const { storage, run } = memoryEngine();
-  storage.knowsPlaces = knowsPlaces;
-  const sides = [storage.folder('sd/card/DCIM', { a: 'x' }), storage.folder('sd/card')];
-  expect((await run(compareJob(...sides, { findMoved: true }))).notices[0]).toMatchObject({ pairs: 0, ...found });
-});
+])(
+  'a file is never paired with itself, on a host that knows places: %s',
+  async (knowsPlaces, found) => {
+    const { storage, run } = memoryEngine();
+    storage.knowsPlaces = knowsPlaces;
+    const sides = [storage.folder('sd/card/DCIM', { a: 'x' }), storage.folder('sd/card')];
+    expect((await run(compareJob(...sides, { findMoved: true }))).notices[0]).toMatchObject({
+      pairs: 0,
+      ...found
+    });
+  }
+);
 
 test('among files of one size, only heads and true copies are read', async () => {
   const raw = at => noise(200_000, at);
@@ -80,12 +95,18 @@ test('on any trees and sides, statuses stay and the files with no copy are count
       const { results, notices } = await run(compareJob(...sides, { findMoved: true }));
       const [left, right] = trees;
       const lost = (files, others) =>
-        Object.keys(files).filter(path => files[path] && !Object.values(others).includes(files[path]));
-      const marked = side => results.filter(r => [side, 'both'].includes(r.noCopy)).map(r => r.path);
+        Object.keys(files).filter(
+          path => files[path] && !Object.values(others).includes(files[path])
+        );
+      const marked = side =>
+        results.filter(r => [side, 'both'].includes(r.noCopy)).map(r => r.path);
       expect(statusesOf(results)).toEqual(naiveCompare(left, right));
       expect(marked('left').sort()).toEqual(lost(left, right).sort());
       expect(marked('right').sort()).toEqual(lost(right, left).sort());
-      expect(notices[0]).toMatchObject({ noCopy: marked('left').length, noCopyRight: marked('right').length });
+      expect(notices[0]).toMatchObject({
+        noCopy: marked('left').length,
+        noCopyRight: marked('right').length
+      });
       for (const { path, note } of results.filter(r => r.note?.kind === 'moved')) {
         expect(left[path] ?? right[path]).toBe(right[note.path] ?? left[note.path]);
       }

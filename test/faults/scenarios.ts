@@ -36,7 +36,12 @@ const comparing = (left, right) => async phone => {
 const checking = (kind, backups) => async phone => {
   const original = { kind, [kind]: side(phone.storage, kind, 'sd/left', LEFT) };
   const copies = { 'usb/right': RIGHT, 'ssd/copy': LEFT };
-  await phone.act(app.backupDraftChanged({ original, backups: backups.map(uri => phone.storage.folder(uri, copies[uri])) }));
+  await phone.act(
+    app.backupDraftChanged({
+      original,
+      backups: backups.map(uri => phone.storage.folder(uri, copies[uri]))
+    })
+  );
   return app.startBackupCheck();
 };
 
@@ -76,18 +81,37 @@ export const SCENARIOS = Object.entries({
   verify: after(hashing(null), app.verify),
   'backup check': checking('folder', ['usb/right', 'ssd/copy']),
   'backup check of a manifest': checking('manifest', ['usb/right']),
-  'add a backup': picking(storage => storage.folder('ssd/copy', LEFT), after(checking('folder', ['usb/right']), app.addBackup)),
-  'save a check’s manifest': picking(newManifest, after(checking('folder', ['ssd/copy']), app.saveCheckManifest)),
+  'add a backup': picking(
+    storage => storage.folder('ssd/copy', LEFT),
+    after(checking('folder', ['usb/right']), app.addBackup)
+  ),
+  'save a check’s manifest': picking(
+    newManifest,
+    after(checking('folder', ['ssd/copy']), app.saveCheckManifest)
+  ),
+  'check one file': picking(
+    storage => storage.file('sd/a', 'same'.repeat(500)),
+    async ({ storage, act }) => {
+      await act(
+        app.expectedChanged({
+          list: storage.file('usb/SUMS', manifestOf({ a: 'same'.repeat(500) }))
+        })
+      );
+      return app.pickFileToCheck();
+    }
+  ),
   'sort changes': after(comparing('manifest', 'folder'), app.updateManifest),
   'write the new manifest': picking(
     newManifest,
-    after(after(comparing('manifest', 'folder'), app.updateManifest), job => app.writeUpdate(job, job.accept))
+    after(after(comparing('manifest', 'folder'), app.updateManifest), job =>
+      app.writeUpdate(job, job.accept)
+    )
   )
 });
 
 /** All that a user could learn from a job, as it is stored. */
 export async function outcomeOf(phone, id) {
-  const { state, counts, notices, filesDone, output } = await phone.ended(id);
+  const { state, counts, notices, filesDone, output, findings } = await phone.ended(id);
   const manifest = output && phone.storage.text(output.uri);
   const results = await phone.storedResults(id);
   return {
@@ -95,6 +119,7 @@ export async function outcomeOf(phone, id) {
     counts,
     notices: notices.map(notice => ({ ...notice, time: undefined })),
     filesDone,
+    findings,
     manifest,
     results
   };

@@ -25,7 +25,10 @@ function pickFile() {
 test('a checksum can come after, and the file is read again only for another algorithm or a change', async () => {
   const id = await pickFile();
   expect((await phone.ended(id)).findings.digests).toEqual({ 'SHA-256': sha256('image') });
-  const against = async checksum => (await phone.act(app.expectChecksum(checksum, id)), [await headline(id), reads()]);
+  const against = async checksum => (
+    await phone.act(app.expectChecksum(checksum, id)),
+    [await headline(id), reads()]
+  );
   expect(await against(sha256('other'))).toEqual(['Does not match', 1]);
   expect(await against(MD5)).toEqual(['Matches', 2]);
   storage.file('dl/debian.iso', 'IMAGE');
@@ -44,16 +47,28 @@ test('a checksum can come while the file is read', async () => {
   await wait(1000);
   await phone.act(app.expectChecksum(sha256('image'), id));
   await wait(3000);
-  expect([await headline(id), reads(), phone.service.announced.map(({ body }) => body)]).toEqual(['Matches', 1, ['Matches']]);
+  expect([await headline(id), reads(), phone.service.announced.map(({ body }) => body)]).toEqual([
+    'Matches',
+    1,
+    ['Matches']
+  ]);
 });
 
 test.each([
-  ['Matches', 'b/debian.iso', `bad line\n${manifestOf({ 'a/debian.iso': 'x', 'b/debian.iso': 'image' })}`],
+  [
+    'Matches',
+    'b/debian.iso',
+    `bad line\n${manifestOf({ 'a/debian.iso': 'x', 'b/debian.iso': 'image' })}`
+  ],
   ['Matches', 'renamed.iso', manifestOf({ 'renamed.iso': 'image' })],
   ['Matches', null, `${MD5}\n`],
   ['Does not match', 'debian.iso', manifestOf({ 'debian.iso': 'x', 'other.iso': 'image' })],
   ['Not in the list', undefined, manifestOf({ 'other.iso': 'x' })],
-  ['Not proven', 'debian.iso', manifestOf({ 'debian.iso': 'x' }) + manifestOf({ 'debian.iso': 'image' })]
+  [
+    'Not proven',
+    'debian.iso',
+    manifestOf({ 'debian.iso': 'x' }) + manifestOf({ 'debian.iso': 'image' })
+  ]
 ])('"%s" by %s in a list', async (verdict, path, text) => {
   phone.documents.picks.push(storage.file('dl/SUMS', text));
   await phone.act(app.pickExpectedList());

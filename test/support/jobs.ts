@@ -44,10 +44,28 @@ export const compareJob = (left, right, changes = {}) =>
   });
 
 export const backupJob = (original, backups, changes = {}) =>
-  jobFor({ type: 'backup', original: sideOf(original), backups, acceptSameDrive: false, output: null, lineEnding: 'LF', ...FILTERS, ...changes });
+  jobFor({
+    type: 'backup',
+    original: sideOf(original),
+    backups,
+    acceptSameDrive: false,
+    output: null,
+    lineEnding: 'LF',
+    ...FILTERS,
+    ...changes
+  });
 
 export const updateJob = (manifest, folder, output, changes = {}) =>
-  jobFor({ type: 'update', manifest, folder, output, accept: DEFAULT_ACCEPTANCE, lineEnding: 'LF', ...FILTERS, ...changes });
+  jobFor({
+    type: 'update',
+    manifest,
+    folder,
+    output,
+    accept: DEFAULT_ACCEPTANCE,
+    lineEnding: 'LF',
+    ...FILTERS,
+    ...changes
+  });
 
 export async function resultsOf(job, pages) {
   const results = [];

@@ -25,6 +25,8 @@ export interface Child extends Stamp {
   kind: 'file' | 'folder' | 'special' | 'badName';
   /** Set on a file that a snapshot still names, but that has gone or changed since the pick. */
   fault?: SkipReason;
+  /** Its SHA-256, where a host that knows the job will want it read the file whole while listing. */
+  hash?: string;
 }
 
 export interface Description extends Stamp {

@@ -84,6 +84,7 @@ export class ReusableHashes {
     const readAt = old.readAt ?? hashesFrom ?? createdAt;
     const borrowed = hashesFrom !== null && readAt < createdAt;
     if (borrowed && !isRecent(readAt, now) && !this.plan.acceptsOld?.(old, pair)) return;
+    if (!this.sides.left.root && !this.sides.right.root) return;
     let used = false;
     if (old.leftHash !== null && isUnchanged(left, old.leftSize, old.leftModified)) {
       Object.assign(left, { hash: old.leftHash, readAt, head: old.head });

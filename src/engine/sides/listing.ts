@@ -49,6 +49,10 @@ function entryOf(child: Child, name: string, parent: Entry): Entry {
   } else if (child.kind === 'file') {
     entry.size = child.size;
     entry.modified = child.modified;
+    if (child.hash) {
+      entry.hash = child.hash;
+      entry.readAt = Date.now();
+    }
   }
   return entry;
 }

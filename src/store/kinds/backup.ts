@@ -83,6 +83,7 @@ const newCheck =
       output: null,
       lineEnding: getState().settings.lineEnding
     }),
+    hashesFrom: record.basis?.readings.left?.first ?? null,
     ...record
   });
 
