@@ -1,9 +1,11 @@
 import { uuid } from 'expo';
+import type { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { DocumentKind } from '@/store/ports';
 import type { FileRef } from '@/types';
+import { withPrintFonts } from '../common/printFonts';
 import { MIME_TYPES } from './pickers';
 import { readCached } from './reader';
 import { answerOf } from './systemScreen';
@@ -53,8 +55,16 @@ export async function share(file: FileRef, kind: DocumentKind): Promise<void> {
   await answerOf(shareAsync(uri, { mimeType: MIME_TYPES[kind] }));
 }
 
-export async function sharePdf(name: string, html: string): Promise<void> {
-  const printed = await printToFileAsync({ html });
+/** expo-print gives its page no base URL, so the page can load no file. */
+async function dataUrlOf(font: Asset): Promise<string> {
+  const { localUri, uri } = await font.downloadAsync();
+  return `data:font/ttf;base64,${await new File(localUri ?? uri).base64()}`;
+}
+
+export async function sharePdf(name: string, page: string): Promise<void> {
+  const html = await withPrintFonts(page, dataUrlOf);
+  // Left to itself, the page would follow the phone's font size.
+  const printed = await printToFileAsync({ html, textZoom: 100 });
   const named = newTemporaryFile(name);
   await new File(printed.uri).move(named);
   await answerOf(shareAsync(named.uri, { mimeType: 'application/pdf' }));

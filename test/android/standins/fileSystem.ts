@@ -11,8 +11,8 @@ function cachePath(uri: string) {
 }
 
 /**
- * The native halves of expo-file-system, expo-sharing and expo-print. `File.write`, `copy`, `size`
- * and `Directory.list` lose data or hide failures on a phone, so here they do not exist.
+ * The native halves of expo-file-system, expo-asset, expo-sharing and expo-print. `File.write`, `copy`,
+ * `size` and `Directory.list` lose data or hide failures on a phone, so here they do not exist.
  */
 export function fileModules(phone: Phone, app: AppProcess) {
   const { cache, resolver } = phone;
@@ -76,6 +76,10 @@ export function fileModules(phone: Phone, app: AppProcess) {
       return handleOf(new Descriptor(entry));
     }
 
+    async base64() {
+      return cache.at(cachePath(this.uri)).bytes.toString('base64');
+    }
+
     async move(destination: FileSystemFile) {
       destination.create().store(cache.at(cachePath(this.uri)).bytes);
       cache.remove(cachePath(this.uri));
@@ -118,6 +122,12 @@ export function fileModules(phone: Phone, app: AppProcess) {
       pickDirectoryAsync: app.call(async () => new FileSystemDirectory(await pick())),
       pickFileAsync: app.call(async () => new FileSystemFile(await pick()))
     },
+    ExpoAsset: app.calls({
+      downloadAsync(_, hash: string, type: string) {
+        cache.put('', { [`ExponentAsset-${hash}.${type}`]: 'asset' });
+        return `${CACHE}ExponentAsset-${hash}.${type}`;
+      }
+    }),
     ExpoSharing: app.calls({
       shareAsync(uri: string, { mimeType }) {
         const { name, bytes } = cache.at(cachePath(uri));
