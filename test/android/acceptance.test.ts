@@ -1,7 +1,19 @@
 import { execFileSync } from 'node:child_process';
 import { manifestOf, noise, sha256 } from '../support/bytes';
 import { realFolder } from '../support/disk';
-import { compare, hash, labels, openTab, pick, screen, see, standingIs, tap, withApp } from './app';
+import {
+  compare,
+  hash,
+  hashUpTo,
+  labels,
+  openTab,
+  pick,
+  screen,
+  see,
+  standingIs,
+  tap,
+  withApp
+} from './app';
 import { eventually, phone, pressInShade } from './harness';
 
 withApp();
@@ -25,16 +37,6 @@ const differencesAre = expected =>
     });
     expect(shown).toEqual(expected);
   });
-
-/** Starts to hash a folder on the USB drive, and waits until it is reading `path`. */
-async function hashUpTo(files, path: string) {
-  phone.usb.put('Shoot', files);
-  const gate = phone.usb.at(`Shoot/${path}`).hold();
-  phone.launch();
-  await hash(phone.usb.at('Shoot'), phone.card.root);
-  await eventually(() => expect(gate.reached).toBe(true));
-  return gate;
-}
 
 describe('acceptance', () => {
   test('1. Hash output, and 2. Desktop compatibility', async () => {

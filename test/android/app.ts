@@ -43,6 +43,18 @@ const control = (name: string | RegExp, role = 'button') =>
 export const tap = async (name: string | RegExp, role = 'button') =>
   testing.userEvent.press(await control(name, role));
 
+/** A tap on one spot of the glass, whatever lies there by then. */
+export const tapAt = async (timestamp: number, name: string) =>
+  testing.fireEvent.press(await control(name), {
+    nativeEvent: { pageX: 50, pageY: 700, timestamp }
+  });
+
+export const hold = async (name: string | RegExp) =>
+  testing.userEvent.longPress(await control(name));
+
+export const type = async (field: string | RegExp, text: string) =>
+  testing.userEvent.paste(await onScreen(() => screen().getByLabelText(field)), text);
+
 /** The tab bar is a native view, so this goes where a tap on it would. */
 export async function openTab(path: string) {
   await see(/./);
@@ -59,6 +71,16 @@ export async function hash(folder: Entry, outputFolder: Entry) {
   await pick('Pick source folder', folder);
   await pick('Create output file', outputFolder, `${folder.name}.sha256`);
   await tap('Compute hashes');
+}
+
+/** Starts to hash a folder on the USB drive, and waits until it is reading `path`. */
+export async function hashUpTo(files, path: string) {
+  phone.usb.put('Shoot', files);
+  const gate = phone.usb.at(`Shoot/${path}`).hold();
+  phone.launch();
+  await hash(phone.usb.at('Shoot'), phone.card.root);
+  await eventually(() => expect(gate.reached).toBe(true));
+  return gate;
 }
 
 export async function compare(left: Entry, right: Entry) {

@@ -65,9 +65,10 @@ export class Resolver {
     return uri;
   }
 
-  queryChildren(uri: string) {
+  async queryChildren(uri: string) {
     if (!/\/tree\/[^/]+\/document\/[^/]+\/children$/.test(uri)) throw unsupported(uri);
     const { provider, entry } = this.resolve('list', uri.replace(/\/children$/, ''));
+    await entry.beforeRead?.();
     if (provider.listingError) throw new Error(`java.io.IOException: ${provider.listingError}`);
     return [...(entry.children?.values() ?? [])].reverse().map(child => row(provider, child));
   }

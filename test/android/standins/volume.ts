@@ -14,7 +14,7 @@ export class Entry {
   openError?: string;
   /** The range that Android zeroes for an app that lacks ACCESS_MEDIA_LOCATION. */
   geotag?: [number, number];
-  /** Awaited before each read of content. */
+  /** Awaited before each read of a file or listing of a folder. */
   beforeRead?: () => unknown;
   beforeWrite?: () => unknown;
 
