@@ -3,7 +3,7 @@ import type { Tone } from '@/theme';
 import type { Job, JobState, Status } from '@/types';
 import type { IconName } from './Icon';
 
-interface StatusStyle {
+export interface StatusStyle {
   icon: IconName;
   tone: Tone;
 }

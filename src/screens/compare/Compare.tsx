@@ -3,13 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Group } from '@/components/Card';
 import { HiddenFilesSwitch } from '@/components/HiddenFilesSwitch';
-import { layout } from '@/components/layout';
-import { PickRow } from '@/components/PickRow';
 import { ActionRow } from '@/components/Row';
-import { Segments } from '@/components/Segments';
+import { SidePicker } from '@/components/SidePicker';
 import { jobIcons } from '@/components/statusStyles';
 import { TabPage } from '@/components/TabPage';
-import { Text } from '@/components/Text';
 import { useJobStarter } from '@/hooks/useJobStarter';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWords } from '@/hooks/useWords';
@@ -17,34 +14,18 @@ import { pickSide, sideChanged, sidesSwapped, startCompare } from '@/store';
 import { space } from '@/theme';
 import type { SideName } from '@/types';
 
-const KINDS = ['folder', 'manifest'] as const;
-
-function SidePicker({ side }: { side: SideName }) {
+function ComparedSide({ side }: { side: SideName }) {
   const t = useWords();
   const dispatch = useAppDispatch();
   const draft = useAppSelector(state => state.drafts.compare[side]);
   return (
-    <Group>
-      <View style={[layout.line, styles.heading]}>
-        <Text variant="value">{t.side[side]}</Text>
-        <Segments
-          label={t.side[side]}
-          options={KINDS.map(value => ({
-            value,
-            text: t.kind[value],
-            spoken: t.report.field(t.side[side], t.kind[value])
-          }))}
-          value={draft.kind}
-          onChange={kind => dispatch(sideChanged({ side, kind }))}
-        />
-      </View>
-      <PickRow
-        what={draft.kind}
-        picked={draft[draft.kind]}
-        spoken={t.compare.pick[side]}
-        onPress={() => dispatch(pickSide(side))}
-      />
-    </Group>
+    <SidePicker
+      title={t.side[side]}
+      draft={draft}
+      spoken={t.compare.pick[side]}
+      onKind={kind => dispatch(sideChanged({ side, kind }))}
+      onPick={() => dispatch(pickSide(side))}
+    />
   );
 }
 
@@ -66,7 +47,7 @@ export function Compare() {
       }
     >
       <View style={styles.sides}>
-        <SidePicker side="left" />
+        <ComparedSide side="left" />
         <Button
           label={t.compare.swap}
           icon="swap-vertical"
@@ -75,7 +56,7 @@ export function Compare() {
           onPress={() => dispatch(sidesSwapped())}
           style={styles.swap}
         />
-        <SidePicker side="right" />
+        <ComparedSide side="right" />
       </View>
       <HiddenFilesSwitch tab="compare" />
       <Group>
@@ -98,11 +79,5 @@ export function Compare() {
 
 const styles = StyleSheet.create({
   sides: { gap: space.s },
-  heading: {
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    paddingHorizontal: space.l,
-    paddingVertical: space.xs
-  },
   swap: { alignSelf: 'center' }
 });

@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { Copyable } from '@/components/Copyable';
 import { DetailPage } from '@/components/DetailPage';
 import { Hero } from '@/components/Hero';
-import { statusStyles } from '@/components/statusStyles';
+import { statusStyles, type StatusStyle } from '@/components/statusStyles';
 import { nameOf, parentOf } from '@/engine';
 import { useWords } from '@/hooks/useWords';
 import { printable } from '@/lang';
@@ -15,12 +15,14 @@ interface Props {
   result: Result;
   /** The status, in the words of this kind of job. */
   status: string;
+  /** In place of the icon and colour of the result's status. */
+  look?: StatusStyle;
   meaning: string;
   parent?: Href;
   children?: ReactNode;
 }
 
-export function FileDetail({ result, status, meaning, parent, children }: Props) {
+export function FileDetail({ result, status, look, meaning, parent, children }: Props) {
   const t = useWords();
   const { path } = result;
   const name = printable(nameOf(path));
@@ -29,7 +31,7 @@ export function FileDetail({ result, status, meaning, parent, children }: Props)
       <Hero
         icon={path.endsWith('/') ? 'folder' : 'document-text'}
         title={name}
-        standing={{ ...statusStyles[result.status], text: status }}
+        standing={{ ...(look ?? statusStyles[result.status]), text: status }}
       >
         {path !== nameOf(path) && <Caption numberOfLines={1}>{printable(parentOf(path))}</Caption>}
       </Hero>

@@ -25,24 +25,32 @@ function Aftermath({ job }: { job: Job }) {
   return <Banner kind={sound ? 'info' : 'warning'} text={text.output[outputState]} />;
 }
 
+interface Props {
+  job: Job;
+  /** For a job with no label, in place of the names of its picks. */
+  title?: string;
+  subtitle?: string;
+}
+
 /** A job's name, date and standing, and what the user should know about the state that it is in. */
-export function JobHero({ job, subtitle }: { job: Job; subtitle?: string }) {
+export function JobHero({ job, title, subtitle }: Props) {
   const t = useWords();
   const stopping = useAppSelector(state => selectStopping(state, job));
   const notificationsDenied = useAppSelector(state => state.session.notificationsDenied);
   const when = useWhen(job.createdAt);
   const [labelling, setLabelling] = useState(false);
   const { state, failure, pausedBy } = job;
+  const heading = job.label ?? title;
+  const about = [heading && t.title(job), subtitle].filter(Boolean).join(' · ');
   return (
     <>
       <Hero
         icon={jobIcons[job.type]}
-        title={t.name(job)}
+        title={heading ?? t.title(job)}
         rename={{ label: t.label.edit, onPress: () => setLabelling(true) }}
         standing={{ ...jobStyle(job), text: t.headline(job, stopping) }}
       >
-        {job.label !== null && <Caption>{t.title(job)}</Caption>}
-        {!!subtitle && <Caption>{printable(subtitle)}</Caption>}
+        {about !== '' && <Caption>{printable(about)}</Caption>}
         <Caption>{`${t.kindName(job)} · ${when}`}</Caption>
       </Hero>
       {failure && <Banner kind="failure" title={t.state.failed} text={t.failureAdvice(failure)} />}

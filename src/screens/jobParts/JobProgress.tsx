@@ -78,7 +78,9 @@ export function BriefProgress({ job }: { job: Job }) {
       <Gauge job={job} variant="value" />
       <View style={styles.apart}>
         <Text variant="label" tone="quiet">
-          {common.field(progress.files, pace.files)}
+          {job.type === 'file'
+            ? common.field(progress.read, pace.read)
+            : common.field(progress.files, pace.files)}
         </Text>
         <Text variant="label" tone="quiet">
           {pace.speed}
