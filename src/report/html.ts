@@ -24,11 +24,11 @@ const wideCell = (markup: string) => `<td colspan="2">${markup}</td>`;
 function factTable({ sources, facts, words }: Report): string {
   return wrap(
     'table',
-    ...sources.flatMap(({ role, name, details, sha256 }) => [
+    ...sources.flatMap(({ role, name, finding, details, sha256 }) => [
       wrap(
         'tr',
         element('th', role),
-        element('td', name),
+        wrap('td', element('p', name), finding && element('small', finding)),
         wrap('td', ...details.map(detail => element('p', detail)))
       ),
       sha256 &&
@@ -70,10 +70,10 @@ function rowMarkup(row: Row, { format, report: text }: Words): string {
 }
 
 /** Problems first, so that they are never the rows left over. */
-async function fileLists({ job, problems, others, words }: Report): Promise<string[]> {
+async function fileLists({ job, everyFile, words }: Report): Promise<string[]> {
   const lists: string[] = [];
   let room = MAX_ROWS;
-  for (const section of [...problems, others]) {
+  for (const section of everyFile) {
     let heading = element('h2', section.heading);
     for await (const rows of section.rows()) {
       if (room > 0) lists.push(heading, ...rows.slice(0, room).map(row => rowMarkup(row, words)));
@@ -112,6 +112,7 @@ export async function htmlReport(report: Report): Promise<string> {
     factTable(report),
     // A clean verdict's own sentence has its totals.
     report.grade !== 'clean' &&
+      report.totals.length > 0 &&
       wrap(
         'div.totals',
         ...report.totals.map(([label, n]) => wrap('p', element('small', label), element('b', n)))

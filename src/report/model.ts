@@ -1,4 +1,11 @@
-import { blocksVerdict, gradeOf, isLeftOutNotice, noticesOf, type PageStore } from '@/engine';
+import {
+  blocksVerdict,
+  gradeOf,
+  hasNotice,
+  isLeftOutNotice,
+  noticesOf,
+  type PageStore
+} from '@/engine';
 import type { Words } from '@/lang';
 import type { Notice } from '@/types';
 import { version } from '../../package.json';
@@ -9,11 +16,20 @@ import { partOf, type ReportedJob } from './kinds';
 export { STATUSES } from './kinds/compare';
 export type { ReportedJob };
 
+/** Warnings that do not stand in the way of a verdict. */
+const CAUTIONS: Notice['kind'][] = [
+  'duplicate',
+  'moreDuplicates',
+  'discardedFilesDiffer',
+  'onOriginalDrive',
+  'sharedDrive',
+  'unreadInBackup'
+];
+
 function placeOf(notice: Notice) {
   const { kind } = notice;
   if (isLeftOutNotice(notice) || kind === 'manifestsLeftOut') return 'leftOut';
-  const isRepeat = kind === 'duplicate' || kind === 'moreDuplicates';
-  return blocksVerdict(notice) || isRepeat ? 'warnings' : 'notes';
+  return blocksVerdict(notice) || CAUTIONS.includes(kind) ? 'warnings' : 'notes';
 }
 
 /** What every form of report says about a job. With `all`, text and JSON list every file. */
@@ -27,16 +43,23 @@ export function reportOf(job: ReportedJob, pages: PageStore, words: Words, all =
   const messagesFor = (place: ReturnType<typeof placeOf>) =>
     notices.filter(notice => placeOf(notice) === place).map(({ message }) => message);
 
+  // A filter is stated even when the job has not counted what it left out.
+  const leftOut = [
+    ...messagesFor('leftOut'),
+    !job.includeHidden && !hasNotice(notices, 'hiddenLeftOut') && text.anyHidden,
+    job.ignoreSystem && !hasNotice(notices, 'systemLeftOut') && text.anySystem
+  ];
   const facts: Field[] = [
     [text.algorithm, part.algorithms.join(', ')],
     ...part.facts,
-    [text.leftOut, messagesFor('leftOut').join(' ') || (finished ? text.nothing : '')]
+    [text.leftOut, leftOut.filter(Boolean).join(' ') || (finished ? text.nothing : '')]
   ];
   const remarks = [
     {
       heading: text.warnings,
       lines: [...failures.map(({ message }) => message), ...messagesFor('warnings')]
     },
+    ...(part.remarks ?? []),
     { heading: text.notes, lines: messagesFor('notes') }
   ];
 
@@ -54,6 +77,9 @@ export function reportOf(job: ReportedJob, pages: PageStore, words: Words, all =
     sources: part.sources.map(source => describeSource(source, job.updatedAt, words)),
     cacheLine: words.cacheLine(job),
     facts: facts.filter(([, value]) => value),
+    totals: part.totals ?? [],
+    /** Problems first. */
+    everyFile: part.others ? [...part.problems, part.others] : part.problems,
     notices: [...failures, ...notices],
     remarks: remarks.filter(({ lines }) => lines.length > 0)
   };

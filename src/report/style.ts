@@ -24,7 +24,7 @@ body {
 bdi { white-space: pre-wrap }
 code { font: 400 7.5pt/1.6 'JetBrains Mono', monospace; font-variant-ligatures: none }
 small { font-size: 8pt; font-weight: 500 }
-small, code { color: ${colour.quiet} }
+small, code, .quiet { color: ${colour.quiet} }
 b, th, h2 { font-weight: 600 }
 
 header { display: flex; align-items: center; gap: 6pt }

@@ -2,15 +2,16 @@ import { printable, type Words } from '@/lang';
 import type { Content, Field, Row } from './common/part';
 import type { Report } from './model';
 
-const paragraph = (lines: (string | null)[]) => `${lines.filter(Boolean).join('\n')}\n`;
+const paragraph = (lines: (string | null | undefined)[]) => `${lines.filter(Boolean).join('\n')}\n`;
 const indented = (line: string) => `  ${line}`;
 
 function headOf(report: Report): string {
   const { job, words } = report;
   const text = words.report;
   const field = ([label, value]: Field) => text.field(label, value);
-  const sources = report.sources.flatMap(({ role, name, details, sha256 }) => [
+  const sources = report.sources.flatMap(({ role, name, finding, details, sha256 }) => [
     text.field(role, name),
+    finding && indented(finding),
     ...details.map(indented),
     sha256 && indented(text.field(text.ownHash, sha256))
   ]);
@@ -54,10 +55,9 @@ function rowWriter({ words, all }: Report) {
 }
 
 export async function* textReport(report: Report): AsyncGenerator<string> {
-  const { problems, others, all } = report;
   const linesOf = rowWriter(report);
   yield headOf(report);
-  for (const section of all ? [...problems, others] : problems) {
+  for (const section of report.all ? report.everyFile : report.problems) {
     let heading = `\n${section.heading}\n`;
     for await (const rows of section.rows()) {
       yield heading + rows.map(linesOf).join('');

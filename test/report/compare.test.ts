@@ -111,6 +111,7 @@ test('JSON has the documented fields', async () => {
     bytesHashed: 2,
     cache: expect.stringContaining('read from the drive'),
     notices: [],
+    suspects: [],
     items: [
       {
         jobId: 'job',

@@ -11,8 +11,15 @@ const allFilesAre = (n: number, size: number | null) =>
 const someFilesAre = (n: number, total: number) =>
   `${number(n)} of ${count(total, 'file', 'files')} ${n === 1 || total === 1 ? 'is' : 'are'}`;
 
+const onBackups = (n: number) =>
+  `on ${n === 1 ? 'the backup' : n === 2 ? 'both backups' : `all ${n} backups`}`;
+
 export const report = {
-  title: { compare: 'Comparison report' },
+  title: {
+    compare: 'Comparison report',
+    backup: 'Backup report',
+    update: 'Manifest update report'
+  },
   fileName: (title: string) => `${title} report`,
   unfinished: (state: string) =>
     `UNFINISHED (${state}): this job did not reach its end, so it proves nothing about the other files.`,
@@ -24,6 +31,8 @@ export const report = {
   algorithm: 'Algorithm',
   leftOut: 'Left out',
   nothing: 'Nothing',
+  anyHidden: 'Any hidden files.',
+  anySystem: 'Any system files.',
   warnings: 'Warnings',
   notes: 'Notes',
   files: 'Files',
@@ -52,5 +61,44 @@ export const report = {
   differences: 'Differences',
   matchingFiles: 'Matching files',
   noDifferences: 'No differences.',
-  noneSoFar: 'No file differs among those compared.'
+  noneSoFar: 'No file differs among those compared.',
+  suspects: 'Suspect files (other content with no sign of an edit, which may be damage)',
+  noCopy: 'Files with no copy',
+  otherDifferences: 'Other differences',
+
+  original: 'Original',
+  backup: 'Backup',
+  allBackedUp: (n: number, size: number | null, backups: number, algorithms: HashAlgorithm[]) =>
+    `${allFilesAre(n, size)} ${onBackups(backups)}, ${by(algorithms)}.`,
+  someBackedUp: (n: number, total: number, backups: number, algorithms: HashAlgorithm[]) =>
+    `${someFilesAre(n, total)} ${onBackups(backups)}, ${by(algorithms)}.`,
+  total: 'Total',
+  found: 'Found',
+  missing: 'Missing',
+  empty: 'Empty',
+  unchecked: 'Unchecked',
+  byExtension: 'Missing, by extension',
+  noExtension: 'No extension',
+  missingFiles: 'Missing files',
+  otherFiles: 'Other files',
+  unread: 'Not read',
+
+  changes: {
+    suspect: 'Suspects',
+    added: 'Added',
+    renamed: 'Renamed',
+    edited: 'Edited',
+    deleted: 'Deleted'
+  },
+  decided: (changes: string, accepted: boolean) =>
+    `${changes}, ${accepted ? 'accepted' : 'not accepted'}`,
+  was: (path: string, files: number) =>
+    `was ${path}${files > 1 ? ` (${number(files)} files)` : ''}`,
+  newManifest: 'New manifest',
+
+  expected: 'Expected',
+  list: 'List',
+  lineOf: (list: string, line: number | null) => (line === null ? list : `${list}, line ${line}`),
+  listedAs: 'Listed as',
+  otherName: 'Listed under another name'
 };

@@ -12,8 +12,14 @@ const allFiles = (n: number, size: number | null) =>
 const someFiles = (n: number, total: number) =>
   `${count(n, 'fichier', 'fichiers')} sur ${number(total)}`;
 
+const onBackups = (n: number) => `sur ${n === 1 ? 'la sauvegarde' : `les ${n} sauvegardes`}`;
+
 export const report: typeof english = {
-  title: { compare: 'Rapport de comparaison' },
+  title: {
+    compare: 'Rapport de comparaison',
+    backup: 'Rapport de sauvegarde',
+    update: 'Rapport de mise à jour'
+  },
   fileName: title => `Rapport ${title}`,
   unfinished: state =>
     `INACHEVÉ (${state})\u00a0: cette tâche n’est pas allée à son terme et ne prouve rien pour les autres fichiers.`,
@@ -25,6 +31,8 @@ export const report: typeof english = {
   algorithm: 'Algorithme',
   leftOut: 'Écarté',
   nothing: 'Rien',
+  anyHidden: 'Tout fichier caché.',
+  anySystem: 'Tout fichier système.',
   warnings: 'Avertissements',
   notes: 'Remarques',
   files: 'Fichiers',
@@ -52,5 +60,42 @@ export const report: typeof english = {
   differences: 'Différences',
   matchingFiles: 'Fichiers conformes',
   noDifferences: 'Aucune différence.',
-  noneSoFar: 'Aucun des fichiers comparés ne diffère.'
+  noneSoFar: 'Aucun des fichiers comparés ne diffère.',
+  suspects: 'Fichiers suspects (autre contenu sans trace de modification, peut-être abîmé)',
+  noCopy: 'Fichiers sans copie',
+  otherDifferences: 'Autres différences',
+
+  original: 'Original',
+  backup: 'Sauvegarde',
+  allBackedUp: (n, size, backups, algorithms) =>
+    `${allFiles(n, size)} ${plural(n, 'est', 'sont')} ${onBackups(backups)}, ${by(algorithms)}.`,
+  someBackedUp: (n, total, backups, algorithms) =>
+    `${someFiles(n, total)} ${plural(n, 'est', 'sont')} ${onBackups(backups)}, ${by(algorithms)}.`,
+  total: 'Total',
+  found: 'Trouvé',
+  missing: 'Manquant',
+  empty: 'Vide',
+  unchecked: 'Non contrôlé',
+  byExtension: 'Manquants, par extension',
+  noExtension: 'Sans extension',
+  missingFiles: 'Fichiers manquants',
+  otherFiles: 'Autres fichiers',
+  unread: 'Non lus',
+
+  changes: {
+    suspect: 'Suspects',
+    added: 'Ajoutés',
+    renamed: 'Renommés',
+    edited: 'Modifiés',
+    deleted: 'Supprimés'
+  },
+  decided: (changes, accepted) => `${changes}, ${accepted ? 'acceptés' : 'non acceptés'}`,
+  was: (path, files) => `auparavant ${path}${files > 1 ? ` (${number(files)} fichiers)` : ''}`,
+  newManifest: 'Nouveau manifeste',
+
+  expected: 'Attendu',
+  list: 'Liste',
+  lineOf: (list, line) => (line === null ? list : `${list}, ligne ${line}`),
+  listedAs: 'Listé sous',
+  otherName: 'Listé sous un autre nom'
 };

@@ -17,6 +17,8 @@ export interface Source {
   ref: FileRef;
   reading?: Reading;
   manifest?: ManifestFacts;
+  /** "Has all 1,412 files". */
+  finding?: string;
 }
 
 export interface Content {
@@ -30,7 +32,7 @@ export interface Row extends Content {
   /** What was found, in a word or two. */
   label: string;
   /** The status whose colour the label takes. */
-  tone: Status;
+  tone: Status | 'quiet';
   notes: string[];
   /** Stands in for the size and hash when the sides disagree. */
   versions?: (Content & { role: string })[];
@@ -43,6 +45,11 @@ export interface Section {
   heading: string;
   /** A page at a time, so that a million rows need no more memory than one. */
   rows(): AsyncIterable<Row[]>;
+}
+
+export interface Remark {
+  heading: string;
+  lines: string[];
 }
 
 export type Field = [label: string, value: string];
@@ -58,11 +65,13 @@ export interface ReportPart {
   /** Empty when the job stopped before they were known. */
   algorithms: HashAlgorithm[];
   facts: Field[];
-  totals: Field[];
+  totals?: Field[];
+  remarks?: Remark[];
   problems: Section[];
-  /** Stands in for the problems in text; null if there are some. */
-  noProblems: string | null;
-  others: Section;
+  /** Stands in for the problems in text, when there are none. */
+  noProblems?: string;
+  /** The files that have no problem. */
+  others?: Section;
   /** The kind's own JSON fields. */
   json: Record<string, unknown>;
   /** Those that come last. An async iterable of pages, at any depth, is written as one array. */

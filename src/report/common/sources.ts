@@ -17,7 +17,7 @@ function readingPhrase({ first, last, fromDrive }: Reading, reportTime: number, 
 
 /** A source in words. A reading made on the report's own day is given without its date. */
 export function describeSource(source: Source, reportTime: number, words: Words) {
-  const { role, kind, ref, reading, manifest } = source;
+  const { role, kind, ref, reading, manifest, finding } = source;
   const text = words.report;
   const details = [
     kind === 'manifest' && text.manifest(manifest),
@@ -26,6 +26,7 @@ export function describeSource(source: Source, reportTime: number, words: Words)
   ];
   return {
     role,
+    finding,
     name: printable(ref.location ? text.onDrive(ref.displayName, ref.location) : ref.displayName),
     details: details.filter(detail => detail !== false),
     sha256: manifest?.sha256 ?? null

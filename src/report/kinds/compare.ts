@@ -2,14 +2,22 @@ import { SIDES, verdictOf } from '@/engine';
 import type { Words } from '@/lang';
 import type { CompareItem, CompareJob, Result, Status } from '@/types';
 import type { Field, ReportContext, ReportPart, Row, Section, Source } from '../common/part';
-import { resultsWhere } from '../common/results';
+import { pathOf, resultsIn } from '../common/results';
 import { algorithmsOf, sourceJson } from '../common/sources';
 
 export const STATUSES: Status[] = ['match', 'leftOnly', 'rightOnly', 'differ', 'error'];
 
 const isMatch = ({ status }: Result) => status === 'match';
 const isProblem = (result: Result) => !isMatch(result);
-const pathOf = ({ path, status }: Result) => (status === 'error' ? path.replace(/\/$/, '') : path);
+const isSuspect = ({ change }: Result) => change?.kind === 'suspect';
+const hasNoCopy = (result: Result) => result.noCopy !== undefined && !isSuspect(result);
+const isOtherProblem = (result: Result) =>
+  isProblem(result) && !isSuspect(result) && !hasNoCopy(result);
+
+function notesOn({ note, noCopy }: Result, words: Words): string[] {
+  const notes = note ? [words.note(note)] : [];
+  return noCopy ? [...notes, words.noCopy[noCopy]] : notes;
+}
 
 const itemOf = (result: Result, jobId: string, words: Words): CompareItem => ({
   jobId,
@@ -19,7 +27,7 @@ const itemOf = (result: Result, jobId: string, words: Words): CompareItem => ({
   rightHash: result.rightHash,
   leftSize: result.leftSize,
   rightSize: result.rightSize,
-  message: result.note && words.note(result.note)
+  message: notesOn(result, words).join('. ') || null
 });
 
 const rowOf = (result: Result, words: Words): Row => ({
@@ -28,7 +36,7 @@ const rowOf = (result: Result, words: Words): Row => ({
   tone: result.status,
   size: result.leftSize ?? result.rightSize,
   hash: result.leftHash ?? result.rightHash,
-  notes: result.note ? [words.note(result.note)] : [],
+  notes: notesOn(result, words),
   versions:
     result.status === 'differ'
       ? SIDES.map(side => ({
@@ -42,7 +50,7 @@ const rowOf = (result: Result, words: Words): Row => ({
 
 export function comparePart(job: CompareJob, { pages, words, all }: ReportContext): ReportPart {
   const { report: text, format } = words;
-  const { counts, filesDone, bytesDone, log } = job;
+  const { counts, filesDone, bytesDone } = job;
   const verdict = verdictOf(job);
   const sources = SIDES.map((side): Source => ({
     ...job[side],
@@ -53,6 +61,10 @@ export function comparePart(job: CompareJob, { pages, words, all }: ReportContex
   const algorithms = algorithmsOf(job, sources);
   const folders = sources.filter(({ kind }) => kind === 'folder').length;
   const problemCount = filesDone - counts.match;
+  const suspects = job.suspects?.count ?? 0;
+  const moved = job.notices.find(notice => notice.kind === 'moved');
+  const noCopies = moved?.noCopyRight === undefined ? 0 : moved.noCopy + moved.noCopyRight;
+  const results = resultsIn(pages, job.log);
 
   function summary() {
     if (verdict === 'identical')
@@ -64,7 +76,7 @@ export function comparePart(job: CompareJob, { pages, words, all }: ReportContex
 
   const section = (heading: string, count: number, passes: typeof isMatch): Section => ({
     heading,
-    rows: () => resultsWhere(pages, log, count, passes, result => rowOf(result, words))
+    rows: () => results(count, passes, result => rowOf(result, words))
   });
 
   return {
@@ -75,9 +87,17 @@ export function comparePart(job: CompareJob, { pages, words, all }: ReportContex
     algorithms,
     facts: folders > 0 ? [[text.hashed, text.hashedBytes(bytesDone, folders)]] : [],
     totals: STATUSES.map((status): Field => [words.total[status], format.number(counts[status])]),
-    problems: [section(text.differences, problemCount, isProblem)],
+    problems: [
+      section(text.suspects, suspects, isSuspect),
+      section(text.noCopy, noCopies, hasNoCopy),
+      section(
+        suspects + noCopies > 0 ? text.otherDifferences : text.differences,
+        problemCount - suspects,
+        isOtherProblem
+      )
+    ],
     noProblems:
-      problemCount > 0 ? null : verdict === 'identical' ? text.noDifferences : text.noneSoFar,
+      problemCount > 0 ? undefined : verdict === 'identical' ? text.noDifferences : text.noneSoFar,
     others: section(problemCount > 0 ? text.matchingFiles : text.files, counts.match, isMatch),
     json: {
       left: sourceJson(sources[0]),
@@ -86,9 +106,8 @@ export function comparePart(job: CompareJob, { pages, words, all }: ReportContex
       bytesHashed: bytesDone
     },
     jsonLists: () => ({
-      items: resultsWhere(
-        pages,
-        log,
+      suspects: results(suspects, isSuspect, pathOf),
+      items: results(
         all ? filesDone : problemCount,
         result => all || isProblem(result),
         result => itemOf(result, job.id, words)
