@@ -51,6 +51,8 @@ export interface BackupSummary {
   missing: Amount;
   /** The largest groups first. `extension` is in capitals, and '' for none. */
   missingByExtension: (Amount & { extension: string })[];
+  /** The first hundred pages of the log that hold a missing file, for a list to start from. */
+  missingPages: number[];
   backups: BackupFindings[];
 }
 

@@ -3,7 +3,10 @@ import type { FileRef, Stamp } from './picks';
 import type { JobRecord } from './record';
 
 /** `checksum` is in lower-case hex, and its length gives the algorithm. */
-export type Expected = { checksum: string } | { list: FileRef };
+export type Expected = ({ checksum: string } | { list: FileRef }) & {
+  /** Giving the same one again is a new question, since the file or the list may have changed. */
+  givenAt?: number;
+};
 
 /** The checksum that a file was held against. */
 export interface Listed {

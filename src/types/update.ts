@@ -32,6 +32,8 @@ export interface Rename {
 
 export interface Changes {
   counts: Record<ChangeKind, number>;
+  /** The first hundred pages of the log that hold each kind, for a list to start from. */
+  pages: Record<ChangeKind, number[]>;
   unaccepted: number;
   /** New files and folders that could not be read. */
   unreadNew: number;

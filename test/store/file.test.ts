@@ -33,6 +33,8 @@ test('a checksum can come after, and the file is read again only for another alg
   expect(await against(MD5)).toEqual(['Matches', 2]);
   storage.file('dl/debian.iso', 'IMAGE');
   expect(await against(sha256('image'))).toEqual(['Does not match', 3]);
+  storage.file('dl/debian.iso', 'image');
+  expect(await against(sha256('image'))).toEqual(['Matches', 4]);
   expect((await launch(phone)).jobs()).toHaveLength(1);
 });
 

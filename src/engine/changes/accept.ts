@@ -1,5 +1,6 @@
 import type { Acceptance, Change, ChangeKind, Changes, Rename, Result } from '@/types';
 import { MAX_LISTED } from '../core/limits';
+import { notePage } from '../log/ref';
 import { differingStarts, truncatePath } from '../util/paths';
 
 export const DEFAULT_ACCEPTANCE: Acceptance = { groups: ['added', 'renamed'], suspects: [] };
@@ -9,6 +10,13 @@ export const CHANGE_KINDS: ChangeKind[] = ['suspect', 'added', 'renamed', 'edite
 /** Says of each change in turn whether it is accepted, and adds them up. */
 export class ChangeTally {
   private readonly counts = { suspect: 0, added: 0, renamed: 0, edited: 0, deleted: 0 };
+  private readonly pages: Changes['pages'] = {
+    suspect: [],
+    added: [],
+    renamed: [],
+    edited: [],
+    deleted: []
+  };
   private readonly renames = new Map<string, Rename>();
   private readonly suspects: Set<string>;
   private unaccepted = 0;
@@ -19,12 +27,13 @@ export class ChangeTally {
   }
 
   get changes(): Changes {
-    const { counts, unaccepted, unreadNew } = this;
+    const { counts, pages, unaccepted, unreadNew } = this;
     const renames = [...this.renames.values()]
       .sort((a, b) => b.files - a.files)
       .slice(0, MAX_LISTED);
     return {
       counts,
+      pages,
       unaccepted,
       unreadNew,
       renames: renames.map(({ from, to, files }) => ({
@@ -35,13 +44,14 @@ export class ChangeTally {
     };
   }
 
-  settle(result: Result, change = result.change): Result {
+  settle(result: Result, page: number, change = result.change): Result {
     const { path, status, rightHash } = result;
     if (status === 'error' && rightHash === null) this.unreadNew++;
     if (!change) return result;
     const accepted = this.accepts(change, path);
     if (change.kind !== 'movedAway') {
       this.counts[change.kind]++;
+      notePage(this.pages[change.kind], page);
       if (!accepted) this.unaccepted++;
     }
     if (change.kind === 'renamed') this.addRename(change.path ?? '', path);

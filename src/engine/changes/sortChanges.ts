@@ -44,11 +44,11 @@ export async function sortChanges(
 
   const tally = new ChangeTally(acceptance);
   const suspects = new PathList();
-  await log.rewrite(results =>
+  await log.rewrite((results, page) =>
     results.map(result => {
       const change = changeOf(result);
       if (change?.kind === 'suspect') suspects.add(result.path);
-      return tally.settle(result, change);
+      return tally.settle(result, page, change);
     })
   );
   return { changes: tally.changes, suspects: suspects.summary };

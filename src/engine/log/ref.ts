@@ -1,4 +1,5 @@
 import type { LogRef } from '@/types';
+import { MAX_LISTED } from '../core/limits';
 
 /** The most results on a page. */
 export const PAGE_SIZE = 500;
@@ -19,4 +20,9 @@ export function splitLogId(logId: string): { jobId: string; attempt: number } {
 export function nextLog(log: LogRef): LogRef {
   const { jobId, attempt } = splitLogId(log.id);
   return emptyLog(jobId, attempt + 1);
+}
+
+/** Adds to a short list of pages, which come in order. */
+export function notePage(pages: number[], page: number): void {
+  if (pages.length < MAX_LISTED && pages[pages.length - 1] !== page) pages.push(page);
 }

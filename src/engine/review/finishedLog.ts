@@ -49,12 +49,12 @@ export class FinishedLog {
 
   /** Goes through the pages that hold anything but matches, in order, and stores those that `change` alters. */
   async rewrite(
-    change: (results: Result[]) => Result[] | Promise<Result[]>,
+    change: (results: Result[], page: number) => Result[] | Promise<Result[]>,
     pages = this.marked.unmatched
   ): Promise<void> {
     for (const page of pages) {
       const before = await this.read(page);
-      const after = await change(before);
+      const after = await change(before, page);
       if (after.some((result, at) => result !== before[at])) this.log.replace(page, after);
       await this.log.keepPace();
     }

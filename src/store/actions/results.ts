@@ -16,6 +16,8 @@ export interface Listed {
 }
 
 const LISTED_AT_ONCE = 100;
+/** So that a list of rare results shows each as it is found, and can stop at its last. */
+const PAGES_AT_ONCE = 25;
 
 /**
  * For a flat list of a finished job: the next results that pass a test, from a page on. `next` is
@@ -30,7 +32,8 @@ export const listResults =
   async (_, __, { pages }) => {
     const listed: Listed[] = [];
     let page = from;
-    for (; page < log.pages && listed.length < LISTED_AT_ONCE; page++) {
+    const end = Math.min(log.pages, from + PAGES_AT_ONCE);
+    for (; page < end && listed.length < LISTED_AT_ONCE; page++) {
       for (const [row, result] of (await wholePage(pages, log, page)).entries()) {
         if (passes(result)) listed.push({ address: page * PAGE_SIZE + row, result });
       }

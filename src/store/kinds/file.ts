@@ -33,8 +33,9 @@ export const checkThisFile = (file: FileRef) => userAction(startFileCheck(file))
 
 /** A job that is under way takes it up when it has read its file. Without a job, it goes to the draft. */
 const expecting =
-  (expected: Expected, jobId: string | null): AppThunk<Promise<void>> =>
+  (given: Expected, jobId: string | null): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
+    const expected = { ...given, givenAt: Date.now() };
     const job = selectJob(getState(), jobId);
     if (job?.type !== 'file') dispatch(expectedChanged(expected));
     else if (isUnderWay(job)) dispatch(jobSaved({ ...job, expected }));

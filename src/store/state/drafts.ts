@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Expected, FileRef, FolderRef, Side, SideName } from '@/types';
+import type { Acceptance, Expected, FileRef, FolderRef, Side, SideName } from '@/types';
 import { settingsChanged } from './settings';
 
 export interface HashDraft {
@@ -34,6 +34,8 @@ export type DraftName = 'hash' | 'compare' | 'backup';
 export interface Drafts {
   /** For the next check of one file. */
   expected: Expected | null;
+  /** The ticks on a manifest update that is not written yet, by job. */
+  ticks: Partial<Record<string, Acceptance>>;
   backup: BackupDraft;
   hash: HashDraft;
   compare: CompareDraft;
@@ -41,6 +43,7 @@ export interface Drafts {
 
 const initialState: Drafts = {
   expected: null,
+  ticks: {},
   backup: { original: noSide, backups: [], includeHidden: null },
   hash: { source: null, output: null, base: null, includeHidden: null },
   compare: { left: noSide, right: noSide, includeHidden: null }
@@ -64,6 +67,9 @@ export const draftsSlice = createSlice({
     expectedChanged(state, action: PayloadAction<Expected | null>) {
       state.expected = action.payload;
     },
+    ticksChanged({ ticks }, action: PayloadAction<{ jobId: string; accept: Acceptance }>) {
+      ticks[action.payload.jobId] = action.payload.accept;
+    },
     sidesSwapped({ compare }) {
       [compare.left, compare.right] = [compare.right, compare.left];
     },
@@ -84,6 +90,7 @@ export const {
   hashDraftChanged,
   sideChanged,
   sidesSwapped,
+  ticksChanged,
   includeHiddenChanged
 } = draftsSlice.actions;
 

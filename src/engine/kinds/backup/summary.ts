@@ -1,5 +1,6 @@
 import type { Amount, BackupFindings, BackupSummary, CopyResult, Result } from '@/types';
 import { ReadingTally } from '../../job/readings';
+import { notePage } from '../../log/ref';
 import { extensionOf, nameOf, parentOf, sharedFolder, truncatePath } from '../../util/paths';
 import { yieldToUi } from '../../util/yieldToUi';
 import { isCopy, isLookedFor } from './copyLog';
@@ -48,10 +49,10 @@ export async function summarise(
   pages: Result[][],
   backups: Pick<BackupFindings, 'device' | 'place' | 'unreadable'>[]
 ): Promise<BackupSummary> {
-  const summary = { original: nothing(), empty: 0, missing: nothing() };
+  const summary = { original: nothing(), empty: 0, missing: nothing(), missingPages: [] };
   const tallies = backups.map(() => new BackupTally());
   const byExtension = new Map<string, Amount & { extension: string }>();
-  for (const results of pages) {
+  for (const [page, results] of pages.entries()) {
     for (const result of results) {
       if (result.status === 'error') continue;
       const empty = !isLookedFor(result);
@@ -59,6 +60,7 @@ export async function summarise(
       if (empty) summary.empty++;
       result.copies?.forEach((copy, at) => tallies[at].add(result, copy));
       if (!result.noCopy) continue;
+      notePage(summary.missingPages, page);
       const extension = extensionOf(result.path).slice(1, 17).toUpperCase();
       const group = byExtension.get(extension) ?? { extension, ...nothing() };
       byExtension.set(extension, group);

@@ -21,7 +21,7 @@ export const fileKind: JobKind<FileJob> = {
   withPicks: (job, [file, list]) => ({
     ...job,
     file,
-    expected: list ? { list } : job.expected,
+    expected: list ? { ...job.expected, list } : job.expected,
     // Another copy has the same name, size and time.
     findings: file.uri === job.file.uri ? job.findings : undefined
   }),

@@ -13,7 +13,10 @@ import { Pipeline, type Findings, type Setup } from '../../pipeline/pipeline';
 import type { Plan } from '../../pipeline/plan';
 import type { FinishedLog } from '../../review/finishedLog';
 import { openBase, openFolder } from '../../sides/open';
-import { CHANGES_PER_PAGE, writeChanges } from './writeChanges';
+import { writeChanges } from './writeChanges';
+
+/** Each result may name a second path, and a page must stay small. */
+const CHANGES_PER_PAGE = 250;
 
 const mirrored = (result: Result): Result => ({
   ...result,

@@ -3,7 +3,7 @@ import { ChangeTally } from '../../changes/accept';
 import type { JobControl } from '../../core/control';
 import type { Host } from '../../core/ports';
 import { snapshotBeforeWork, type Work } from '../../job/attempt';
-import { wholeLog } from '../../log/read';
+import { wholePage } from '../../log/read';
 import { nextLog } from '../../log/ref';
 import { LogWriter } from '../../log/write';
 import { Tally } from '../../pipeline/tally';
@@ -19,15 +19,20 @@ export function writeChanges(
   return {
     async run() {
       control.finishing = true;
-      const log = new LogWriter(pages, nextLog(job.log).id, CHANGES_PER_PAGE);
+      const log = { ...sorted, id: nextLog(job.log).id };
+      const writer = new LogWriter(pages, log.id);
       const tally = new Tally();
       const changes = new ChangeTally(job.accept);
-      for await (const results of wholeLog(pages, sorted)) {
-        for (const result of results) tally.add(result, log.append(changes.settle(result)));
-        await log.keepPace();
+      for (let page = 0; page < log.pages; page++) {
+        const results = await wholePage(pages, sorted, page);
+        for (const result of results) tally.add(result, page);
+        writer.replace(
+          page,
+          results.map(result => changes.settle(result, page))
+        );
+        await writer.keepPace();
         await control.proceed();
       }
-      log.publish();
       const { cursor, counts, total } = tally;
       const done = {
         cursor,
@@ -35,7 +40,7 @@ export function writeChanges(
         filesDone: total,
         filesTotal: total,
         fraction: 1,
-        log: log.ref,
+        log,
         changes: changes.changes
       };
       snapshot = { ...snapshot, phase: 'finishing', progress: { ...snapshot.progress, ...done } };
@@ -44,6 +49,3 @@ export function writeChanges(
     snapshot: () => snapshot
   };
 }
-
-/** Each result may name a second path, and a page must stay small. */
-export const CHANGES_PER_PAGE = 250;
