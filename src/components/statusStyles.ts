@@ -1,4 +1,4 @@
-import { gradeOf, outputOf } from '@/engine';
+import { gradeOf } from '@/engine';
 import type { Tone } from '@/theme';
 import type { Job, JobState, Status } from '@/types';
 import type { IconName } from './Icon';
@@ -39,7 +39,9 @@ export function jobStyle(job: Job): StatusStyle {
       return stateStyles[job.state];
     case 'clean':
       // The shield is for a verdict, which a job that writes a manifest does not give.
-      return outputOf(job) ? statusStyles.match : { icon: 'shield-checkmark', tone: 'primary' };
+      return job.type === 'hash' || job.type === 'update'
+        ? statusStyles.match
+        : { icon: 'shield-checkmark', tone: 'primary' };
     case 'different':
       return statusStyles.differ;
     case 'inconclusive':

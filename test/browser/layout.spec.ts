@@ -1,19 +1,13 @@
 import { manifestOf } from '../support/bytes';
 import { expect, test } from './fixtures';
 import { clips, stallDrive } from './slowDrive';
-import { CUT_OUT, smallPhone } from './smallPhone';
+import { DEVICES } from './smallPhone';
 
 const [CARD_A, CARD_B] = ['A', 'B'].map(
   card => `2024-06-15 Wedding Card ${card} Canon R5 originals backup`
 );
 const CLIP = 'Ceremony and first dance, camera A, take 12 (colour graded).MP4';
 const SHOOT = { 'DCIM/100CANON/IMG_0412.CR3': 'one', [`DCIM/101CANON/${CLIP}`]: 'two' };
-
-const DEVICES = {
-  'small, 130%': smallPhone(1.3),
-  'small, 200%': { ...smallPhone(2), colorScheme: 'dark' },
-  ordinary: { insets: CUT_OUT }
-};
 
 for (const [device, options] of Object.entries(DEVICES)) {
   test.describe(device, () => {

@@ -10,6 +10,12 @@ export const smallPhone = (textScale: number) => ({
   insets: CUT_OUT
 });
 
+export const DEVICES = {
+  'small, 130%': smallPhone(1.3),
+  'small, 200%': { ...smallPhone(2), colorScheme: 'dark' },
+  ordinary: { insets: CUT_OUT }
+};
+
 /** Sets the browser's own text size and the edges that the system covers, before a page loads. */
 export async function emulatePhone(page: Page, textScale: number, insets: typeof CUT_OUT) {
   const devTools = await page.context().newCDPSession(page);
