@@ -29,7 +29,7 @@ export * from './kinds/hash/outcome';
 export { readPage, wholeLog, wholePage } from './log/read';
 export { PAGE_SIZE, splitLogId } from './log/ref';
 export * from './log/statuses';
-export { formatLine, incompleteLine, LINE_ENDS } from './manifest/line';
+export { formatLine, incompleteLine, LINE_ENDS, UNPROVEN_MARK } from './manifest/line';
 export { normalisePrefix } from './manifest/parse';
 export { parseChecksum } from './manifest/pasted';
 export * from './output/inPlace';

@@ -77,3 +77,10 @@ test.each([
   const id = await pickFile();
   expect([await headline(id), phone.job(id).findings.listed?.path]).toEqual([verdict, path]);
 });
+
+test('the checksum is shared as a manifest of one line', async () => {
+  await phone.act(app.shareChecksum(await phone.ended(pickFile())));
+  expect(phone.documents.shared).toEqual([
+    { name: 'debian.iso.sha256', text: manifestOf({ 'debian.iso': 'image' }) }
+  ]);
+});

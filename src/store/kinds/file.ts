@@ -1,5 +1,6 @@
-import { isUnderWay, newJob } from '@/engine';
-import type { Expected, FileRef } from '@/types';
+import { formatLine, hasNotice, isUnderWay, newJob, saveText, UNPROVEN_MARK } from '@/engine';
+import type { Expected, FileJob, FileRef } from '@/types';
+import { fileNameFor } from '../actions/fileNames';
 import { pickOfKind } from '../actions/picks';
 import { userAction } from '../actions/prompts';
 import { followUp } from '../actions/start';
@@ -50,4 +51,16 @@ export const pickExpectedList = (jobId: string | null = null) =>
   userAction(async (dispatch, _, { platform }) => {
     const list = await platform.documents.pickManifest();
     if (list) await dispatch(expecting({ list }, jobId));
+  });
+
+/** Shares a manifest of that one file. */
+export const shareChecksum = ({ file, findings, hostNotices }: FileJob) =>
+  userAction(async (_, __, { platform: { documents }, storage }) => {
+    const hash = findings?.digests['SHA-256'];
+    if (!hash) return;
+    const lines = [formatLine(hash, file.displayName)];
+    if (hasNotice(hostNotices, 'mediaLocationDenied')) lines.push(UNPROVEN_MARK);
+    const manifest = await documents.createTemporary(fileNameFor(file.displayName, 'sha256'));
+    await saveText(storage, manifest, () => lines.map(line => `${line}\n`));
+    await documents.share(manifest, 'manifest');
   });
