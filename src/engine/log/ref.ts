@@ -4,6 +4,9 @@ import { MAX_LISTED } from '../core/limits';
 /** The most results on a page. */
 export const PAGE_SIZE = 500;
 
+/** For results that may each name a second path, so that a page stays small. */
+export const PAIRED_PAGE_SIZE = 250;
+
 // A log is named `<job id>/<attempt>`.
 
 export const emptyLog = (jobId: string, attempt = 0): LogRef => ({

@@ -4,6 +4,7 @@ import type { JobControl } from '../../core/control';
 import { BATCH_SIZE } from '../../core/limits';
 import type { Hasher } from '../../core/ports';
 import { isWorthAHead } from '../../hashing/pool';
+import { PAIRED_PAGE_SIZE } from '../../log/ref';
 import { isSound, type Plan } from '../../pipeline/plan';
 import { ContentFilter, isEmptyFile } from '../../search/contentFilter';
 import { FolderReader, isFile, type FileEntry } from '../../search/folderReader';
@@ -107,6 +108,7 @@ export async function movedPlan(
     ...comparePlan,
     clues,
     hasListed: true,
+    pageSize: PAIRED_PAGE_SIZE,
     needs(entry, pair) {
       const { path, size, uri } = entry;
       const side = entry === pair.left ? 'left' : 'right';

@@ -6,6 +6,7 @@ import { JobError } from '../../core/errors';
 import type { Host } from '../../core/ports';
 import type { JobKind } from '../../job/kind';
 import { hasProblems } from '../../job/notices';
+import { PAGE_SIZE, PAIRED_PAGE_SIZE } from '../../log/ref';
 import { manifestOutput } from '../../output/manifestText';
 import type { Pass } from '../../pipeline/pass';
 import { Pipeline, type Findings, type Setup } from '../../pipeline/pipeline';
@@ -61,7 +62,7 @@ async function prepare(job: HashJob, host: Host, control: JobControl): Promise<S
   if (base) await proveAlgorithm({ left: await open(), right }, job, host, control);
   return {
     sides: { left: await open(), right },
-    plan: hashPlan,
+    plan: { ...hashPlan, pageSize: base ? PAIRED_PAGE_SIZE : PAGE_SIZE },
     review: (log, pass) => review(job, log, pass)
   };
 }

@@ -7,6 +7,7 @@ import { JobError } from '../../core/errors';
 import type { Host, PageStore } from '../../core/ports';
 import type { JobKind } from '../../job/kind';
 import { hasProblems } from '../../job/notices';
+import { PAIRED_PAGE_SIZE } from '../../log/ref';
 import { manifestOutput } from '../../output/manifestText';
 import type { Pass } from '../../pipeline/pass';
 import { Pipeline, type Findings, type Setup } from '../../pipeline/pipeline';
@@ -14,9 +15,6 @@ import type { Plan } from '../../pipeline/plan';
 import type { FinishedLog } from '../../review/finishedLog';
 import { openBase, openFolder } from '../../sides/open';
 import { writeChanges } from './writeChanges';
-
-/** Each result may name a second path, and a page must stay small. */
-const CHANGES_PER_PAGE = 250;
 
 const mirrored = (result: Result): Result => ({
   ...result,
@@ -31,7 +29,7 @@ const planFor = (job: UpdateJob): Plan => ({
   judge: (left, right) => (left.leftOut || left.hash === right.hash ? 'match' : 'differ'),
   adaptBorrowed: job.borrowsRight ? mirrored : undefined,
   acceptsOld: (old, { right }) => old.leftHash === right?.hash,
-  pageSize: CHANGES_PER_PAGE,
+  pageSize: PAIRED_PAGE_SIZE,
   listsSkips: true
 });
 
