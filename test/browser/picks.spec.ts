@@ -82,12 +82,13 @@ test('a file deleted after the pick has vanished, and is not an empty file', asy
   await expect(app.text('0 bytes')).toBeHidden();
 });
 
-test('a hashed file that is edited during a pause is read again', async ({ app, disk, page }) => {
+test('a hashed file that is edited during a pause loses its line', async ({ app, disk, page }) => {
   const { files } = await pausedHash(app, disk, page);
-  const edited = noise(1_100_000, 'edited');
-  disk.file('Card/clip10.mov', edited);
+  disk.file('Card/clip10.mov', noise(1_100_000, 'edited'));
+  delete files['clip10.mov'];
   const { text } = await app.saved(() => app.tap('Resume'));
-  expect(text).toBe(manifestOf({ ...files, 'clip10.mov': edited }));
+  expect(text).toBe(`${manifestOf(files)}# incomplete: 1 skipped\n`);
+  await expect(app.status).toContainText('Incomplete, 1 skipped');
 });
 
 test('another copy of the same name does not inherit a paused job’s hashes', async ({
