@@ -6,6 +6,7 @@ import { reportOf } from '@/report/model';
 import { textReport } from '@/report/text';
 import type { CompareJob, Notice } from '@/types';
 import { pages, runInTerminal } from './host';
+import type { Threads } from './node/threads';
 import {
   filtersFrom,
   withFilterOptions,
@@ -33,7 +34,7 @@ function suggestOption(notice: Notice): void {
   warn(`try ${prefixes.map(prefix => `--strip-prefix=${shellQuoted(prefix)}`).join(' ')}`);
 }
 
-async function compare(paths: string[], values: Options): Promise<number> {
+async function compare(paths: string[], values: Options, threads: Threads): Promise<number> {
   const [left, right] = paths.map(sideAt);
   const prefixes = (values.stripPrefix ?? []).map(normalisePrefix);
   if (prefixes.length > 2)
@@ -53,7 +54,7 @@ async function compare(paths: string[], values: Options): Promise<number> {
     unchangedSince: null,
     ...filtersFrom(values)
   });
-  const job = await runInTerminal(started, values);
+  const job = await runInTerminal(started, threads, values);
 
   const report = reportOf(job, pages, words.en, values.all);
   if (values.json) await print(jsonReport(report));
@@ -67,7 +68,7 @@ async function compare(paths: string[], values: Options): Promise<number> {
 
 export const compareCommand: Subcommand = {
   takes: 'two folders or manifests',
-  declare: (program, end) =>
+  declare: (program, threads, end) =>
     withReportOptions(withFilterOptions(program.command('compare <left> <right>')))
       .description('Compare folders and manifests, in any combination')
       .option('--all', 'List matching files too')
@@ -78,6 +79,6 @@ export const compareCommand: Subcommand = {
         (prefix, earlier: string[] = []) => [...earlier, prefix]
       )
       .action((left: string, right: string, options: Options) =>
-        compare([left, right], options).then(end)
+        compare([left, right], options, threads).then(end)
       )
 };

@@ -3,6 +3,7 @@ import { hashCounts, hashStatusOf, JobError, newJob, wholeLog } from '@/engine';
 import { words } from '@/lang';
 import type { HashJob } from '@/types';
 import { pages, runInTerminal } from './host';
+import type { Threads } from './node/threads';
 import { filtersFrom, withFilterOptions, type FilterOptions } from './options';
 import { destinationAt, refuseUnlessWhole } from './outputs';
 import { inspect, refTo } from './paths';
@@ -29,7 +30,7 @@ async function warnOfResults(job: HashJob): Promise<void> {
   for (const notice of job.notices) warn(words.en.notice(notice));
 }
 
-async function hash(folder: string, values: Options): Promise<number> {
+async function hash(folder: string, values: Options, threads: Threads): Promise<number> {
   if (!inspect(folder).isDirectory()) throw new Refusal(`${folder}: not a folder`);
   if (values.extend !== undefined && inspect(values.extend).isDirectory()) {
     throw new Refusal(`${values.extend}: a folder, not a manifest`);
@@ -43,7 +44,8 @@ async function hash(folder: string, values: Options): Promise<number> {
     lineEnding: values.crlf ? 'CRLF' : 'LF',
     ...filtersFrom(values)
   });
-  const job = await runInTerminal(started, { cached: true, destination });
+  const hashesAll = !started.base && started.includeHidden && !started.ignoreSystem;
+  const job = await runInTerminal(started, threads, { cached: true, hashesAll, destination });
   if (job.failure) throw new JobError(job.failure);
 
   await warnOfResults(job);
@@ -56,12 +58,12 @@ async function hash(folder: string, values: Options): Promise<number> {
 
 export const hashCommand: Subcommand = {
   takes: 'one folder',
-  declare: (program, end) =>
+  declare: (program, threads, end) =>
     withFilterOptions(program.command('hash <folder>'))
       .description('Write a SHA-256 manifest of a folder')
       .option('-o, --output <file>', 'Write to a file instead of standard output')
       .option('--force', 'Replace that file if it exists')
       .option('--crlf', 'End lines with CRLF, which some tools reject')
       .option('--extend <manifest>', 'Carry over its lines, and hash only the files that it lacks')
-      .action((folder: string, options: Options) => hash(folder, options).then(end))
+      .action((folder: string, options: Options) => hash(folder, options, threads).then(end))
 };

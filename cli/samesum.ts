@@ -1,64 +1,11 @@
 #!/usr/bin/env node
-import { Command, CommanderError } from 'commander';
-import { JobError } from '@/engine';
-import { words } from '@/lang';
-import { version } from '../package.json';
-import { compareCommand } from './compare';
-import { hashCommand } from './hash';
-import { stopThreads } from './host';
-import { hasReaderLeft } from './node/writers';
-import { EXIT, messagesShown, print, Refusal, warn } from './terminal';
+import { join } from 'node:path';
+import { Threads } from './node/threads';
 
-const EXIT_STATUS = `
-Exit status:
-  0  Identical, or every file hashed
-  1  Differences, or files gone from an extended manifest
-  2  Anything unread, malformed, conflicting, incomplete or refused`;
+// The workers take as long to start as the rest takes to load, so they go first.
+const threads = new Threads(join(__dirname, 'worker.js'));
 
-async function main(args: string[]): Promise<number> {
-  let status = EXIT.clean;
-  const help: string[] = [];
-  const program = new Command('samesum')
-    .version(version, '--version', 'Print the version')
-    .helpOption('-h, --help', 'Print this help')
-    .helpCommand('help [command]', 'Print a command’s options')
-    .addHelpText('afterAll', EXIT_STATUS)
-    .showSuggestionAfterError(false)
-    .exitOverride()
-    .configureOutput({ writeOut: text => help.push(text), writeErr: () => {} });
-  for (const { declare, takes } of [hashCommand, compareCommand]) {
-    const command = declare(program, ended => (status = ended));
-    command.exitOverride(error => {
-      const miscounted = /\.(missing|excess)Argument/.test(error.code);
-      throw miscounted ? usageError(`${command.name()} takes ${takes}`) : error;
-    });
-  }
-
-  if (args.length === 0) throw usageError('no command given');
-  try {
-    await program.parseAsync(args, { from: 'user' });
-  } catch (error) {
-    if (!(error instanceof CommanderError)) throw error;
-    if (error.exitCode !== 0) throw usageError(problemOf(error));
-    await print(help);
-  }
-  return status;
-}
-
-const usageError = (problem: string) => new Refusal(`${problem}. See samesum --help.`);
-
-const problemOf = ({ message }: CommanderError) =>
-  message.replace(/^error: /, '').replace(/^unknown option/, 'Unknown option');
-
-function reportError(error: Error): number {
-  // A reader that has had enough, such as `head`, needs no message.
-  if (!hasReaderLeft())
-    warn(error instanceof JobError ? words.en.failure(error.failure) : error.message);
-  return EXIT.error;
-}
-
-void main(process.argv.slice(2))
-  .catch(reportError)
-  .finally(stopThreads)
-  .finally(messagesShown)
+void import('./program')
+  .then(({ run }) => run(process.argv.slice(2), threads))
+  .finally(() => threads.stop())
   .then(status => process.exit(status));

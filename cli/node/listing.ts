@@ -1,64 +1,81 @@
-import { isUtf8 } from 'node:buffer';
-import { readdirSync, type Dirent } from 'node:fs';
-import { setImmediate } from 'node:timers/promises';
 import type { Child } from '@/engine';
 import { SEPARATOR } from './messages';
-import { tasks } from './tasks';
+import { Scout } from './scout';
+import { entriesOf, FILES_PER_CALL, KINDS, listingOf, stampsOf, type Listing, type Stamps, type SurveyRules } from './survey';
 import type { Threads } from './threads';
 
-const STAMPS_PER_CALL = 1000;
 /** Up to this many files, a message to a worker costs more than their stamps do. */
 const FEW_FILES = 24;
-/** A worker that has finished idles until this thread hears of it, which it does this often. */
-const ANSWER_MS = 3;
 
-let answeredAt = 0;
-
-function childOf(folder: string, entry: Dirent): Child {
-  const kind = entry.isFile() ? 'file' : entry.isDirectory() ? 'folder' : 'special';
-  return { name: entry.name, uri: `${folder}/${entry.name}`, kind, size: null, modified: null };
+export interface Walks extends SurveyRules {
+  /** The folders that the job will walk. */
+  roots: string[];
 }
 
-/** Node turns bytes that are not UTF-8 into U+FFFD, which makes different names equal. */
-const withBadNamesSpeltOut = (folder: string) =>
-  readdirSync(folder, { withFileTypes: true, encoding: 'latin1' }).map((entry): Child => {
-    const bytes = Buffer.from(entry.name, 'latin1');
-    if (isUtf8(bytes)) return childOf(folder, Object.assign(entry, { name: bytes.toString() }));
-    const name = entry.name.replace(
-      /[\x80-\xff]/g,
-      byte => `\\x${byte.charCodeAt(0).toString(16)}`
-    );
-    return { ...childOf(folder, entry), name, kind: 'badName' };
-  });
-
-async function addStamps(folder: string, files: Child[], threads: Threads): Promise<void> {
-  const names = files.map(({ name }) => name).join(SEPARATOR);
-  const stamps =
-    files.length <= FEW_FILES
-      ? tasks.stamps(folder, names)
-      : await threads.least(({ load }) => load).call('stamps', folder, names);
+function addStamps(files: Child[], { numbers, hashes }: Stamps): void {
+  const digests = hashes.split(SEPARATOR);
   files.forEach((file, at) => {
-    if (Number.isNaN(stamps[at * 2])) return;
-    file.size = stamps[at * 2];
-    file.modified = stamps[at * 2 + 1];
+    if (Number.isNaN(numbers[at * 2])) return;
+    file.size = numbers[at * 2];
+    file.modified = numbers[at * 2 + 1];
+    file.hash = digests[at] || undefined;
   });
 }
 
-/** Synchronous where it can be: in a tree of small folders, changing threads takes most of the time. */
-export async function list(folder: string, threads: Threads): Promise<Child[]> {
-  if (performance.now() - answeredAt > ANSWER_MS) {
-    await setImmediate();
-    answeredAt = performance.now();
+const childrenOf = (folder: string, { names, kinds }: Listing): Child[] =>
+  names.split(SEPARATOR, kinds.length).map((name, at) => ({
+    name,
+    uri: `${folder}/${name}`,
+    kind: KINDS[kinds[at] as keyof typeof KINDS],
+    size: null,
+    modified: null,
+    hash: undefined
+  }));
+
+/** `Storage.list`. Listing a root begins a walk, which is given nothing that was listed before it. */
+export class Lister {
+  private readonly scouts = new Map<string, Scout>();
+  private readonly innermostFirst: string[];
+
+  constructor(
+    private readonly threads: Threads,
+    private readonly walks?: Walks
+  ) {
+    this.innermostFirst = [...(walks?.roots ?? [])].sort((a, b) => b.length - a.length);
   }
-  const entries = readdirSync(folder, { withFileTypes: true });
-  const children = entries.some(({ name }) => name.includes('\ufffd'))
-    ? withBadNamesSpeltOut(folder)
-    : entries.map(entry => childOf(folder, entry));
-  const files = children.filter(({ kind }) => kind === 'file');
-  const calls = [];
-  for (let at = 0; at < files.length; at += STAMPS_PER_CALL) {
-    calls.push(addStamps(folder, files.slice(at, at + STAMPS_PER_CALL), threads));
+
+  async list(folder: string): Promise<Child[]> {
+    const scout = this.scoutFor(folder);
+    const scouted = await scout?.take(folder);
+    const listing = scouted ?? listingOf(entriesOf(folder), null);
+    const children = childrenOf(folder, listing);
+    const files = children.filter(({ kind }) => kind === 'file');
+    if (listing.stamps) addStamps(files, listing.stamps);
+    else if (files.length <= FEW_FILES) addStamps(files, stampsOf(folder, files.map(({ name }) => name), false));
+    else await this.stampInParts(folder, files, Boolean(scouted && scout?.rules.hashing));
+    return children;
   }
-  await Promise.all(calls);
-  return children;
+
+  private scoutFor(folder: string): Scout | undefined {
+    const root = this.innermostFirst.find(root => folder === root || folder.startsWith(`${root}/`));
+    if (root === undefined || !this.walks) return undefined;
+    if (folder === root) {
+      const earlier = this.scouts.get(root);
+      earlier?.stop();
+      // A later walk only counts, or looks for changes.
+      const hashing = this.walks.hashing && !earlier;
+      this.scouts.set(root, new Scout(root, this.threads, { ...this.walks, hashing }));
+    }
+    return this.scouts.get(root);
+  }
+
+  private stampInParts(folder: string, files: Child[], hashing: boolean) {
+    return Promise.all(
+      Array.from({ length: Math.ceil(files.length / FILES_PER_CALL) }, async (_, at) => {
+        const part = files.slice(at * FILES_PER_CALL, (at + 1) * FILES_PER_CALL);
+        const names = part.map(({ name }) => name).join(SEPARATOR);
+        addStamps(part, await this.threads.call('stamps', folder, names, hashing));
+      })
+    );
+  }
 }

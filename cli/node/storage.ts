@@ -1,7 +1,7 @@
 import { fstatSync, statSync } from 'node:fs';
 import type { Description, Storage, Writer } from '@/engine';
 import { rethrow } from './faults';
-import { list } from './listing';
+import { Lister, type Walks } from './listing';
 import { Mounts } from './mounts';
 import { read } from './reader';
 import type { Threads } from './threads';
@@ -42,10 +42,11 @@ async function same(path: string, other: string): Promise<boolean> {
 }
 
 /** Files by path. */
-export function nodeStorage(threads: Threads, cached: boolean): Storage {
+export function nodeStorage(threads: Threads, cached: boolean, walks?: Walks): Storage {
+ const lister = new Lister(threads, walks);
   const mounts = new Mounts();
   return {
-    list: folder => list(folder, threads).catch(rethrow),
+    list: folder => lister.list(folder).catch(rethrow),
     read: path => read(path, cached).catch(rethrow),
     write: async path => (path === STANDARD_OUTPUT ? standardWriter() : fileWriter(path)),
     describe: path => describe(path, mounts).catch(rethrow),

@@ -1,9 +1,9 @@
-import { lstatSync } from 'node:fs';
 import type { HashAlgorithm } from '@/types';
 import { Batch } from './batch';
 import { digesterFor } from './digests';
 import { loadKernel } from './kernel';
 import { packDigests, SEPARATOR, unpackFiles, type PackedFiles } from './messages';
+import { stampsOf, survey } from './survey';
 
 export interface BatchRequest extends PackedFiles {
   algorithm: HashAlgorithm;
@@ -14,21 +14,9 @@ const batches = new Map<number, Batch>();
 
 /** What a worker thread does. */
 export const tasks = {
-  /** Each file's size, then time; NaN where they cannot be had. */
-  stamps(folder: string, joinedNames: string): Float64Array {
-    const names = joinedNames.split(SEPARATOR);
-    const stamps = new Float64Array(names.length * 2).fill(NaN);
-    names.forEach((name, at) => {
-      try {
-        const { size, mtimeMs } = lstatSync(`${folder}/${name}`);
-        stamps[at * 2] = size;
-        stamps[at * 2 + 1] = mtimeMs;
-      } catch {
-        // Reading the file will fail too, and say why.
-      }
-    });
-    return stamps;
-  },
+  survey,
+
+  stamps: (folder: string, names: string, hashing: boolean) => stampsOf(folder, names.split(SEPARATOR), hashing),
 
   /** The first call for a batch brings its files. */
   async advance(id: number, ms: number, request: BatchRequest | null) {

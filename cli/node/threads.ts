@@ -55,6 +55,10 @@ export class Threads {
     await Promise.all(this.all.map(thread => thread.stop()));
   }
 
+  call<Name extends keyof Tasks>(name: Name, ...values: Parameters<Tasks[Name]>) {
+ return this.least(({ load }) => load).call(name, ...values);
+}
+
   least(cost: (thread: Thread) => number): Thread {
     return this.all.reduce((best, thread) => (cost(thread) < cost(best) ? thread : best));
   }
