@@ -1,6 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { chooseHasher, JobControl, passesCheck, picksOf, runJob, setNextTask } from '@/engine';
-import type { Job } from '@/types';
+import {
+  chooseHasher,
+  JobControl,
+  newJob,
+  passesCheck,
+  picksOf,
+  runJob,
+  setNextTask
+} from '@/engine';
+import type { Job, JobOf, JobRequest } from '@/types';
 import { nodeHasher } from './node/hasher';
 import { memoryPages } from './node/pages';
 import { interruptible } from './node/signals';
@@ -22,18 +31,18 @@ interface RunOptions {
 }
 
 /** Runs a job to its end, with a progress line. */
-export async function runInTerminal<Kind extends Job>(
-  unlabelled: Kind,
- threads: Threads,
+export async function runInTerminal<Type extends Job['type']>(
+  request: JobRequest & { type: Type },
+  threads: Threads,
   { cached = false, hashesAll = false, label, destination }: RunOptions
-): Promise<Kind> {
+): Promise<JobOf<Type>> {
   setNextTask(setImmediate);
-  const job = { ...unlabelled, label: label?.trim() || null };
+  const job: Job = { ...newJob(randomUUID(), request), label: label?.trim() || null };
   const accelerated = nodeHasher(threads, cached);
   const storage = nodeStorage(threads, cached, {
     roots: picksOf(job).flatMap(({ kind, ref }) => (kind === 'folder' ? [ref.uri] : [])),
-    includeHidden: job.includeHidden,
-    ignoreSystem: job.ignoreSystem,
+    includeHidden: 'includeHidden' in job && job.includeHidden,
+    ignoreSystem: 'ignoreSystem' in job && job.ignoreSystem,
     hashing: hashesAll && (await passesCheck(accelerated, 'SHA-256'))
   });
   const hasher = await chooseHasher(accelerated, storage);
@@ -43,5 +52,5 @@ export async function runInTerminal<Kind extends Job>(
     runJob(job, { storage, hasher, pages }, control, { observe: showProgress, output })
   );
   clearProgress();
-  return { ...job, ...progress, ...ending, updatedAt: Date.now() };
+  return { ...job, ...progress, ...ending, updatedAt: Date.now() } as JobOf<Type>;
 }

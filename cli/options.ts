@@ -17,6 +17,7 @@ export const filtersFrom = ({ hidden, ignoreSystem = false }: FilterOptions): Fi
 });
 
 export interface ReportOptions {
+  all?: boolean;
   json?: boolean;
   label?: string;
   cached?: boolean;

@@ -34,12 +34,23 @@ const markOf = ({ lineEnding }: ManifestOutput, reason = 'not fully written') =>
 const exists = (path: string) =>
   atPath(path, () => lstatSync(path, { throwIfNoEntry: false })) !== undefined;
 
-function checkOutput({ uri, displayName: path }: FileRef, force: boolean): void {
-  if (path === '') throw new Refusal('the output needs a file name');
+interface FileRules {
+  /** An existing file may be replaced. */
+  force?: boolean;
+  /** A cancelled job leaves a new file with what it had read, marked incomplete. */
+  keepsPartial?: boolean;
+  /** The manifest that the output is made from. */
+  base?: FileRef | null;
+}
+
+function checkOutput({ uri, displayName: path }: FileRef, { force, base }: FileRules): void {
+  if (path === '' || path === '-') throw new Refusal('the output needs a file name');
   atPath(dirname(uri), folder => accessSync(folder, constants.W_OK));
   if (!exists(path) && !path.endsWith('/')) return;
   if (!inspect(path).isFile()) throw new Refusal(`${path}: not a regular file`);
-  if (!force) throw new Refusal(`${path} already exists. Use --force to replace it.`);
+  // The engine refuses the base for good, so --force is not suggested for it.
+  if (!force && uri !== base?.uri)
+    throw new Refusal(`${path} already exists. Use --force to replace it.`);
 }
 
 /** Makes a rename last. Windows and some file systems cannot sync a folder. */
@@ -49,7 +60,11 @@ const syncFolder = (path: string) =>
     .catch(() => {});
 
 /** Writes a draft beside the file, reads it back and renames it, so the file is old or whole. */
-function renameOutput(storage: Storage, pages: PageStore, force: boolean): OutputPort {
+function renameOutput(
+  storage: Storage,
+  pages: PageStore,
+  { force, keepsPartial }: FileRules
+): OutputPort {
   return {
     open: async () => {},
     isPresent: ({ file }) => isReachable(storage, { ...file, uri: dirname(file.uri) }),
@@ -59,7 +74,7 @@ function renameOutput(storage: Storage, pages: PageStore, force: boolean): Outpu
       const cleanUp = () => rmSync(draft, { force: true });
       let cancelled = ending === 'cancelled';
       return interruptible({ cancel: () => (cancelled = true), cleanUp }, async () => {
-        if (cancelled && exists(uri)) return 'untouched';
+        if (cancelled && (!keepsPartial || exists(uri))) return 'untouched';
         const mode = statSync(uri, { throwIfNoEntry: false })?.mode;
         try {
           writeFileSync(draft, '', { flag: 'wx', mode: mode && 0o600 });
@@ -102,17 +117,23 @@ export interface Destination {
   port(storage: Storage, pages: PageStore): OutputPort;
 }
 
-/** Refuses at once a path that cannot take a manifest. `-` is standard output. */
-export function destinationAt(path: string, force = false): Destination {
-  if (path === '-')
-    return { file: { uri: STANDARD_OUTPUT, displayName: 'standard output' }, port: standardOutput };
+export const STANDARD_DESTINATION: Destination = {
+  file: { uri: STANDARD_OUTPUT, displayName: 'standard output' },
+  port: standardOutput
+};
+
+/** Refuses at once a path that cannot take a manifest. */
+export function fileDestination(path: string, rules: FileRules): Destination {
   const file = refTo(path);
-  checkOutput(file, force);
-  return { file, port: (storage, pages) => renameOutput(storage, pages, force) };
+  checkOutput(file, rules);
+  return { file, port: (storage, pages) => renameOutput(storage, pages, rules) };
 }
 
 /** For a job that did not fail, which leaves a cancel as the only cause. */
 export function refuseUnlessWhole({ outputState }: Job, { file }: Destination): void {
   if (outputState === 'partial') throw new Refusal('cancelled. The manifest is partial.');
-  if (outputState !== 'whole') throw new Refusal(`cancelled. ${file.displayName} is unchanged.`);
+  if (outputState === 'whole') return;
+  throw new Refusal(
+    `cancelled. ${file.displayName} ${exists(file.uri) ? 'is unchanged' : 'was not written'}.`
+  );
 }

@@ -31,3 +31,13 @@ export const sideAt = (path: string): Side => ({
   kind: inspect(path).isDirectory() ? 'folder' : 'manifest',
   ref: refTo(path)
 });
+
+export function folderAt(path: string): FileRef {
+  if (!inspect(path).isDirectory()) throw new Refusal(`${path}: not a folder`);
+  return refTo(path);
+}
+
+export function manifestAt(path: string): FileRef {
+  if (inspect(path).isDirectory()) throw new Refusal(`${path}: a folder, not a manifest`);
+  return refTo(path);
+}

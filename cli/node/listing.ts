@@ -1,7 +1,16 @@
 import type { Child } from '@/engine';
 import { SEPARATOR } from './messages';
 import { Scout } from './scout';
-import { entriesOf, FILES_PER_CALL, KINDS, listingOf, stampsOf, type Listing, type Stamps, type SurveyRules } from './survey';
+import {
+  entriesOf,
+  FILES_PER_CALL,
+  KINDS,
+  listingOf,
+  stampsOf,
+  type Listing,
+  type Stamps,
+  type SurveyRules
+} from './survey';
 import type { Threads } from './threads';
 
 /** Up to this many files, a message to a worker costs more than their stamps do. */
@@ -51,7 +60,15 @@ export class Lister {
     const children = childrenOf(folder, listing);
     const files = children.filter(({ kind }) => kind === 'file');
     if (listing.stamps) addStamps(files, listing.stamps);
-    else if (files.length <= FEW_FILES) addStamps(files, stampsOf(folder, files.map(({ name }) => name), false));
+    else if (files.length <= FEW_FILES)
+      addStamps(
+        files,
+        stampsOf(
+          folder,
+          files.map(({ name }) => name),
+          false
+        )
+      );
     else await this.stampInParts(folder, files, Boolean(scouted && scout?.rules.hashing));
     return children;
   }

@@ -43,7 +43,7 @@ async function same(path: string, other: string): Promise<boolean> {
 
 /** Files by path. */
 export function nodeStorage(threads: Threads, cached: boolean, walks?: Walks): Storage {
- const lister = new Lister(threads, walks);
+  const lister = new Lister(threads, walks);
   const mounts = new Mounts();
   return {
     list: folder => lister.list(folder).catch(rethrow),

@@ -90,7 +90,10 @@ export function entriesOf(folder: string) {
     : found.map(entry => ({ name: entry.name, kind: kindOf(entry) }));
 }
 
-export const listingOf = (entries: ReturnType<typeof entriesOf>, stamps: Stamps | null): Listing => ({
+export const listingOf = (
+  entries: ReturnType<typeof entriesOf>,
+  stamps: Stamps | null
+): Listing => ({
   names: entries.map(({ name }) => name).join(SEPARATOR),
   kinds: entries.map(({ kind }) => kind).join(''),
   stamps

@@ -16,7 +16,8 @@ const batches = new Map<number, Batch>();
 export const tasks = {
   survey,
 
-  stamps: (folder: string, names: string, hashing: boolean) => stampsOf(folder, names.split(SEPARATOR), hashing),
+  stamps: (folder: string, names: string, hashing: boolean) =>
+    stampsOf(folder, names.split(SEPARATOR), hashing),
 
   /** The first call for a batch brings its files. */
   async advance(id: number, ms: number, request: BatchRequest | null) {

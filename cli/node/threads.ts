@@ -56,8 +56,8 @@ export class Threads {
   }
 
   call<Name extends keyof Tasks>(name: Name, ...values: Parameters<Tasks[Name]>) {
- return this.least(({ load }) => load).call(name, ...values);
-}
+    return this.least(({ load }) => load).call(name, ...values);
+  }
 
   least(cost: (thread: Thread) => number): Thread {
     return this.all.reduce((best, thread) => (cost(thread) < cost(best) ? thread : best));

@@ -57,6 +57,15 @@ describeOn('ext4', 'a verdict is about the drive', () => {
     expect(compareJson(other.root, card)).toMatchObject(found);
   });
 
+  test('the report says so, of two picks on one drive and a copy that is not written yet', () => {
+    const { root } = loopDrive('ext4');
+    const sides = ['card', 'copy'].map(name => join(root, name));
+    for (const side of sides)
+      cpSync(realFolder({ ...PHOTOS, empty: '' }), side, { recursive: true });
+    expect(samesum(['compare', ...sides]).stdout).toMatch(/read from the drive/i);
+    expect(compareJson(...sides, '--cached').left.read.fromDrive).toBe(false);
+  });
+
   test('a manifest is read from the drive too', async () => {
     const drive = loopDrive('ext4', { list: manifestOf(PHOTOS) });
     const [list, card] = [join(drive.root, 'list'), realFolder(PHOTOS)];
@@ -117,6 +126,9 @@ describeOn('exfat-fuse', 'a cache that cannot be dropped', () => {
   test('is read, and not confirmed', async () => {
     const { root } = loopDrive('exfat-fuse', PHOTOS);
     expect(await confirmed(root, Object.keys(PHOTOS))).toEqual([]);
+    const card = loopDrive('ext4', PHOTOS).root;
+    const { status, cache } = compareJson(card, root);
+    expect([status, cache.includes(root), cache.includes(card)]).toEqual([0, true, false]);
     expect(await readerConfirms(join(root, 'a.CR3'), false)).toBe(false);
   });
 });

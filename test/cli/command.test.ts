@@ -20,7 +20,7 @@ test.each([
   [['hash', folder, '--json'], /Unknown option '--json'/],
   [['hash', folder, '-o'], /argument missing/],
   [['hash', join(folder, 'nope')], /nope: no such file/],
-  [['hash', clean], /not a folder/],
+  [['hash', clean], /not a folder.*samesum check-file/],
   [['hash', folder, '-o', join(folder, 'no/where')], /no: no such file/],
   [['hash', folder, '-o', folder, '--force'], /not a regular file/],
   [['hash', folder, '-o', clean], /already exists/],
@@ -32,7 +32,27 @@ test.each([
   ],
   [['compare', folder], /two folders or manifests/],
   [['compare', folder, `${folder}/DCIM/..`], /same folder/],
-  [['compare', join(folder, 'notes.txt'), folder], /Not a checksum manifest\./]
+  [['compare', join(folder, 'notes.txt'), folder], /Not a checksum manifest\..*samesum check-file/],
+  [['check-backup', folder], /at least one backup/],
+  [['check-backup', folder, clean], /not a folder/],
+  [['check-backup', folder, folder], /never its own copy/],
+  [['check-backup', clean, folder, join(folder, 'DCIM')], /overlap/],
+  [['check-backup', folder, ...[1, 2, 3, 4, 5].map(() => realFolder())], /up to 4/],
+  [['check-backup', folder, realFolder(), '--save', clean], /already exists/],
+  [['check-backup', clean, folder, '--save', clean, '--force', '--no-hidden'], /never changed/],
+  [['check-backup', realFolder(), folder, '--save', clean, '--force'], /Nothing to hash/],
+  [['update', clean, folder], /--output/],
+  [['update', clean, folder, '-o', clean], /never changed/],
+  [['update', clean, folder, '-o', '-'], /needs a file name/],
+  [['update', folder, clean, '-o', join(folder, 'new')], /a folder, not a manifest/],
+  [['update', clean, realFolder(), '-o', join(folder, 'new')], /Nothing to hash/],
+  [['update', clean, folder, '-o', clean, '--accept', 'added,suspect'], /one by one/],
+  [['update', clean, folder, '-o', clean, '--accept', 'all'], /not 'all'/],
+  [['check-file', folder], /a folder/],
+  [['check-file', '/dev/zero'], /not a regular file/],
+  [['check-file', clean, 'abc123'], /6 digits/],
+  [['check-file', clean, 'SHA256SUMS'], /no such file/],
+  [['check-file', clean, 'ab', 'cd'], /Quote/]
 ])('refusal %# is one clear line, and loses nothing', (args, message) => {
   const { status, stdout, stderr } = samesum(args);
   expect({ status, stdout }).toEqual({ status: 2, stdout: '' });

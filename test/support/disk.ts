@@ -28,10 +28,12 @@ export function samesum(args, options = {}) {
   return spawnSync(process.execPath, command, { encoding: 'utf8', maxBuffer: 1e9, ...options });
 }
 
-export function compareJson(...args) {
-  const { status, stdout } = samesum(['compare', '--json', ...args]);
+export function samesumJson(...args) {
+  const { status, stdout } = samesum([...args, '--json']);
   return { status, ...JSON.parse(stdout) };
 }
+
+export const compareJson = (...args) => samesumJson('compare', ...args);
 
 /** The command's worker threads, for this test file. */
 export function startThreads() {
