@@ -1,6 +1,7 @@
 import { words } from '@/lang';
 import type { Documents } from '@/store/ports';
 import type { FileRef, Language } from '@/types';
+import { withPrintFonts } from '../common/printFonts';
 import { addFile, addFolder, createFile, fileAt, keepOnly } from './picks';
 import { warmUp } from './workers';
 
@@ -37,7 +38,7 @@ async function download({ uri, displayName }: FileRef) {
 let printed: HTMLIFrameElement | undefined;
 
 // On the web, expo-print ignores the HTML that it is given and prints the app's own page.
-function print(name: string, html: string) {
+async function print(name: string, html: string) {
   printed?.remove();
   const frame = Object.assign(document.createElement('iframe'), {
     title: name,
@@ -46,10 +47,13 @@ function print(name: string, html: string) {
     hidden: true
   });
   printed = frame;
-  return new Promise<void>(resolve => {
-    frame.onload = () => resolve(frame.contentWindow?.print());
+  await new Promise(loaded => {
+    frame.onload = loaded;
     document.body.append(frame);
   });
+  // A hidden frame loads no font by itself.
+  await Promise.allSettled(Array.from(frame.contentDocument?.fonts ?? [], font => font.load()));
+  frame.contentWindow?.print();
 }
 
 export const documents: Documents = {
@@ -65,6 +69,6 @@ export const documents: Documents = {
   createTemporary: createFile,
   deliver: download,
   share: download,
-  sharePdf: print,
+  sharePdf: async (name, html) => print(name, await withPrintFonts(html, font => font.uri)),
   keepOnly
 };
