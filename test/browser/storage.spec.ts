@@ -109,3 +109,13 @@ test('picks carry their time, and cannot be told apart after a reload', async ({
   const other = await host.pickFolder(disk.folder('copy', { a: 'x' }));
   expect(await host.storage.same(folder.uri, other.uri)).toBeNull();
 });
+
+test('files deleted after the pick are errors in a comparison', async ({ app, disk }) => {
+  const files = { a: 'first', b: 'second' };
+  await app.pickSides(disk.folder('card', files), disk.folder('copy', { ...files, c: 'third' }));
+  await expect(app.button('Compare')).toBeEnabled();
+  for (const name of ['b', 'c']) disk.remove(`copy/${name}`);
+  await app.tap('Compare');
+  for (const count of ['Errors 2', 'Matching 1', 'Different 0', 'Right only 0'])
+    await expect(app.role('radio', count)).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { CHUNK_BYTES, portableHasher } from '@/engine';
+import { CHUNK_BYTES, HEAD_BYTES, portableHasher } from '@/engine';
 import { noise, sha256 } from '../support/bytes';
 import { childrenOf, hashAll } from './calls';
 
@@ -16,6 +16,23 @@ const EDGE_SIZES = [
   CHUNK_BYTES + 1,
   2 * CHUNK_BYTES + 4093
 ];
+
+const HEAD_SIZES = [0, HEAD_BYTES - 1, HEAD_BYTES, HEAD_BYTES + 1, CHUNK_BYTES + 1];
+
+/** What `xxhsum -H1` prints for `noise(size)`. One starts with a zero, which is easily lost. */
+const XXH64 = {
+  0: 'ef46db3751d8e999',
+  31: '4dbcc6f043c1814e',
+  32: '7f356aa9a31335a6',
+  36: '000e47bd31a84cda',
+  112: '6949a131011547e6',
+  999: '02454d5734402a73',
+  1048613: '00ae09c55847465b'
+};
+const OTHER_SIZES = Object.keys(XXH64).map(Number);
+
+const digestOfNoise = (size, algorithm) =>
+  algorithm === 'XXH64' ? XXH64[size] : createHash(algorithm).update(noise(size)).digest('hex');
 
 const sum = numbers => numbers.reduce((total, number) => total + number);
 
@@ -44,6 +61,39 @@ export function hasherDuties(mount, { describe, test, expect }) {
         );
       });
 
+      for (const algorithm of ['MD5', 'SHA-1', 'SHA-512', 'XXH64']) {
+        test(`agrees with an independent ${algorithm}, then goes back to SHA-256`, async () => {
+          const { host, files } = await mountNoise(OTHER_SIZES);
+          for (const asked of [algorithm, undefined]) {
+            const { digests } = await hashAll(hasherOf(host), files, { algorithm: asked });
+            expect(plain(digests)).toEqual(
+              files.map(({ name }) => ({
+                hash: digestOfNoise(+name, asked ?? 'SHA-256'),
+                bytes: +name
+              }))
+            );
+          }
+        });
+      }
+
+      for (const algorithm of ['SHA-256', 'MD5']) {
+        test(`gives a head to each file that asks, beside its ${algorithm}`, async () => {
+          const { host, files } = await mountNoise(HEAD_SIZES);
+          const asked = files.flatMap(file =>
+            ['only', undefined, 'also'].map(head => ({ ...file, head }))
+          );
+          const { digests, steps } = await hashAll(hasherOf(host), asked, { algorithm });
+          const expected = asked.map(({ name, head }) => {
+            const start = noise(+name).subarray(0, HEAD_BYTES);
+            const read = head === 'only' ? start : noise(+name);
+            const hash = createHash(algorithm).update(read).digest('hex');
+            return { hash, bytes: read.length, head: head && sha256(start) };
+          });
+          expect(plain(digests)).toEqual(expected);
+          expect(sum(steps)).toBe(sum(expected.map(({ bytes }) => bytes)));
+        });
+      }
+
       test('moves inside a large file, and counts the bytes really there', async () => {
         const host = await mount({ big: noise(3 * CHUNK_BYTES) });
         const [{ uri }] = await host.storage.list(host.root);
@@ -70,5 +120,7 @@ export function hasherDuties(mount, { describe, test, expect }) {
     const { hasher } = await mount({ a: 'x' });
     const sample = () => new Uint8Array(noise(999));
     expect(await hasher.digestSample(sample())).toBe(sha256(sample()));
+    for (const algorithm of ['MD5', 'SHA-1', 'SHA-256', 'SHA-512', 'XXH64'])
+      expect(await hasher.digestSample(sample(), algorithm)).toBe(digestOfNoise(999, algorithm));
   });
 }

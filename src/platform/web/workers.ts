@@ -9,7 +9,7 @@ const PING_MS = 1000;
 /** Pings are counted, not seconds, so that a computer that slept does not lose its workers. */
 const MAX_MISSED_PINGS = 10;
 /** Each loss can cost a wait, so after this many no worker is used until the next pick. */
-const MAX_LOSSES = 3;
+const MAX_LOSSES = 2;
 
 const idle = new Set<HashWorker>();
 let losses = 0;

@@ -8,7 +8,8 @@ const ROOT = join(__dirname, '../../..');
 const bundle = entry =>
   buildSync({
     entryPoints: [join(ROOT, entry)],
-    alias: { '@': join(ROOT, 'src') },
+    alias: { '@': join(ROOT, 'src'), 'expo-asset': join(__dirname, 'noAssets.ts') },
+    loader: { '.ttf': 'empty' },
     bundle: true,
     write: false
   }).outputFiles[0].text;
