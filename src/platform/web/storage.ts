@@ -1,7 +1,11 @@
+import pLimit from 'p-limit';
 import { CHUNK_BYTES, StorageError, type Storage } from '@/engine';
 import { NO_STAMP, readRange, stampOf } from './files';
 import { assertPresent, listFolder } from './listing';
 import { currentFileAt, fileAt, folderAt, pickAt, replaceFile, rootOf } from './picks';
+
+// Listings share the page's thread. Run together, each would take a turn before a worker is heard.
+const oneAtATime = pLimit(1);
 
 /** The browser itself refuses to read a file whose time has changed, but does not check its size. */
 async function assertSize(uri: string, size: number) {
@@ -17,7 +21,7 @@ export const storage: Storage = {
     const folder = folderAt(uri);
     if (!folder) throw new StorageError('unreadable', 'Not a folder.');
     if (uri === rootOf(uri)) await assertPresent(pick);
-    const listing = pick.listings.get(folder) ?? listFolder(pick, folder);
+    const listing = pick.listings.get(folder) ?? oneAtATime(listFolder, pick, folder);
     pick.listings.set(folder, listing);
     return [...(await listing)];
   },
