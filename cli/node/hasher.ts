@@ -11,8 +11,7 @@ let lastId = 0;
 export function nodeHasher(threads: Threads, cached: boolean): AcceleratedHasher {
   function start(files: FileToHash[], algorithm: HashAlgorithm = 'SHA-256'): HashBatch {
     const id = ++lastId;
-    // A batch may last minutes, so two never share a thread while another has none.
-    const thread = threads.least(({ batches }) => batches);
+    const thread = threads.forBatch();
     thread.batches++;
     let unsent: BatchRequest | null = { ...packFiles(files), algorithm, cached };
     let unfinished = files.length;
@@ -32,7 +31,7 @@ export function nodeHasher(threads: Threads, cached: boolean): AcceleratedHasher
   }
 
   return {
-    maxLanes: threads.all.length,
+    maxLanes: threads.cores,
     filesPerBatch: 256,
     start,
     // On this thread, so that listing and parsing can begin while the workers start.

@@ -65,7 +65,7 @@ export class Scout {
   }
 
   private sendMore(): void {
-    const maxCalls = this.threads.all.length * CALLS_PER_THREAD;
+    const maxCalls = this.threads.cores * CALLS_PER_THREAD;
     while (this.calls < maxCalls && this.ahead < MAX_AHEAD && this.stacks[0] && !this.stopped) {
       const nearest = this.stacks.reduce((a, b) => (b[b.length - 1] < a[a.length - 1] ? b : a));
       const count = Math.min(Math.ceil(nearest.length / maxCalls), MAX_FOLDERS_PER_CALL);

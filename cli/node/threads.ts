@@ -42,13 +42,20 @@ export class Thread {
   }
 }
 
-/** A worker thread for each core. */
+/** A worker thread for each core, and more when several drives are read at once. */
 export class Threads {
-  readonly all: Thread[];
+  readonly cores = Math.min(availableParallelism(), MAX_THREADS);
+  private readonly all: Thread[];
 
-  constructor(script: string) {
-    const length = Math.min(availableParallelism(), MAX_THREADS);
-    this.all = Array.from({ length }, () => new Thread(script));
+  constructor(private readonly script: string) {
+    this.all = Array.from({ length: this.cores }, () => new Thread(script));
+  }
+
+  /** A batch may last minutes, and its thread waits for its drive, so it gets one to itself. */
+  forBatch(): Thread {
+    if (this.all.length < MAX_THREADS && this.all.every(({ batches }) => batches > 0))
+      this.all.push(new Thread(this.script));
+    return this.least(({ batches }) => batches);
   }
 
   async stop(): Promise<void> {
@@ -59,7 +66,7 @@ export class Threads {
     return this.least(({ load }) => load).call(name, ...values);
   }
 
-  least(cost: (thread: Thread) => number): Thread {
+  private least(cost: (thread: Thread) => number): Thread {
     return this.all.reduce((best, thread) => (cost(thread) < cost(best) ? thread : best));
   }
 }
