@@ -11,9 +11,10 @@ export interface Copy extends Stamp {
 
 /**
  * Why a backup has no copy of a file. All but `absent` speak of a file of that name in the backup:
- * it has other content, cannot be read, or is the original file itself.
+ * it has other content, cannot be read, is the original file itself, or lies on the drive of the
+ * original or of another backup, which is mounted inside this one.
  */
-export type MissingReason = 'absent' | 'otherContent' | 'unreadable' | 'sameFile';
+export type MissingReason = 'absent' | 'otherContent' | 'unreadable' | 'sameFile' | 'otherDrive';
 
 /** Null for a file that was not looked for: it is empty or unread, or the job is unfinished. */
 export type CopyResult = Copy | MissingReason | null;

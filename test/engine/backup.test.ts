@@ -193,3 +193,18 @@ test('on any card and backups, with any pauses, it agrees with a naive search', 
     { ...SEEDED, numRuns: 400 }
   );
 });
+
+test('a copy on the card is no backup through a folder in which the card is mounted', async () => {
+  const describe = storage.describe.bind(storage);
+  storage.describe = async uri => ({
+    ...(await describe(uri)),
+    ...(uri.includes('/mount/') && { device: 'sd' })
+  });
+  const { results } = await check({ 'disk/media': under('mount/', CARD) });
+  expect(results.map(({ copies }) => copies[0])).toEqual(Array(3).fill('otherDrive'));
+});
+
+test('an original that is a manifest cannot be the output', async () => {
+  card = storage.file('sd/card.sha256', manifestOf(CARD));
+  expect((await check({ 'ssd/lib': CARD }, { output: card })).failure.kind).toBe('outputIsBase');
+});

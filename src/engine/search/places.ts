@@ -1,4 +1,5 @@
 import type { Whereabouts } from '@/types';
+import type { Description } from '../core/ports';
 import { toJobError } from '../files/reach';
 import type { Root } from '../sides/root';
 
@@ -13,15 +14,23 @@ export function pathInside(outer: Whereabouts, inner: Whereabouts): string | nul
   return to.startsWith(from) ? to.slice(from.length) : null;
 }
 
-/** Whether a file of one folder could be a file of the other, and the host could tell. */
-export const mayShareFiles = (a: Root, b: Root) =>
-  a.description.id !== undefined &&
-  b.description.id !== undefined &&
-  onOneDevice(a.description, b.description) !== false;
+/** A folder can hold another that is on a different drive, through a mount. */
+export const areApart = (a: Whereabouts, b: Whereabouts) =>
+  onOneDevice(a, b) === false && !areNested(a, b);
 
-/** Equal for a file and its hard links. Rejects if the file cannot be reached. */
-export const fileId = ({ storage, ref }: Root, uri: string): Promise<string | undefined> =>
-  storage.describe(uri).then(
-    ({ id }) => id,
-    async (error: unknown) => Promise.reject(await toJobError(error, storage, ref, 'unreadable'))
-  );
+export const areNested = (a: Whereabouts, b: Whereabouts) =>
+  (pathInside(a, b) ?? pathInside(b, a)) !== null;
+
+/** Whether a file of one folder could be a file of the other, and the host could tell. */
+export const mayShareFiles = ({ description: a }: Root, { description: b }: Root) =>
+  a.id !== undefined && b.id !== undefined && !areApart(a, b);
+
+export const describeFile = ({ storage, ref }: Root, uri: string): Promise<Description> =>
+  storage
+    .describe(uri)
+    .catch(async (error: unknown) =>
+      Promise.reject(await toJobError(error, storage, ref, 'unreadable'))
+    );
+
+/** Equal for a file and its hard links. */
+export const fileId = async (root: Root, uri: string) => (await describeFile(root, uri)).id;

@@ -41,6 +41,7 @@ export const backup = {
     absent: (name: string) => `Not in ${name}`,
     otherContent: (name: string) => `${name} has this name with other content`,
     unreadable: (name: string) => `${name} has this name, but it cannot be read`,
+    otherDrive: (name: string) => `${name} has this name only on a drive that is mounted inside it`,
     sameFile: (name: string) => `${name} holds the file itself, not a copy`
   } satisfies Record<MissingReason, unknown>
 };

@@ -41,6 +41,7 @@ export const backup: typeof english = {
     absent: name => `Absent de ${name}`,
     otherContent: name => `${name} a ce nom avec un autre contenu`,
     unreadable: name => `${name} a ce nom, mais le fichier est illisible`,
+    otherDrive: name => `${name} n’a ce nom que sur un autre disque, monté à l’intérieur`,
     sameFile: name => `${name} contient le fichier lui-même, pas une copie`
   }
 };

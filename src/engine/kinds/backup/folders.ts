@@ -2,7 +2,7 @@ import type { Copy, FolderRef, Whereabouts } from '@/types';
 import type { JobControl } from '../../core/control';
 import { JobError } from '../../core/errors';
 import type { Host, Storage } from '../../core/ports';
-import { pathInside } from '../../search/places';
+import { areNested, pathInside } from '../../search/places';
 import type { Source } from '../../sides/entry';
 import { NO_FILTERS } from '../../sides/filters';
 import { OwnManifests } from '../../sides/ownManifests';
@@ -61,8 +61,7 @@ export async function refuseOverlaps(
     if (original && (await isSameFolder(original, backup, storage)))
       throw new JobError({ kind: 'backupIsOriginal', name });
     for (const other of backups.slice(0, at)) {
-      const nested = (pathInside(other, backup) ?? pathInside(backup, other)) !== null;
-      if (nested || (await isSameFolder(other, backup, storage)))
+      if (areNested(other, backup) || (await isSameFolder(other, backup, storage)))
         throw new JobError({ kind: 'backupsOverlap', names: [other.ref.displayName, name] });
     }
   }

@@ -46,13 +46,20 @@ async function prepare(job: BackupJob, host: Host, control: JobControl): Promise
   const remembered =
     refs.length === job.backups.length ? await rememberedCopies(job, host.pages) : [];
   const log = new CopyLog();
+  const takenDevices = new Set([where.device]);
   const searches: BackupSearch[] = [];
   const backups = await Promise.all(
     refs.map(async (ref, at) => {
       const kept = basis?.kept[at];
       if (kept) return { ref, copies: await keptCopies(basis, at, host.pages), facts: () => kept };
       const backup = await openBackup(ref, where, host, control);
-      const copies = searchIn(backup, remembered[at] ?? new Map(), { files, log }, host, control);
+      const copies = searchIn(
+        backup,
+        remembered[at] ?? new Map(),
+        { files, log, takenDevices },
+        host,
+        control
+      );
       searches.push(copies);
       return {
         ref,
@@ -63,6 +70,7 @@ async function prepare(job: BackupJob, host: Host, control: JobControl): Promise
   );
   log.sources = backups.map(({ copies }) => copies);
   const located = backups.map(({ ref, facts }) => ({ ...facts(), ref }));
+  for (const { device } of located) takenDevices.add(device);
   await refuseOverlaps(
     job.original.kind === 'folder' ? { ...where, ref: job.original.ref } : null,
     located,
@@ -130,7 +138,11 @@ export const backupKind: JobKind<BackupJob> = {
   work: (job, host, control) => new Pipeline(job, { prepare, grade }, host, control),
   output: job =>
     job.output &&
-    manifestOutput(job, { file: job.output, base: null, hasFiles: hasReadFiles(job) }),
+    manifestOutput(job, {
+      file: job.output,
+      base: job.original.kind === 'manifest' ? job.original.ref : null,
+      hasFiles: hasReadFiles(job)
+    }),
   needsLogs: ({ basis, state }) => (basis && state !== 'completed' ? [basis.log] : []),
   supersedes: ({ basis }) => basis?.supersedes ?? null,
   addsNotesLate: () => true,

@@ -4,7 +4,7 @@ import { SIDES } from '../../log/statuses';
 import type { Pass } from '../../pipeline/pass';
 import type { FinishedLog } from '../../review/finishedLog';
 import { isEmptyFile } from '../../search/contentFilter';
-import { fileId, mayShareFiles, onOneDevice } from '../../search/places';
+import { areApart, fileId, mayShareFiles } from '../../search/places';
 import type { Sides } from '../../sides/open';
 import type { Root } from '../../sides/root';
 import { truncatePath } from '../../util/paths';
@@ -19,7 +19,7 @@ type SameFile = (left: Result, right: Result) => Promise<boolean | null> | boole
 
 function sameFileTest({ left, right }: Sides, { clues }: MovedPlan): SameFile {
   const [a, b] = [left.root, right.root];
-  if (!a || !b || onOneDevice(a.description, b.description) === false) return () => false;
+  if (!a || !b || areApart(a.description, b.description)) return () => false;
   if (mayShareFiles(a, b)) {
     return async (one, other) => {
       const [uri, otherUri] = [clues.left.uris.get(one.path), clues.right.uris.get(other.path)];
