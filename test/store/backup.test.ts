@@ -113,10 +113,11 @@ test.each([
   ['a file added to the card', () => storage.file('sd/card/new', 'x')],
   ['a copy deleted after it was read', () => storage.remove(`ssd/lib/${FIRST}`)]
 ])('a slow check takes in %s', async (_, change) => {
+  for (const folder of ['sd/card', 'ssd/lib']) storage.file(`${folder}/last`, 'slow');
   storage.before = async (operation, uri) => {
-    if (operation !== 'read' || uri !== `sd/card/${Object.keys(CARD)[2]}`) return;
+    if (operation !== 'read' || uri !== 'sd/card/last') return;
     await delay(6000);
-    if (storage.bytesRead > 2 * RAW_BYTES) change();
+    change();
   };
   expect(headline(await check([storage.folder('ssd/lib', CARD)]))).toBe('1 file is missing');
 });

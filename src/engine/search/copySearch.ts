@@ -8,11 +8,11 @@ import { workOf } from '../hashing/tuner';
 import type { Entry, Source } from '../sides/entry';
 import type { Root } from '../sides/root';
 import { Counter } from '../util/counter';
-import { nameOf, parentOf } from '../util/paths';
+import { nameOf } from '../util/paths';
 import { ContentFilter } from './contentFilter';
 import { FolderReader, isFile, type FileEntry } from './folderReader';
+import type { LocationCheck } from './locationCheck';
 import { nameKey, type Originals } from './originals';
-import { describeFile, mayShareFiles } from './places';
 
 /** Past this many, the folder is listed again instead, so that memory does not grow with it. */
 const MAX_POSTPONED = 20_000;
@@ -27,8 +27,7 @@ export interface SearchedFolder {
   source: Source;
   /** By path: what an earlier attempt found here. */
   remembered: Map<string, KnownCopy>;
-  /** The devices of all the job's folders. A copy on another's would count for the wrong drive. */
-  takenDevices: ReadonlySet<string | undefined>;
+  locations: LocationCheck;
 }
 
 /**
@@ -45,7 +44,6 @@ export class CopySearch {
   unreadable = 0;
   /** What the folder has under each name that an original has too. */
   private readonly namesakes = new Map<string, MissingReason>();
-  private readonly takenFolders = new Map<string, Promise<boolean>>();
   private readonly guesses = new Counter<string | number | null>();
   private readonly guessedPaths = new Set<string>();
   private readonly guessing: Promise<void>[] = [];
@@ -211,13 +209,8 @@ export class CopySearch {
   private async readWhole(file: FileEntry): Promise<void> {
     const { originals, reader } = this;
     const { root } = this.folder;
-    if (
-      originals.folder &&
-      mayShareFiles(originals.folder.root, root) &&
-      (await originals.include(root, file.uri))
-    )
-      return this.fail(file, 'sameFile');
-    if (await this.isOnTakenDevice(file)) return this.fail(file, 'otherDrive');
+    const objection = await this.folder.locations.objectionTo(file);
+    if (objection) return this.fail(file, objection);
     const known = this.recall(file);
     if (known && (root.ref.pickedAt === undefined || (await root.stillHas(file.uri, file)))) {
       const { hash, ...copy } = known;
@@ -229,20 +222,6 @@ export class CopySearch {
       if (file.cause || !hash) return this.fail(file, 'unreadable');
       this.record(hash, { path, size, modified, readAt, fromDrive });
     }
-  }
-
-  private isOnTakenDevice({ path, uri }: FileEntry): Promise<boolean> | false {
-    const { root, takenDevices } = this.folder;
-    const own = root.description.device;
-    if (own === undefined) return false;
-    const folder = parentOf(path);
-    const taken =
-      this.takenFolders.get(folder) ??
-      describeFile(root, uri).then(
-        ({ device = own }) => device !== own && takenDevices.has(device)
-      );
-    this.takenFolders.set(folder, taken);
-    return taken;
   }
 
   /** As everywhere, a hash outlives an attempt only if its file's size and time are known and unchanged. */

@@ -77,9 +77,8 @@ export class Originals {
   }
 
   /** Whether a file of another folder is one of these very files, through a link or a mount. */
-  async include(root: Root, uri: string): Promise<boolean> {
-    const id = await fileId(root, uri);
-    return id !== undefined && (await (this.ids ??= this.readIds())).has(id);
+  async haveId(id: string): Promise<boolean> {
+    return (await (this.ids ??= this.readIds())).has(id);
   }
 
   private async readHeads(group: Entry[]): Promise<ContentFilter> {

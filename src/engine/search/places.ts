@@ -1,5 +1,4 @@
 import type { Whereabouts } from '@/types';
-import type { Description } from '../core/ports';
 import { toJobError } from '../files/reach';
 import type { Root } from '../sides/root';
 
@@ -25,12 +24,9 @@ export const areNested = (a: Whereabouts, b: Whereabouts) =>
 export const mayShareFiles = ({ description: a }: Root, { description: b }: Root) =>
   a.id !== undefined && b.id !== undefined && !areApart(a, b);
 
-export const describeFile = ({ storage, ref }: Root, uri: string): Promise<Description> =>
-  storage
-    .describe(uri)
-    .catch(async (error: unknown) =>
-      Promise.reject(await toJobError(error, storage, ref, 'unreadable'))
-    );
-
-/** Equal for a file and its hard links. */
-export const fileId = async (root: Root, uri: string) => (await describeFile(root, uri)).id;
+/** Equal for a file and its hard links. Rejects if the file cannot be reached. */
+export const fileId = ({ storage, ref }: Root, uri: string): Promise<string | undefined> =>
+  storage.describe(uri).then(
+    ({ id }) => id,
+    async (error: unknown) => Promise.reject(await toJobError(error, storage, ref, 'unreadable'))
+  );

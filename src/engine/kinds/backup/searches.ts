@@ -4,7 +4,8 @@ import type { Host } from '../../core/ports';
 import type { Snapshot } from '../../job/attempt';
 import type { Pass } from '../../pipeline/pass';
 import type { Companion } from '../../pipeline/pipeline';
-import { CopySearch, type KnownCopy, type SearchedFolder } from '../../search/copySearch';
+import { CopySearch, type KnownCopy } from '../../search/copySearch';
+import { LocationCheck } from '../../search/locationCheck';
 import type { Originals } from '../../search/originals';
 import { isCopy, isLookedFor, type CopyLog, type CopySource } from './copyLog';
 import { copiesChanged, type Backup } from './folders';
@@ -22,11 +23,12 @@ export function searchIn(
     files,
     log,
     takenDevices
-  }: { files: Originals; log: CopyLog } & Pick<SearchedFolder, 'takenDevices'>,
+  }: { files: Originals; log: CopyLog; takenDevices: Set<string | undefined> },
   host: Host,
   control: JobControl
 ): BackupSearch {
-  const folder = { root: backup.root, source: backup.list(), remembered, takenDevices };
+  const locations = new LocationCheck(backup.root, files, takenDevices);
+  const folder = { root: backup.root, source: backup.list(), remembered, locations };
   const search = new CopySearch(folder, files, host.hasher, control, hash => log.found(hash));
   // Until the search has come to them, so that a second pause loses nothing of the first attempt.
   const unconfirmed = new Map([...remembered.values()].map(({ hash, ...copy }) => [hash, copy]));
