@@ -2,28 +2,40 @@ type Section = [heading: string, text: string];
 
 const help: Section[] = [
   [
-    'Check a copy',
-    'On Compare, pick the original on the left and the copy on the right. Samesum reads both and compares the SHA-256 fingerprint of each file.'
-  ],
-  [
     'Before you format a card',
-    'Unplug the drive that holds the copy, plug it back in, then compare. Otherwise a fresh copy may be read from memory and not from the drive. Format only after “Identical”.'
+    'On Compare, tap “Check a backup”. Pick the card, add each drive that should hold its files, and tap Check. Samesum looks for every file by its content, in any folder and under any name. Format only after “Backed up”.'
   ],
   [
-    'Check a backup later',
-    'On Hash, write a manifest and keep it beside the backup. Later, open that job and tap Verify, or compare the manifest with the folder.'
+    'A phone with one port',
+    'Start the backup check with the card alone. When it has finished, swap the card for a backup drive and tap “Add a backup”. The card is not read again.'
+  ],
+  [
+    'Check an exact copy',
+    'On Compare, pick the original on the left and the copy on the right. Either can be a folder, a manifest or another tool’s checksum list. “Identical” means the same content at every path.'
   ],
   [
     'Read the results',
-    '“Left only” and “Right only” files exist on one side. “Different” files have the same path and other content. An error is something that could not be read, so nothing is known about it. Empty folders are not compared.'
+    '“Left only” and “Right only” files exist on one side. “Different” files have the same path and other content. An error is something that could not be read, so nothing is known about it. “Find moved files” pairs files by content, and lists those that have no copy at all.'
   ],
   [
-    'Files that were moved or renamed',
-    'When both sides have files of their own, tap “Find moved files”. Samesum pairs them by content and says how many have no copy at all.'
+    'Read from the drive',
+    'A fresh copy stays in memory for a while, where it looks sound even if the drive is faulty. A line under each verdict says whether the files came from the drive. If it names a drive to replug, do so and run the job again.'
   ],
   [
-    'An archive that grows',
-    '“Add new files” hashes only the files that a manifest lacks and writes a new manifest. The old one stays as it is. For any other manifest, start from Settings.'
+    'Look after an archive',
+    'On Hash, write a manifest, then pin that job. Every month, open it and tap Verify. A suspect is a file that changed with no sign of an edit: restore it from another copy. Then tap “Update manifest” and tick the changes that are yours.'
+  ],
+  [
+    'An archive that only grows',
+    '“Add new files”, on a hash job or on the Hash tab, reads only the files that a manifest lacks and writes a new one. Old files are not rechecked.'
+  ],
+  [
+    'Check a download',
+    'On Compare, tap “Check one file”. Pick the file, then paste its checksum or pick a list of checksums.'
+  ],
+  [
+    'A report for a client',
+    'Tap the pencil beside a job’s title to give it a label. Then tap the share button and choose PDF.'
   ],
   [
     'Long jobs',
@@ -61,7 +73,7 @@ const about: Section[] = [
   ],
   [
     'Open source inside',
-    'React Native, Expo, Redux, crypto-es, hash-wasm and Ionicons (MIT License); Notifee (Apache License 2.0); Montserrat and JetBrains Mono (SIL Open Font License).'
+    'React Native, Expo, Redux, crypto-es, hash-wasm and Ionicons (MIT License); Notifee, lz4-java and idb-keyval (Apache License 2.0); Montserrat and JetBrains Mono (SIL Open Font License).'
   ]
 ];
 
