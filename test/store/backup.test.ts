@@ -122,6 +122,18 @@ test.each([
   expect(headline(await check([storage.folder('ssd/lib', CARD)]))).toBe('1 file is missing');
 });
 
+test('a card that changes while a backup is added starts a new check', async () => {
+  const first = await check([]);
+  storage.before = async (operation, uri) => {
+    if (operation === 'read' && uri === `ssd/lib/${FIRST}`)
+      await delay(6000).then(() => storage.file('sd/card/new', 'x'));
+  };
+  expect(headline(await withPick(storage.folder('ssd/lib', CARD), app.addBackup(first)))).toBe(
+    '1 file is missing'
+  );
+  expect(phone.jobs()).toHaveLength(2);
+});
+
 test('all drives are read at the same time, and a resumed check reads no copy twice', async () => {
   const clips = manyFiles(6, at => noise(RAW_BYTES + at));
   card = storage.folder('sd/clips', clips);

@@ -153,8 +153,10 @@ export class Pipeline<Kind extends Job> implements Work {
     )
       return false;
     this.state = { phase: 'relisting', pass };
-    return control.unlessCancelled(
-      foldersChanged(pass.sides, progress.log, ms, host.pages, control)
-    );
+    const changes = [
+      foldersChanged(pass.sides, progress.log, ms, host.pages, control),
+      this.companion?.hasChanged()
+    ];
+    return (await control.unlessCancelled(Promise.all(changes))).includes(true);
   }
 }
