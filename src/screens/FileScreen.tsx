@@ -3,9 +3,11 @@ import { DetailPage } from '@/components/DetailPage';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { loadResult, selectJob } from '@/store';
 import type { Job, Result } from '@/types';
+import { OriginalFile } from './backup/OriginalFile';
 import { ComparedFile } from './compare/ComparedFile';
 import { HashedFile } from './hash/HashedFile';
 import { NotFound } from './shell/FallbackScreens';
+import { ChangedFile } from './update/ChangedFile';
 
 function Detail({ job, address }: { job: Job; address: number }): ReactElement {
   const dispatch = useAppDispatch();
@@ -21,8 +23,13 @@ function Detail({ job, address }: { job: Job; address: number }): ReactElement {
       return <HashedFile result={result} />;
     case 'compare':
       return <ComparedFile job={job} result={result} />;
+    case 'backup':
+      return <OriginalFile job={job} result={result} />;
+    case 'update':
+      return <ChangedFile job={job} result={result} />;
+    case 'file':
+      return <NotFound />;
   }
-  return <NotFound />;
 }
 
 export function FileScreen({ id, address }: { id: string; address: number }) {

@@ -1,0 +1,1 @@
+export { CheckBackup as default } from '@/screens/backup/CheckBackup';

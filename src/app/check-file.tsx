@@ -1,0 +1,1 @@
+export { CheckFile as default } from '@/screens/fileCheck/CheckFile';

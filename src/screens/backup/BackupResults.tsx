@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Caption } from '@/components/Caption';
+import { Chips } from '@/components/Chips';
+import { DetailPage, type ScrollProps } from '@/components/DetailPage';
+import { layout } from '@/components/layout';
+import { isFinished } from '@/engine';
+import { useWords } from '@/hooks/useWords';
+import type { BackupJob } from '@/types';
+import { FileList } from '../fileList/FileList';
+import { dotted } from '../fileList/ListRow';
+import { Footnotes } from '../jobParts/Footnotes';
+import { JobHero } from '../jobParts/JobHero';
+import { JobProgress } from '../jobParts/JobProgress';
+import { Conclusions, Notices } from '../jobParts/Notices';
+import { ShareReportButton } from '../jobParts/Reports';
+import { BackupLines } from './BackupLines';
+import { describeCopies, selectionOf, type CopyFilter } from './copies';
+import { MissingByExtension } from './MissingByExtension';
+import { awaitsBackup, BackupActions, NextSteps, NextStepsButton } from './NextSteps';
+
+const TROUBLES: CopyFilter[] = ['missing', 'unread'];
+
+function Overview({ job }: { job: BackupJob }) {
+  const t = useWords();
+  const { original, summary } = job;
+  return (
+    <>
+      <JobHero
+        job={job}
+        subtitle={dotted(original.ref.location, summary && t.backup.amount(summary.original))}
+      />
+      {!isFinished(job) && <JobProgress job={job} />}
+      {awaitsBackup(job) && <Banner kind="info" text={t.backupCheck.originalRead} />}
+      <BackupLines job={job} />
+      <Notices job={job} />
+      <Conclusions job={job} />
+    </>
+  );
+}
+
+function Ending({ job }: { job: BackupJob }) {
+  const t = useWords();
+  return (
+    <>
+      {!!job.summary?.empty && <Caption>{t.backup.empty(job.summary.empty)}</Caption>}
+      <NextSteps job={job} />
+      <Footnotes job={job} />
+    </>
+  );
+}
+
+interface TroublesProps {
+  job: BackupJob;
+  filters: CopyFilter[];
+  scroll: ScrollProps;
+}
+
+function Troubles({ job, filters, scroll }: TroublesProps) {
+  const t = useWords();
+  const [filter, setFilter] = useState(filters[0]);
+  const groups = job.summary?.missingByExtension ?? [];
+  const options = filters.map(value => ({ value, text: t.backupCheck.filters[value] }));
+  return (
+    <FileList
+      job={job}
+      selection={selectionOf(job, filter)}
+      describe={result => describeCopies(job, result, filter, t)}
+      scroll={scroll}
+      header={
+        <>
+          <Overview job={job} />
+          {groups.length > 0 && <MissingByExtension groups={groups} />}
+        </>
+      }
+      toolbar={
+        <View style={layout.line}>
+          <View style={layout.fill}>
+            <Chips<CopyFilter>
+              label={t.results.filter}
+              options={options}
+              value={filter}
+              onChange={setFilter}
+            />
+          </View>
+          <NextStepsButton job={job} />
+        </View>
+      }
+      footer={<Ending job={job} />}
+    />
+  );
+}
+
+export function BackupResults({ job }: { job: BackupJob }) {
+  const t = useWords();
+  const completed = job.state === 'completed';
+  const troubles = TROUBLES.filter(filter => completed && selectionOf(job, filter).most);
+  return (
+    <DetailPage
+      title={t.name(job)}
+      verdict={t.headline(job)}
+      action={completed && <ShareReportButton job={job} />}
+      footer={<BackupActions job={job} />}
+    >
+      {troubles.length > 0 ? (
+        scroll => <Troubles job={job} filters={[...troubles, 'all']} scroll={scroll} />
+      ) : (
+        <>
+          <Overview job={job} />
+          {completed && <Ending job={job} />}
+        </>
+      )}
+    </DetailPage>
+  );
+}

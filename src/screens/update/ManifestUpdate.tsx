@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { DetailPage } from '@/components/DetailPage';
+import { Name } from '@/components/Name';
+import { Text } from '@/components/Text';
+import { isFinished, supersededBy } from '@/engine';
+import { useJobStarter } from '@/hooks/useJobStarter';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useWords } from '@/hooks/useWords';
+import { selectJob, shareOutput, verify, writeUpdate } from '@/store';
+import { space } from '@/theme';
+import type { FileRef, UpdateJob } from '@/types';
+import { dotted } from '../fileList/ListRow';
+import { Footnotes } from '../jobParts/Footnotes';
+import { ButtonPair, JobControls, StartAgain } from '../jobParts/JobControls';
+import { JobHero } from '../jobParts/JobHero';
+import { JobProgress } from '../jobParts/JobProgress';
+import { Notices } from '../jobParts/Notices';
+import { OtherChanges, Suspects } from './ChangeGroups';
+import { countOf, manifestTime } from './groups';
+import { useTicks } from './useTicks';
+
+function Actions({ job }: { job: UpdateJob }) {
+  const { manifestUpdate: text, hashJob } = useWords();
+  const dispatch = useAppDispatch();
+  const start = useJobStarter('replace');
+  const { accept } = useTicks(job);
+  const sorted = useAppSelector(state => selectJob(state, supersededBy(job)));
+  const { state, output } = job;
+
+  if (!isFinished(job)) return <JobControls job={job} />;
+  if (state !== 'completed') {
+    if (!sorted) return <StartAgain at="/compare" />;
+    return <Button label={text.toChanges} onPress={() => router.replace(`/job/${sorted.id}`)} />;
+  }
+  if (output) {
+    return (
+      <ButtonPair
+        other={{ label: hashJob.verify, onPress: () => start(verify(job)) }}
+        main={{ label: text.share, onPress: () => dispatch(shareOutput({ output })) }}
+      />
+    );
+  }
+  const anyTicked =
+    accept.suspects.length > 0 || accept.groups.some(group => countOf(job, group) > 0);
+  return (
+    <Button
+      label={text.write}
+      disabled={!anyTicked}
+      onPress={() => start(writeUpdate(job, accept))}
+    />
+  );
+}
+
+function NewManifest({ output, old }: { output: FileRef; old: FileRef }) {
+  const text = useWords().manifestUpdate;
+  return (
+    <Card>
+      <View accessible>
+        <Name variant="label" tone="quiet" name={dotted(text.newManifest, output.location)} />
+        <Name variant="value" name={output.displayName} />
+      </View>
+      <Name variant="caption" tone="quiet" name={text.oldKept(old.displayName)} />
+    </Card>
+  );
+}
+
+export function ManifestUpdate({ job }: { job: UpdateJob }) {
+  const t = useWords();
+  const text = t.manifestUpdate;
+  const { state, output, manifest } = job;
+  const time = manifestTime(job);
+  return (
+    <DetailPage title={t.name(job)} verdict={t.headline(job)} footer={<Actions job={job} />}>
+      <JobHero
+        job={job}
+        title={output ? undefined : t.results.update}
+        subtitle={time === null ? manifest.displayName : text.since(t.format.date(time))}
+      />
+      {!isFinished(job) && <JobProgress job={job} />}
+      {state === 'completed' && (
+        <>
+          {output && <NewManifest output={output} old={manifest} />}
+          <Suspects job={job} />
+          <OtherChanges job={job} />
+          {!output && (
+            <Text variant="caption" tone="quiet" style={styles.inset}>
+              {text.ticks}
+            </Text>
+          )}
+          <Notices job={job} />
+          <Footnotes job={job} />
+        </>
+      )}
+    </DetailPage>
+  );
+}
+
+const styles = StyleSheet.create({ inset: { paddingHorizontal: space.l } });
