@@ -21,7 +21,7 @@ body {
   -webkit-print-color-adjust: exact;
   print-color-adjust: exact;
 }
-bdi { white-space: pre-wrap }
+bdi { white-space: pre-wrap; direction: ltr }
 code { font: 400 7.5pt/1.6 'JetBrains Mono', monospace; font-variant-ligatures: none }
 small { font-size: 8pt; font-weight: 500 }
 small, code, .quiet { color: ${colour.quiet} }

@@ -257,3 +257,17 @@ test.each([textReport, jsonReport])('%p gives out a page before it reads the nex
   }
   expect(reads).toEqual([1, 2, 3, 4]);
 });
+
+test('the total size covers the files that were read before a pause', async () => {
+  const { storage, host, run, runUntil } = memoryEngine();
+  const files = manyFiles(100);
+  const paused = await runUntil(
+    folders(files, files)(storage),
+    `sd/Card/${Object.keys(files)[60]}`
+  );
+  expect(paused.state).toBe('paused');
+  const { summary } = reportOf(await run(paused), host.pages, words.en);
+  expect(summary).toContain(
+    `All 100 files (${words.en.format.bytes(Object.values(files).join('').length)})`
+  );
+});

@@ -42,3 +42,9 @@ test.each([
   jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(offset);
   expect(words.en.format.zone(0)).toBe(zone);
 });
+
+test('a date does not load Intl, which would slow the command’s start', () => {
+  const intl = jest.spyOn(Intl, 'DateTimeFormat');
+  jest.isolateModules(() => jest.requireActual('@/lang').words.en.format.dateAndTime(0));
+  expect(intl).not.toHaveBeenCalled();
+});
