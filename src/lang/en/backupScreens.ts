@@ -1,3 +1,7 @@
+import { formats } from '../common/format';
+
+const { number } = formats.en;
+
 export const backupScreens = {
   purpose: 'Looks for every file by its content, in any folder and under any name.',
   original: 'Original',
@@ -8,6 +12,7 @@ export const backupScreens = {
   remove: (name: string) => `Remove ${name}`,
   onePort: 'One port? Start with the card alone, and add each backup afterwards.',
   start: 'Check',
+  andEmpty: (n: number) => `, and ${number(n)} empty`,
   pending: 'Not checked yet',
   originalRead: 'The original has been read. You can unplug it, connect a backup and add it here.',
   recheck: 'Recheck',
@@ -39,7 +44,7 @@ export const backupScreens = {
     empty: 'It has no content, so it was not looked for.',
     pending: 'Add a backup to look for it.'
   },
-  copyAt: 'Copy',
+  copyAt: 'Found at',
   readAt: 'Read on',
   copyPathIn: (name: string) => `Copy the path in ${name}`,
   copyHash: 'Copy hash'

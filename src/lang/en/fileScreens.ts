@@ -19,8 +19,8 @@ export const fileScreens = {
   share: 'Share the checksum',
   copyExpected: 'Copy the expected checksum',
   pasted: (algorithm: string) => `Expected ${algorithm}, as pasted`,
-  listed: (algorithm: string, list: string, line: number | null) =>
-    `Expected ${algorithm}, from ${list}${line === null ? '' : `, line ${number(line)}`}`,
+  listed: (list: string, line: number | null) =>
+    `Expected, from ${list}${line === null ? '' : `, line ${number(line)}`}`,
   list: 'List',
   listedAs: 'Listed as',
   otherName: 'The list does not have this file’s name, but has its checksum under another.',

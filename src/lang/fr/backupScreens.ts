@@ -1,4 +1,7 @@
+import { formats } from '../common/format';
 import type { backupScreens as english } from '../en/backupScreens';
+
+const { count } = formats.fr;
 
 export const backupScreens: typeof english = {
   purpose: 'Cherche chaque fichier par son contenu, quels que soient son dossier et son nom.',
@@ -10,6 +13,7 @@ export const backupScreens: typeof english = {
   remove: name => `Retirer ${name}`,
   onePort: 'Un seul port\u00a0? Commencez par la carte seule, puis ajoutez chaque sauvegarde.',
   start: 'Vérifier',
+  andEmpty: n => `, et ${count(n, 'vide', 'vides')}`,
   pending: 'Pas encore vérifiée',
   originalRead:
     'L’original a été lu. Vous pouvez le débrancher, brancher une sauvegarde et l’ajouter ici.',
@@ -41,7 +45,7 @@ export const backupScreens: typeof english = {
     empty: 'Il n’a pas de contenu et n’a donc pas été cherché.',
     pending: 'Ajoutez une sauvegarde pour l’y chercher.'
   },
-  copyAt: 'Copie',
+  copyAt: 'Chemin de la copie',
   readAt: 'Lue le',
   copyPathIn: name => `Copier le chemin dans ${name}`,
   copyHash: 'Copier l’empreinte'

@@ -10,7 +10,7 @@ import { FileList } from '../fileList/FileList';
 import { dotted } from '../fileList/ListRow';
 import { PathSearch } from '../fileList/PathSearch';
 import { NotFound } from '../shell/FallbackScreens';
-import { describeCopies, selectionOf } from './copies';
+import { describeCopies, originalAmount, selectionOf } from './copies';
 
 export function AllCopies({ id }: { id: string }) {
   const t = useWords();
@@ -21,7 +21,7 @@ export function AllCopies({ id }: { id: string }) {
   const header = (
     <>
       <Hero icon={jobIcons.backup} title={title}>
-        <Caption>{dotted(t.name(job), t.backup.amount(job.summary.original))}</Caption>
+        <Caption>{dotted(t.name(job), originalAmount(job.summary, t))}</Caption>
       </Hero>
       <PathSearch query={query} onChange={setQuery} />
     </>

@@ -16,11 +16,13 @@ import { JobProgress } from '../jobParts/JobProgress';
 import { Conclusions, Notices } from '../jobParts/Notices';
 import { ShareReportButton } from '../jobParts/Reports';
 import { BackupLines } from './BackupLines';
-import { describeCopies, selectionOf, type CopyFilter } from './copies';
+import { describeCopies, originalAmount, selectionOf, type CopyFilter } from './copies';
 import { MissingByExtension } from './MissingByExtension';
 import { awaitsBackup, BackupActions, NextSteps, NextStepsButton } from './NextSteps';
 
 const TROUBLES: CopyFilter[] = ['missing', 'unread'];
+/** So few missing files say more than their totals, and go first. */
+const SEEN_AT_A_GLANCE = 3;
 
 function Overview({ job }: { job: BackupJob }) {
   const t = useWords();
@@ -29,7 +31,7 @@ function Overview({ job }: { job: BackupJob }) {
     <>
       <JobHero
         job={job}
-        subtitle={dotted(original.ref.location, summary && t.backup.amount(summary.original))}
+        subtitle={dotted(original.ref.location, summary && originalAmount(summary, t))}
       />
       {!isFinished(job) && <JobProgress job={job} />}
       {awaitsBackup(job) && <Banner kind="info" text={t.backupCheck.originalRead} />}
@@ -61,6 +63,8 @@ function Troubles({ job, filters, scroll }: TroublesProps) {
   const t = useWords();
   const [filter, setFilter] = useState(filters[0]);
   const groups = job.summary?.missingByExtension ?? [];
+  const totals = groups.length > 0 && <MissingByExtension groups={groups} />;
+  const few = (job.summary?.missing.files ?? 0) <= SEEN_AT_A_GLANCE;
   const options = filters.map(value => ({ value, text: t.backupCheck.filters[value] }));
   return (
     <FileList
@@ -71,7 +75,7 @@ function Troubles({ job, filters, scroll }: TroublesProps) {
       header={
         <>
           <Overview job={job} />
-          {groups.length > 0 && <MissingByExtension groups={groups} />}
+          {!few && totals}
         </>
       }
       toolbar={
@@ -87,7 +91,7 @@ function Troubles({ job, filters, scroll }: TroublesProps) {
           <NextStepsButton job={job} />
         </View>
       }
-      footer={<Ending job={job} />}
+      footer={<>{few && totals}<Ending job={job} /></>}
     />
   );
 }

@@ -45,14 +45,14 @@ export function OriginalFile({ job, result }: { job: BackupJob; result: Result }
       look={copyStyles[status]}
       meaning={status === 'unread' ? whyUnread(result, t) : text.meaning[status]}
     >
+      {result.copies?.map(
+        (copy, at) => copy && <BackupCard key={at} backup={job.backups[at]} copy={copy} />
+      )}
       {status !== 'unread' && (
         <Card>
           <Name variant="value" name={dotted(text.original, job.original.ref.displayName)} />
           <FileFacts result={result} spoken={text.copyHash} />
         </Card>
-      )}
-      {result.copies?.map(
-        (copy, at) => copy && <BackupCard key={at} backup={job.backups[at]} copy={copy} />
       )}
     </FileDetail>
   );

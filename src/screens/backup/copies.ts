@@ -1,7 +1,7 @@
 import { statusStyles, type StatusStyle } from '@/components/statusStyles';
 import { isCopy, isLookedFor } from '@/engine';
 import type { ScreenWords } from '@/lang/screens';
-import type { BackupJob, Result } from '@/types';
+import type { BackupJob, BackupSummary, Result } from '@/types';
 import { whyUnread } from '../fileList/FileFacts';
 import type { Description } from '../fileList/ListRow';
 import type { Selection } from '../fileList/useListed';
@@ -20,6 +20,10 @@ export function copyStatusOf(result: Result): keyof typeof copyStyles {
   if (!isLookedFor(result)) return 'empty';
   return result.copies?.length && result.copies.every(isCopy) ? 'found' : 'pending';
 }
+
+/** With the empty files apart, so that the number is the one that a whole backup has. */
+export const originalAmount = ({ original, empty }: BackupSummary, t: ScreenWords) =>
+  t.backup.amount({ ...original, files: original.files - empty }) + (empty > 0 ? t.backupCheck.andEmpty(empty) : '');
 
 export type CopyFilter = 'missing' | 'unread' | 'all';
 

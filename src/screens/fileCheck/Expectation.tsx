@@ -36,7 +36,7 @@ function Source({ expected, listed }: Props) {
   }
   const list = printable(expected.list.displayName);
   if (!listed?.hash) return <Facts facts={[[text.list, list]]} />;
-  const label = text.listed(algorithmOf(listed.hash) ?? '', list, listed.line);
+  const label = text.listed(list, listed.line);
   return <HashValue hash={listed.hash} label={label} spoken={text.copyExpected} />;
 }
 

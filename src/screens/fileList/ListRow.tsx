@@ -54,7 +54,6 @@ export function ListRow({ look, name, facts, remarks, control, first, last, onPr
         </View>
         {!narrow && !control && <Icon name="chevron-forward" size={size.smallIcon} />}
       </OpeningRow>
-      {control}
     </View>
   );
 }

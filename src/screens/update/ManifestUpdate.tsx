@@ -72,13 +72,10 @@ export function ManifestUpdate({ job }: { job: UpdateJob }) {
   const text = t.manifestUpdate;
   const { state, output, manifest } = job;
   const time = manifestTime(job);
+  const since = time === null ? manifest.displayName : text.since(t.format.date(time));
   return (
     <DetailPage title={t.name(job)} verdict={t.headline(job)} footer={<Actions job={job} />}>
-      <JobHero
-        job={job}
-        title={output ? undefined : t.results.update}
-        subtitle={time === null ? manifest.displayName : text.since(t.format.date(time))}
-      />
+      {output ? <JobHero job={job} /> : <JobHero job={job} title={t.results.update} subtitle={since} />}
       {!isFinished(job) && <JobProgress job={job} />}
       {state === 'completed' && (
         <>
