@@ -10,11 +10,13 @@ export interface Copy extends Stamp {
 }
 
 /**
- * Why a backup has no copy of a file. All but `absent` speak of a file of that name in the backup:
+ * Why a backup has no copy of a file. `partlyUnread` is `absent`, for a backup that could not all be
+ * read. The others speak of a file of that name in the backup:
  * it has other content, cannot be read, is the original file itself, or lies on the drive of the
  * original or of another backup, which is mounted inside this one.
  */
-export type MissingReason = 'absent' | 'otherContent' | 'unreadable' | 'sameFile' | 'otherDrive';
+export type MissingReason =
+  'absent' | 'partlyUnread' | 'otherContent' | 'unreadable' | 'sameFile' | 'otherDrive';
 
 /** Null for a file that was not looked for: it is empty or unread, or the job is unfinished. */
 export type CopyResult = Copy | MissingReason | null;
@@ -77,6 +79,8 @@ export interface BackupRequest extends Filters {
   output: FileRef | null;
   lineEnding: LineEnding;
   basis?: Basis | null;
+  /** Replaces the basis once the original is seen to have changed. Logs up to `afterLog` are from before. */
+  restart?: { dropped: string[]; outputs: FileRef[]; afterLog: number };
   /** Set when the job completes. */
   summary?: BackupSummary;
 }

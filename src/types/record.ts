@@ -79,6 +79,8 @@ export interface JobRecord extends Progress {
   hostNotices: HostNotice[];
   /** For a job that borrows another's hashes: a time before which none of them was read. */
   hashesFrom: number | null;
+  /** And one after which none was. It is later than `createdAt` if the clock was set back. */
+  hashesUntil?: number;
   outputState: OutputState;
   /** The size and time that the output had when the user agreed to lose its content. */
   replaces: Stamp | null;

@@ -60,7 +60,7 @@ test('each missing file has its reason, and they are summed by extension', async
   const { results, summary } = await check({ 'sd/lib': { 'b.cr3': 'two', 'c.mp4': 'THREE' } });
   expect(results.map(({ copies }) => copies[0])).toEqual([
     'otherContent',
-    'absent',
+    'partlyUnread',
     'unreadable',
     'sameFile'
   ]);
@@ -68,6 +68,10 @@ test('each missing file has its reason, and they are summed by extension', async
     { extension: 'CR3', files: 3, bytes: 10 },
     { extension: 'MP4', files: 1, bytes: 5 }
   ]);
+});
+
+test('a file is plainly absent only from a backup that could all be read', async () => {
+  expect((await check({ 'ssd/lib': { x: 'one' } })).results[0].copies).toEqual(['absent']);
 });
 
 test('an unreadable file withholds the verdict in the original, and not in a backup', async () => {

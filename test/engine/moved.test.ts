@@ -113,3 +113,19 @@ test('on any trees and sides, statuses stay and the files with no copy are count
     }),
     SEEDED
   ));
+
+test('a copy in the trash is none', async () => {
+  expect((await findMoved({ a: 'x' }, { '.Trash-1000/a': 'x' })).summary).toMatchObject({
+    pairs: 0,
+    noCopy: 1
+  });
+});
+
+test('an incomplete manifest does not give "every file"', async () => {
+  const { storage, run } = memoryEngine();
+  const left = storage.file('sd/l.sha256', `${manifestOf({ a: 'x' })}# incomplete: 1 skipped\n`);
+  const { notices } = await run(
+    compareJob(left, storage.folder('usb/r', { b: 'x' }), { findMoved: true })
+  );
+  expect(words.en.notice(notices[0])).not.toMatch(/Every file/);
+});

@@ -79,6 +79,21 @@ describe('in the second month', () => {
   });
 });
 
+test('damage is found in a renamed folder of one file, and a reused name elsewhere is none', async () => {
+  move('Holiday/sub/3', 'Clips/3');
+  flipBit('Clips/3');
+  storage.remove('usb/archive/Holiday/1');
+  storage.file('usb/archive/2027/1', 'another shoot');
+  expect((await update()).changes.counts).toMatchObject({ suspect: 1, added: 1, deleted: 1 });
+});
+
+test('a file that cannot be read in its renamed folder keeps its hash there', async () => {
+  for (const name of ['1', '2']) move(`Holiday/${name}`, `Crete/${name}`);
+  storage.faults.set('usb/archive/Crete/2', 'unreadable');
+  await update({ accept: { groups: EVERY_GROUP, suspects: [] } });
+  expect(written()).toContain(manifestOf({ 'Crete/2': 'two' }));
+});
+
 test('filtered and unread paths keep their lines, and the marks carry over', async () => {
   const unproven = '# unproven: hashed without access to photo locations\n';
   const lines = manifestOf({ ...OLD, '.hidden/x': 'x', '.gone': 'y' });
@@ -95,7 +110,8 @@ test('filtered and unread paths keep their lines, and the marks carry over', asy
 test.each([
   ['flawedManifest', `${manifestOf(OLD)}bad\n`],
   ['flawedManifest', manifestOf(OLD) + manifestOf({ same: 'other' })],
-  ['algorithmUnproven', manifestOf(OLD).replace(/^\w+/gm, sha256)]
+  ['algorithmUnproven', manifestOf(OLD).replace(/^\w+/gm, sha256)],
+  ['algorithmUnproven', manifestOf({ 'x/1': 'other', 'y/same': 'digests' })]
 ])('a list is refused as %s, by Add new files too', async (kind, text) => {
   manifest = storage.file(manifest.uri, text);
   expect((await update()).failure.kind).toBe(kind);

@@ -158,3 +158,63 @@ test('all drives are read at the same time, and a resumed check reads no copy tw
   expect(headline(await phone.ended(paused.id))).toBe('Backed up twice');
   expect(storage.urisOf('read').filter(uri => /[01]\.JPG$/.test(uri))).toEqual([]);
 });
+
+test('a card that was seen to have changed never falls back to its old reading', async () => {
+  const first = await check([]);
+  storage.file('sd/card/new', 'shot since');
+  storage.before = (operation, uri) =>
+    void (operation === 'read' && uri.startsWith('sd/') && storage.unplugged.add('sd'));
+  const { id } = await withPick(storage.folder('ssd/lib', CARD), app.addBackup(first));
+  storage.before = () => {};
+  phone = await launch(phone);
+  await phone.service.tap(id, 'resume');
+  expect(headline(await phone.ended(id))).toBe('Storage no longer available');
+  storage.unplugged.clear();
+  await phone.act(app.resumeJob(id));
+  expect(headline(await phone.ended(id))).toBe('1 file is missing');
+});
+
+test('a card in reach that gives no times is read again', async () => {
+  storage.nodes.get(`sd/card/${FIRST}`).modified = null;
+  const first = await check([]);
+  storage.nodes.get(`sd/card/${FIRST}`).bytes[0] ^= 1;
+  expect(headline(await withPick(storage.folder('ssd/lib', CARD), app.addBackup(first)))).toBe(
+    '1 file is missing'
+  );
+});
+
+test('Save manifest writes what was checked, though the card holds the next shoot', async () => {
+  const first = await check([storage.folder('ssd/lib', CARD)]);
+  storage.remove('sd/card/0000');
+  storage.file('sd/card/new', 'x');
+  await withPick(storage.file('phone/card.sha256'), app.saveCheckManifest(first));
+  expect(storage.text('phone/card.sha256')).toBe(manifestOf(CARD));
+});
+
+test('Recheck asks about the drives again for a new pick', async () => {
+  Object.assign(storage, { knowsPlaces: false, same: async () => null });
+  const [lib, other] = ['ssd/lib', 'sd/lib'].map(uri => ({
+    ...storage.folder(uri, CARD),
+    pickedAt: 1
+  }));
+  const first = await check([lib]);
+  phone.documents.picks.push(other);
+  expect(headline(await phone.ended(phone.act(app.recheckBackup(first, 0), 'yes', 'anyway')))).toBe(
+    'Copied, on the same drive'
+  );
+});
+
+test('pages stay under 512 KB with four backups in deep folders', async () => {
+  const files = manyFiles(500);
+  card = storage.folder('sd/small', files);
+  const backups = [1, 2, 3, 4].map(
+    n => (
+      storage.folder(`ssd${n}/lib/${'写真/'.repeat(120)}x`, files),
+      storage.folder(`ssd${n}/lib`)
+    )
+  );
+  expect(headline(await check(backups))).toBe('Backed up four times');
+  expect(
+    Math.max(...[...phone.history.rows.values()].map(row => Buffer.byteLength(row)))
+  ).toBeLessThan(512_000);
+});

@@ -149,7 +149,7 @@ describe('"read from the drive"', () => {
     expect(await line(phone.compare(card, copy))).toMatch(/read from the drive/);
     storage.uncached.delete('usb');
     expect(await line(phone.compare(card, copy))).toBe(
-      '“copy” (right) may have been read from memory. To be sure, replug its drive and run again.'
+      '“copy” (right) may have been read from memory. To be sure, replug its drive and check again.'
     );
   });
 
@@ -287,4 +287,19 @@ test('a file whose sizes differ can be hashed afterwards, unless it has changed'
   expect(await compute()).toBeNull();
   await wait(0);
   expect(phone.prompts.at(-1).failure).toEqual({ kind: 'fileChanged', name: 'a' });
+});
+
+test('a slow search for moved files takes in a copy that was deleted meanwhile', async () => {
+  storage.remove('usb/copy/a');
+  storage.file('usb/copy/A moved', 'one');
+  const first = await phone.ended(phone.compare(card, copy));
+  during('sd/card/a', 6000, () => storage.remove('usb/copy/A moved'));
+  expect((await phone.ended(phone.act(app.findMovedFiles(first)))).notices[0].noCopy).toBe(1);
+});
+
+test('a clock that is set back does not make borrowed hashes a job’s own', async () => {
+  const first = await phone.ended(phone.compare(card, copy));
+  later(-30 * DAY);
+  flipBit('usb/copy/a');
+  expect(await headline(phone.act(app.ignoreSystemFiles(first)))).toBe('1 difference');
 });

@@ -1,21 +1,16 @@
 import { BATCH_SIZE } from '../core/limits';
 import { isEmptyFile } from '../search/contentFilter';
 import { Counter } from '../util/counter';
-import { differingStarts, nameOf } from '../util/paths';
+import { differingStarts, nameOf, parentOf } from '../util/paths';
 import { yieldToUi } from '../util/yieldToUi';
 
 export interface PathHash {
   path: string;
-  hash: string;
+  /** Null for a new file that could not be read. */
+  hash: string | null;
   /** The file on the other list that this one moved to or from. */
   partner?: PathHash;
 }
-
-/** Among more namesakes than this, one that moved is not looked for. */
-const MAX_NAMESAKES = 1000;
-
-const moveKey = (from: PathHash, to: PathHash) =>
-  Object.values(differingStarts(from.path, to.path)).join('\0');
 
 async function eachSingle(files: PathHash[], visit: (file: PathHash) => void): Promise<void> {
   for (let at = 0; at < files.length; at++) {
@@ -24,8 +19,8 @@ async function eachSingle(files: PathHash[], visit: (file: PathHash) => void): P
   }
 }
 
-async function singlesBy(files: PathHash[], keyOf: (file: PathHash) => string) {
-  const groups = new Map<string, PathHash[]>();
+async function singlesBy<Key>(files: PathHash[], keyOf: (file: PathHash) => Key) {
+  const groups = new Map<Key, PathHash[]>();
   await eachSingle(files, file => {
     const key = keyOf(file);
     if (groups.get(key)?.push(file) === undefined) groups.set(key, [file]);
@@ -33,58 +28,99 @@ async function singlesBy(files: PathHash[], keyOf: (file: PathHash) => string) {
   return groups;
 }
 
-/**
- * Gives each gone file and each new one that are the same file a `partner`, the surest pairs first.
- * Partners with different hashes moved with their folder, as other files of it show.
- */
-export async function pairMoves(gone: PathHash[], added: PathHash[]): Promise<void> {
-  if (gone.length === 0 || added.length === 0) return;
-  const folderMoves = new Set<string>();
-  function pair(from: PathHash | undefined, to: PathHash) {
+const hasContent = ({ hash }: PathHash) => hash !== null && !isEmptyFile(null, hash);
+
+/** Gives each gone file and each new one that are the same file a `partner`, the surest pairs first. */
+export class Moves {
+  /** By the folder that files are known to have moved to: the folders that they came from. */
+  private readonly origins = new Map<string, Set<string>>();
+  private readonly goneHashes = new Set<string | null>();
+
+  constructor(
+    private readonly gone: PathHash[],
+    private readonly added: PathHash[]
+  ) {}
+
+  /** Partners with different hashes moved with their folder, as other files of it show. */
+  async pairAll(): Promise<void> {
+    if (this.gone.length === 0 || this.added.length === 0) return;
+    await this.pairUnique();
+    await this.pairWithFolders();
+    await this.pairEqual(
+      ({ hash, path }) => `${hash}/${nameOf(path)}`,
+      () => true
+    );
+    await this.pairWithFolders();
+    await this.pairEqual(({ hash }) => hash, hasContent);
+  }
+
+  /** The gone and new files that are left over and share their name with no third. */
+  async leftoverNamesakes(): Promise<[PathHash, PathHash][]> {
+    const [gone, added] = await Promise.all(
+      [this.gone, this.added].map(files => singlesBy(files, ({ path }) => nameOf(path)))
+    );
+    return [...gone].flatMap(([name, [from, ...others]]) => {
+      const [to, ...more] = added.get(name) ?? [];
+      return to && others.length + more.length === 0 ? [[from, to] as [PathHash, PathHash]] : [];
+    });
+  }
+
+  pair(from: PathHash | undefined, to: PathHash): void {
     if (!from) return;
     [from.partner, to.partner] = [to, from];
-    if (nameOf(from.path) === nameOf(to.path) && !isEmptyFile(null, to.hash))
-      folderMoves.add(moveKey(from, to));
+    if (nameOf(from.path) !== nameOf(to.path) || !hasContent(to)) return;
+    const { left, right } = differingStarts(from.path, to.path);
+    this.origins.set(right, (this.origins.get(right) ?? new Set<string>()).add(left));
   }
 
-  async function pairEqual(keyOf: (file: PathHash) => string, pairsEmpty: boolean) {
-    const groups = await singlesBy(gone, keyOf);
-    groups.forEach(group => group.reverse());
-    await eachSingle(
-      added,
-      to => (pairsEmpty || !isEmptyFile(null, to.hash)) && pair(groups.get(keyOf(to))?.pop(), to)
-    );
+  /** Those that kept their name, and have a content that no other has. */
+  private async pairUnique(): Promise<void> {
+    const gone = await singlesBy(this.gone, ({ hash }) => hash);
+    const added = new Counter<string | null>();
+    await eachSingle(this.added, ({ hash }) => gone.has(hash) && added.add(hash));
+    await eachSingle(this.added, to => {
+      const equals = gone.get(to.hash);
+      if (
+        equals?.length === 1 &&
+        added.count(to.hash) === 1 &&
+        nameOf(equals[0].path) === nameOf(to.path)
+      )
+        this.pair(equals[0], to);
+      else if (equals && hasContent(to)) this.goneHashes.add(to.hash);
+    });
   }
 
-  const goneByHash = await singlesBy(gone, ({ hash }) => hash);
-  const addedHashes = new Counter<string>();
-  await eachSingle(added, ({ hash }) => goneByHash.has(hash) && addedHashes.add(hash));
-  await eachSingle(added, to => {
-    const equals = goneByHash.get(to.hash);
-    if (
-      equals?.length === 1 &&
-      addedHashes.count(to.hash) === 1 &&
-      nameOf(equals[0].path) === nameOf(to.path)
-    )
-      pair(equals[0], to);
-  });
-
-  async function pairWithFolders() {
-    const byName = await singlesBy(gone, ({ path }) => nameOf(path));
-    await eachSingle(added, to => {
-      const namesakes = byName.get(nameOf(to.path)) ?? [];
-      if (namesakes.length > MAX_NAMESAKES) return;
-      const moved = namesakes.filter(from => !from.partner && folderMoves.has(moveKey(from, to)));
-      const isKnownContent = goneByHash.has(to.hash) && !isEmptyFile(null, to.hash);
-      pair(
-        moved.find(({ hash }) => hash === to.hash) ?? (isKnownContent ? undefined : moved[0]),
+  private async pairWithFolders(): Promise<void> {
+    const byPath = await singlesBy(this.gone, ({ path }) => path);
+    if (byPath.size === 0) return;
+    await eachSingle(this.added, to => {
+      const moved = this.oldPathsOf(to.path)
+        .flatMap(path => byPath.get(path) ?? [])
+        .filter(from => !from.partner);
+      this.pair(
+        moved.find(({ hash }) => hash === to.hash) ??
+          (this.goneHashes.has(to.hash) ? undefined : moved[0]),
         to
       );
     });
   }
 
-  await pairWithFolders();
-  await pairEqual(({ hash, path }) => hash + nameOf(path), true);
-  await pairWithFolders();
-  await pairEqual(({ hash }) => hash, false);
+  private oldPathsOf(path: string): string[] {
+    const paths = [];
+    for (let folder = path; folder !== '';) {
+      folder = parentOf(folder);
+      for (const origin of this.origins.get(folder) ?? [])
+        paths.push(origin + path.slice(folder.length));
+    }
+    return paths;
+  }
+
+  private async pairEqual(
+    keyOf: (file: PathHash) => string | null,
+    mayPair: (file: PathHash) => boolean
+  ): Promise<void> {
+    const groups = await singlesBy(this.gone, keyOf);
+    groups.forEach(group => group.reverse());
+    await eachSingle(this.added, to => mayPair(to) && this.pair(groups.get(keyOf(to))?.pop(), to));
+  }
 }

@@ -2,44 +2,71 @@ import type { Acceptance, Change, Filters, Result } from '@/types';
 import { PathList } from '../core/pathList';
 import type { FinishedLog } from '../review/finishedLog';
 import { isFilteredOut } from '../sides/filters';
-import { truncatePath } from '../util/paths';
+import { parentOf, truncatePath } from '../util/paths';
 import { ChangeTally } from './accept';
-import { pairMoves, type PathHash } from './moves';
+import { Moves, type PathHash } from './moves';
 
-function moveOf({ hash, partner }: PathHash, isNew: boolean): Change {
-  if (!partner) return { kind: isNew ? 'added' : 'deleted' };
+function moveOf({ hash, partner }: PathHash, isNew: boolean): Change | undefined {
+  if (!partner) return hash === null ? undefined : { kind: isNew ? 'added' : 'deleted' };
   const path = truncatePath(partner.path);
   if (hash === partner.hash) return { kind: isNew ? 'renamed' : 'movedAway', path };
-  return { kind: isNew ? 'suspect' : 'movedAway', path, oldHash: isNew ? partner.hash : hash };
+  return {
+    kind: isNew ? 'suspect' : 'movedAway',
+    path,
+    oldHash: (isNew ? partner.hash : hash) ?? undefined
+  };
 }
 
-/** Gives each result that is no match its `change`. `edited` are the differing paths that are no suspects. */
+/** A folder that holds one file has no other to show that it was renamed. */
+async function pairLoneFiles(
+  moves: Moves,
+  namesakes: [PathHash, PathHash][],
+  log: FinishedLog
+): Promise<void> {
+  const sizes = new Map(namesakes.flat().map(({ path }) => [parentOf(path), 0]));
+  if (sizes.size === 0) return;
+  await log.each(({ path }) => {
+    const size = sizes.get(parentOf(path));
+    if (size !== undefined) sizes.set(parentOf(path), size + 1);
+  });
+  for (const files of namesakes)
+    if (files.every(({ path }) => sizes.get(parentOf(path)) === 1)) moves.pair(...files);
+}
+
+/**
+ * Gives each result that is no match its `change`. `edited` are the differing paths that are no
+ * suspects. `namesakes` counts the gone files that came back under their name with other content.
+ */
 export async function sortChanges(
   log: FinishedLog,
   edited: Set<string>,
   acceptance: Acceptance,
   filters: Filters
 ) {
-  const gone: PathHash[] = [];
-  const added: PathHash[] = [];
-  await log.eachOneSided(
-    ({ path, leftHash, rightHash }) =>
-      isFilteredOut(path, filters) ||
-      (rightHash ? gone : added).push({ path, hash: rightHash ?? leftHash ?? '' })
-  );
-  await pairMoves(gone, added);
+  function listOf({ path, status, rightHash }: Result): 'gone' | 'added' | null {
+    if (status === 'match' || isFilteredOut(path, filters)) return null;
+    return status === 'rightOnly'
+      ? 'gone'
+      : rightHash === null && !path.endsWith('/')
+        ? 'added'
+        : null;
+  }
 
-  const [nextGone, nextAdded] = [gone, added].map(files => files.values());
-  function changeOf({ path, status }: Result): Change | undefined {
-    if (isFilteredOut(path, filters)) return undefined;
-    if (status === 'differ') return { kind: edited.has(path) ? 'edited' : 'suspect' };
-    const file =
-      status === 'leftOnly'
-        ? nextAdded.next().value
-        : status === 'rightOnly'
-          ? nextGone.next().value
-          : undefined;
-    return file && moveOf(file, status === 'leftOnly');
+  const files: Record<'gone' | 'added', PathHash[]> = { gone: [], added: [] };
+  await log.eachUnmatched(result => {
+    const list = listOf(result);
+    if (list) files[list].push({ path: result.path, hash: result.rightHash ?? result.leftHash });
+  });
+  const moves = new Moves(files.gone, files.added);
+  await moves.pairAll();
+  const namesakes = await moves.leftoverNamesakes();
+  await pairLoneFiles(moves, namesakes, log);
+
+  const next = { gone: 0, added: 0 };
+  function changeOf(result: Result): Change | undefined {
+    if (result.status === 'differ') return { kind: edited.has(result.path) ? 'edited' : 'suspect' };
+    const list = listOf(result);
+    return list ? moveOf(files[list][next[list]++], list === 'added') : undefined;
   }
 
   const tally = new ChangeTally(acceptance);
@@ -51,5 +78,5 @@ export async function sortChanges(
       return tally.settle(result, page, change);
     })
   );
-  return { changes: tally.changes, suspects: suspects.summary };
+  return { changes: tally.changes, suspects: suspects.summary, namesakes: namesakes.length };
 }

@@ -7,3 +7,11 @@ export function timesAlike(a: number | null, b: number | null): boolean {
 }
 
 export const sameStamp = (a: Stamp, b: Stamp) => a.size === b.size && a.modified === b.modified;
+
+/** Whether a hash may outlive its attempt: the file's size and time are known, and as they were. */
+export const isUnchanged = (now: Stamp, then: Stamp) =>
+  now.size !== null && now.modified !== null && sameStamp(now, then);
+
+/** Whether a second look within one attempt shows no change. `then` has the size that was read. */
+export const looksUnchanged = (now: Stamp, then: Stamp) =>
+  now.modified === then.modified && (now.size ?? then.size) === then.size;

@@ -72,6 +72,7 @@ export const progressOf = (job: Job): Progress => ({
 export const borrowingFrom = (other: Job) => ({
   earlierLogs: [other.log],
   hashesFrom: other.hashesFrom ?? other.createdAt,
+  hashesUntil: Math.max(0, ...Object.values(other.readings).map(({ last }) => last)),
   readings: other.readings,
   hostNotices: other.hostNotices
 });

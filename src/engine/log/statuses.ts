@@ -1,4 +1,5 @@
 import type { Counts, Result, SideName, Status } from '@/types';
+import type { Stamp } from '../core/ports';
 
 export const SIDES: SideName[] = ['left', 'right'];
 
@@ -18,3 +19,8 @@ export function writtenHash({ leftHash, rightHash, change }: Result): string | n
   if (!change) return rightHash ?? leftHash;
   return change.accepted ? leftHash : (rightHash ?? change.oldHash ?? null);
 }
+
+export const stampOf = (result: Result, side: SideName): Stamp =>
+  side === 'left'
+    ? { size: result.leftSize, modified: result.leftModified }
+    : { size: result.rightSize, modified: result.rightModified };

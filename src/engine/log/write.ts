@@ -24,7 +24,7 @@ export class LogWriter {
   /** Returns the number of the page that the result went to. */
   append(result: Result): number {
     this.tailCharacters += result.path.length;
-    const full = this.tail.length === PAGE_SIZE || this.tailCharacters > PAGE_PATH_CHARACTERS;
+    const full = this.tail.length === this.pageSize || this.tailCharacters > PAGE_PATH_CHARACTERS;
     if (full && this.tail.length > 0) {
       this.replace(this.fullPages++, this.tail);
       this.tail = [];

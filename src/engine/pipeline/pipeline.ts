@@ -39,7 +39,15 @@ export interface Setup<Kind extends Job> {
 }
 
 export interface Steps<Kind extends Job> extends Pick<JobKind<Kind>, 'grade'> {
-  prepare(job: Kind, host: Host, control: JobControl): Promise<Setup<Kind>>;
+  /** `amend` changes the job for good, whether or not it completes, and returns it. */
+  prepare(
+    job: Kind,
+    host: Host,
+    control: JobControl,
+    amend: (changes: Partial<Kind>) => Kind
+  ): Promise<Setup<Kind>>;
+  /** Whether a job that is not clean still says something on which a user would delete files. */
+  vouches?(job: Kind): boolean;
 }
 
 type State =
@@ -53,6 +61,7 @@ type State =
  */
 export class Pipeline<Kind extends Job> implements Work {
   private state: State = { phase: 'preparing' };
+  private amendments: Partial<Kind> = {};
   private companion: Companion | undefined;
 
   constructor(
@@ -84,6 +93,16 @@ export class Pipeline<Kind extends Job> implements Work {
   }
 
   snapshot(): Snapshot {
+    const snapshot = this.phaseSnapshot();
+    return { ...snapshot, progress: { ...snapshot.progress, ...this.amendments } };
+  }
+
+  private readonly amend = (changes: Partial<Kind>): Kind => {
+    this.amendments = { ...this.amendments, ...changes };
+    return (this.job = { ...this.job, ...changes });
+  };
+
+  private phaseSnapshot(): Snapshot {
     const { state } = this;
     const before = progressOf(this.job);
     if (state.phase === 'preparing') return snapshotBeforeWork(this.job);
@@ -116,7 +135,7 @@ export class Pipeline<Kind extends Job> implements Work {
     this.state = { phase: 'preparing' };
     control.finishing = false;
     const { sides, plan, companion, review } = await control.unlessCancelled(
-      this.steps.prepare(job, host, control)
+      this.steps.prepare(job, host, control, this.amend)
     );
     const manifests = manifestFactsOf(sides, host, control);
 
@@ -147,10 +166,8 @@ export class Pipeline<Kind extends Job> implements Work {
   /** A verdict is about the folders as they are when it is given. Resolves with whether they changed. */
   private async relist(pass: Pass, progress: Snapshot['progress'], ms: number): Promise<boolean> {
     const { job, steps, host, control } = this;
-    if (
-      ms <= RELIST_AFTER_MS ||
-      steps.grade({ ...job, ...progress, state: 'completed' }) !== 'clean'
-    )
+    const ended = { ...job, ...progress, state: 'completed' };
+    if (ms <= RELIST_AFTER_MS || (steps.grade(ended) !== 'clean' && !steps.vouches?.(ended)))
       return false;
     this.state = { phase: 'relisting', pass };
     const changes = [

@@ -1,8 +1,9 @@
 import type { LogRef, SideName } from '@/types';
 import type { JobControl } from '../core/control';
 import type { PageStore } from '../core/ports';
+import { looksUnchanged } from '../files/times';
 import { LogCursor } from '../log/cursor';
-import { SIDES } from '../log/statuses';
+import { SIDES, stampOf } from '../log/statuses';
 import type { Entries, Entry } from '../sides/entry';
 import type { Sides } from '../sides/open';
 
@@ -26,12 +27,10 @@ export async function listingDiffers(
   for await (const batch of listing) {
     const entries = batch.filter(entry => !entry.leftOut);
     const results = await logged.cursor.find(entries);
-    const differs = ({ size, modified, cause }: Entry, at: number) => {
+    const differs = (entry: Entry, at: number) => {
       const result = results[at];
-      if (!result || (cause && result.status !== 'error')) return true;
-      return (
-        modified !== result[`${side}Modified`] || (size !== null && size !== result[`${side}Size`])
-      );
+      if (!result || (entry.cause && result.status !== 'error')) return true;
+      return !looksUnchanged(entry, stampOf(result, side));
     };
     if (entries.some(differs)) return true;
     count += entries.length;

@@ -1,9 +1,10 @@
-import type { Job, LogRef, Result } from '@/types';
+import type { Job, LogRef, Result, SideName } from '@/types';
 import type { PageStore } from '../core/ports';
+import { isUnchanged } from '../files/times';
 import { isRecent } from '../job/readings';
 import { readPage } from '../log/read';
 import { splitLogId } from '../log/ref';
-import { SIDES } from '../log/statuses';
+import { SIDES, stampOf } from '../log/statuses';
 import type { Entry } from '../sides/entry';
 import type { Pair } from '../sides/merge';
 import type { Sides } from '../sides/open';
@@ -79,18 +80,18 @@ export class ReusableHashes {
   }
 
   private reuse(pair: Pair, old: Result, now: number): void {
-    const { createdAt, hashesFrom } = this.job;
+    const { createdAt, hashesFrom, hashesUntil = 0 } = this.job;
     const { left, right } = pair;
     const readAt = old.readAt ?? hashesFrom ?? createdAt;
-    const borrowed = hashesFrom !== null && readAt < createdAt;
+    const borrowed = hashesFrom !== null && (readAt < createdAt || readAt <= hashesUntil);
     if (borrowed && !isRecent(readAt, now) && !this.plan.acceptsOld?.(old, pair)) return;
     if (!this.sides.left.root && !this.sides.right.root) return;
     let used = false;
-    if (old.leftHash !== null && isUnchanged(left, old.leftSize, old.leftModified)) {
+    if (old.leftHash !== null && isAsLogged(left, old, 'left')) {
       Object.assign(left, { hash: old.leftHash, readAt, head: old.head });
       used = true;
     }
-    if (old.rightHash !== null && isUnchanged(right, old.rightSize, old.rightModified)) {
+    if (old.rightHash !== null && isAsLogged(right, old, 'right')) {
       Object.assign(right, { hash: old.rightHash, readAt });
       used = true;
     }
@@ -114,18 +115,8 @@ export class ReusableHashes {
   }
 }
 
-const isUnchanged = (
-  entry: Entry | null,
-  size: number | null,
-  modified: number | null
-): entry is Entry =>
-  entry !== null &&
-  entry.uri !== null &&
-  !entry.cause &&
-  size !== null &&
-  modified !== null &&
-  entry.size === size &&
-  entry.modified === modified;
+const isAsLogged = (entry: Entry | null, old: Result, side: SideName): entry is Entry =>
+  entry !== null && entry.uri !== null && !entry.cause && isUnchanged(entry, stampOf(old, side));
 
 /** A snapshot lists a file as it once was, so only the file itself can show that it is unchanged. */
 async function prove(entry: Entry | null, root: Root): Promise<void> {

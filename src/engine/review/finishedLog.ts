@@ -39,6 +39,11 @@ export class FinishedLog {
       (await this.read(page)).filter(isOneSided).forEach(visit);
   }
 
+  async eachUnmatched(visit: (result: Result) => void): Promise<void> {
+    for (const page of this.marked.unmatched)
+      (await this.read(page)).filter(({ status }) => status !== 'match').forEach(visit);
+  }
+
   annotateOneSided(noteFor: (result: Result) => Note | null): Promise<void> {
     const annotate = (result: Result) => {
       const note = isOneSided(result) ? noteFor(result) : null;

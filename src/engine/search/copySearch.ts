@@ -3,7 +3,7 @@ import { allSettled } from '../core/allSettled';
 import { Stopped, type JobControl } from '../core/control';
 import { BATCH_SIZE } from '../core/limits';
 import { CHUNK_BYTES, type Hasher } from '../core/ports';
-import { sameStamp } from '../files/times';
+import { isUnchanged } from '../files/times';
 import { workOf } from '../hashing/tuner';
 import type { Entry, Source } from '../sides/entry';
 import type { Root } from '../sides/root';
@@ -75,7 +75,7 @@ export class CopySearch {
   }
 
   reasonFor(path: string): MissingReason {
-    return this.namesakes.get(nameOf(path)) ?? 'absent';
+    return this.namesakes.get(nameOf(path)) ?? (this.unreadable > 0 ? 'partlyUnread' : 'absent');
   }
 
   async run(originalsRead: Promise<void>): Promise<void> {
@@ -99,8 +99,12 @@ export class CopySearch {
     let unsure: FileEntry[] = [];
     try {
       for await (const entries of this.folder.source.entries()) {
-        for (const entry of entries)
-          if (this.notice(entry) && !this.guessUnread(entry)) unsure.push(entry);
+        for (const entry of entries) {
+          if (!this.survey(entry)) continue;
+          const likely = this.isLikely(entry);
+          if (likely === 'needsHead') unsure.push(entry);
+          else this.readOrPostpone(entry, likely);
+        }
         if (unsure.length < BATCH_SIZE && this.reader.currentPath) continue;
         await Promise.all(unsure.map(file => this.guessByHead(file)));
         unsure = [];
@@ -114,37 +118,32 @@ export class CopySearch {
   }
 
   /** Takes note of an entry, and says whether it could be a copy. */
-  private notice(entry: Entry): entry is FileEntry {
+  private survey(entry: Entry): entry is FileEntry {
     if (entry.leftOut) return false;
     const { originals, namesakes } = this;
     const name = nameOf(entry.path);
-    if (entry.cause && entry.cause !== 'special') this.fail(entry, 'unreadable');
+    if (entry.cause && entry.cause !== 'special') this.ruleOut(entry, 'unreadable');
     else if (!entry.cause && originals.names.has(name) && !namesakes.has(name))
       namesakes.set(name, 'otherContent');
     return isFile(entry) && originals.filter.mayHold(entry);
   }
 
-  /** Reads or postpones a file from its listing alone. False if that takes its head. */
-  private guessUnread(file: FileEntry): boolean {
+  /** From its listing alone. A yes uses up one of the guesses that its name or size allows. */
+  private isLikely(file: FileEntry): boolean | 'needsHead' {
     const { originals } = this;
     const { size, path } = file;
-    const sameSize = size === null ? [] : originals.ofSize(size);
-    const hasHeads = sameSize.length > 0 && (sameSize[0].head || originals.folder?.reader);
-    if (this.recall(file)) return this.guess(file, true);
-    if (sameSize.length === 1 && !sameSize[0].head && this.takeGuess(size, 1))
-      return this.guess(file, true);
-    if (hasHeads && this.sizesKnown) return false;
+    if (this.recall(file)) return true;
+    const [first, second] = size === null ? [] : originals.ofSize(size);
+    if (first && !second && !first.head && this.takeGuess(size, 1)) return true;
+    if (first && (first.head || originals.folder?.reader) && this.sizesKnown) return 'needsHead';
     const keys = [size, null].map(known => nameKey(known, nameOf(path)));
-    return this.guess(
-      file,
-      keys.some(key => this.takeGuess(key, originals.namesakes.count(key)))
-    );
+    return keys.some(key => this.takeGuess(key, originals.namesakes.count(key)));
   }
 
   private async guessByHead(file: FileEntry): Promise<void> {
     const [filter] = await Promise.all([this.originals.headFilter(file.size), this.readHead(file)]);
     if (file.head && filter.mayHold(file))
-      this.guess(file, this.takeGuess(file.head, filter.heads.count(file.head)));
+      this.readOrPostpone(file, this.takeGuess(file.head, filter.heads.count(file.head)));
   }
 
   private takeGuess(key: string | number | null, allowed: number): boolean {
@@ -153,7 +152,7 @@ export class CopySearch {
     return true;
   }
 
-  private guess(file: FileEntry, likely: boolean): true {
+  private readOrPostpone(file: FileEntry, likely: boolean): void {
     if (likely) {
       this.guessedPaths.add(file.path);
       const reading = this.readWhole(file);
@@ -163,7 +162,6 @@ export class CopySearch {
     } else if (this.postponed && this.postponed.push(file) > MAX_POSTPONED) {
       this.postponed = null;
     }
-    return true;
   }
 
   private async secondRound(): Promise<void> {
@@ -203,14 +201,14 @@ export class CopySearch {
 
   private async readHead(file: FileEntry): Promise<void> {
     await this.reader.readHead(file);
-    if (file.cause) this.fail(file, 'unreadable');
+    if (file.cause) this.ruleOut(file, 'unreadable');
   }
 
   private async readWhole(file: FileEntry): Promise<void> {
     const { originals, reader } = this;
     const { root } = this.folder;
     const objection = await this.folder.locations.objectionTo(file);
-    if (objection) return this.fail(file, objection);
+    if (objection) return this.ruleOut(file, objection);
     const known = this.recall(file);
     if (known && (root.ref.pickedAt === undefined || (await root.stillHas(file.uri, file)))) {
       const { hash, ...copy } = known;
@@ -219,15 +217,14 @@ export class CopySearch {
     for (const algorithm of originals.algorithms) {
       const fromDrive = await reader.readWhole(file, algorithm);
       const { path, size, modified, hash, readAt = 0 } = file;
-      if (file.cause || !hash) return this.fail(file, 'unreadable');
+      if (file.cause || !hash) return this.ruleOut(file, 'unreadable');
       this.record(hash, { path, size, modified, readAt, fromDrive });
     }
   }
 
-  /** As everywhere, a hash outlives an attempt only if its file's size and time are known and unchanged. */
   private recall(file: FileEntry): KnownCopy | undefined {
     const known = this.folder.remembered.get(file.path);
-    return known && file.modified !== null && sameStamp(known, file) ? known : undefined;
+    return known && isUnchanged(file, known) ? known : undefined;
   }
 
   private record(hash: string, copy: Copy): void {
@@ -242,7 +239,7 @@ export class CopySearch {
     this.onFound(hash);
   }
 
-  private fail({ path }: Entry, reason: MissingReason): void {
+  private ruleOut({ path }: Entry, reason: MissingReason): void {
     if (reason === 'unreadable') this.unreadable++;
     if (this.originals.names.has(nameOf(path))) this.namesakes.set(nameOf(path), reason);
   }

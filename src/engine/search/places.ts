@@ -30,3 +30,8 @@ export const fileId = ({ storage, ref }: Root, uri: string): Promise<string | un
     ({ id }) => id,
     async (error: unknown) => Promise.reject(await toJobError(error, storage, ref, 'unreadable'))
   );
+
+const TRASH = /(^|\/)(\.Trash[^/]*\/|\.trashed-|\$RECYCLE\.BIN\/)/i;
+
+/** A copy there does not count. */
+export const isInTrash = (path: string) => TRASH.test(path);

@@ -2,7 +2,7 @@ import type { Cause, HashAlgorithm, Notice, Stamp } from '@/types';
 
 /**
  * `own`: the job's own manifest, found inside the folder. `manifest`: a copy of that, or an older
- * one. `outside`: a file that the manifest does not speak for. The last two yield to a manifest
+ * one. `outside`: what the manifest does not speak for, or a search skips. The last two yield to a manifest
  * that lists the file.
  */
 export type LeftOut = 'hidden' | 'system' | 'own' | 'manifest' | 'outside';

@@ -7,6 +7,7 @@ import { BLOCK_SIZE, byKey, cursorOver, mergeBlocks, type Cursor } from '../util
 import { yieldToUi } from '../util/yieldToUi';
 import { newEntry, type Entry } from './entry';
 import { applyFilters } from './filters';
+import { mayBeOlderManifest } from './olderManifests';
 import type { OwnManifests } from './ownManifests';
 import type { Root } from './root';
 
@@ -76,9 +77,9 @@ class Listing {
       if (namesake) namesake.cause = entry.cause = 'duplicateName';
       this.byName.set(name, entry);
       applyFilters(entry, filters);
-      if (skips?.(entry.path)) entry.leftOut = 'system';
+      if (skips?.(entry.path)) entry.leftOut = 'outside';
       if (entry.cause || child.kind !== 'file') return entry;
-      if (own.suspects(child, entry.path)) this.ownCandidates.push([entry, child]);
+      if (own.isCandidate(child, entry.path)) this.ownCandidates.push([entry, child]);
       if (own.isOutside(entry.path)) entry.leftOut ??= 'outside';
       return entry;
     });
@@ -103,12 +104,19 @@ export async function listFolder(
   for (const [entry, child] of listing.ownCandidates) {
     if (entry.cause) continue;
     try {
-      const leftOut = await own.judge(child, entry.path);
+      const leftOut = await own.judge(child);
       if (leftOut === 'own' || !entry.leftOut) entry.leftOut = leftOut;
     } catch (error) {
       if (error instanceof Stopped) throw error;
       entry.cause = faultOf(error);
     }
+  }
+  if (folder.path === '') {
+    const unsettled = listing.ownCandidates.filter(
+      ([entry]) => !entry.cause && !entry.leftOut && mayBeOlderManifest(entry.path)
+    );
+    const older = await own.older(unsettled.map(([, child]) => child));
+    for (const [entry, child] of unsettled) if (older.has(child.name)) entry.leftOut = 'manifest';
   }
   return mergeBlocks(listing.blocks);
 }

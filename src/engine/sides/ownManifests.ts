@@ -1,15 +1,10 @@
 import type { FileRef, Stamp } from '@/types';
-import { EMPTY_HASHES } from '../core/algorithms';
 import type { JobControl } from '../core/control';
-import { JobError } from '../core/errors';
-import type { Child, Reader, Storage } from '../core/ports';
+import type { Child, Storage } from '../core/ports';
 import { haveSameBytes, isSameFile } from '../files/compare';
 import { extensionOf } from '../util/paths';
 import type { LeftOut, Source } from './entry';
-import { NO_FILTERS } from './filters';
-import { manifestSource } from './manifestSource';
-
-const SAMPLE_BYTES = 32 * 1024;
+import { mayBeOlderManifest, olderManifests } from './olderManifests';
 
 type KnownFile = FileRef & Partial<Stamp>;
 
@@ -26,6 +21,7 @@ const mayBe = (child: Child, file: KnownFile) =>
 /** Tells a job's own manifests from the files of the folder that they lie in. */
 export class OwnManifests {
   private readonly judged = new Map<string, Promise<LeftOut | null>>();
+  private olderNames: Promise<Set<string>> | undefined;
 
   private constructor(
     private readonly storage: Storage,
@@ -58,18 +54,28 @@ export class OwnManifests {
     return this.listed?.source.ignores?.(path) ?? false;
   }
 
-  /** A quick test, which `judge` settles. */
-  suspects(child: Child, path: string): boolean {
+  /** A quick test, which `judge` and `older` settle. */
+  isCandidate(child: Child, path: string): boolean {
     const { outputs, listed } = this;
     for (const output of outputs) if (mayBe(child, output)) return true;
-    return listed !== null && (mayBe(child, listed) || this.mayBeCopy(child) || mayBeOlder(path));
+    return (
+      listed !== null && (mayBe(child, listed) || this.mayBeCopy(child) || mayBeOlderManifest(path))
+    );
   }
 
-  judge(child: Child, path: string): Promise<LeftOut | null> {
+  judge(child: Child): Promise<LeftOut | null> {
     const key = [child.uri, child.size, child.modified].join();
-    const verdict = this.judged.get(key) ?? this.identify(child, path);
+    const verdict = this.judged.get(key) ?? this.identify(child);
     this.judged.set(key, verdict);
     return verdict;
+  }
+
+  /** Settled on the first walk, since the manifest may have let go of its entries by the next. */
+  async older(files: Child[]): Promise<Set<string>> {
+    const { listed, storage, control } = this;
+    return listed
+      ? (this.olderNames ??= olderManifests(files, listed.source, storage, control))
+      : new Set();
   }
 
   private mayBeCopy({ name, size }: Child): boolean {
@@ -81,59 +87,13 @@ export class OwnManifests {
     );
   }
 
-  private async identify(child: Child, path: string): Promise<LeftOut | null> {
+  private async identify(child: Child): Promise<LeftOut | null> {
     const { storage, outputs, listed } = this;
     for (const output of outputs)
       if (mayBe(child, output) && (await isSameFile(storage, child.uri, output.uri))) return 'own';
     if (!listed) return null;
     if (mayBe(child, listed) && (await isSameFile(storage, child.uri, listed.uri))) return 'own';
     const resembles = this.mayBeCopy(child) || mayBe(child, listed);
-    if (resembles && (await haveSameBytes(storage, child.uri, listed.uri))) return 'manifest';
-    return mayBeOlder(path) && (await this.describesFolder(child, listed.source))
-      ? 'manifest'
-      : null;
-  }
-
-  /** Whether most of a file's first lines share a path or a hash with the folder's manifest. */
-  private async describesFolder({ uri, name }: Child, listed: Source): Promise<boolean> {
-    const rules = { side: 'left', prefix: '', filters: NO_FILTERS, isBase: false } as const;
-    const ref = { uri, displayName: name };
-    const start = await manifestSource(
-      startOnly(this.storage),
-      { ...rules, ref },
-      this.control
-    ).catch((error: unknown) => (error instanceof JobError ? null : Promise.reject(error)));
-    const sample = (await start?.entries().next())?.value;
-    if (!sample) return false;
-    const paths = new Set(sample.map(({ path }) => path));
-    const hashes = new Set(sample.map(({ hash }) => hash));
-    hashes.delete(EMPTY_HASHES['SHA-256']);
-    let shared = 0;
-    for await (const entries of listed.entries()) {
-      for (const { path, hash } of entries) if (hashes.delete(hash) || paths.has(path)) shared++;
-      if (shared * 2 >= sample.length) return true;
-      await this.control.proceed();
-    }
-    return false;
+    return resembles && (await haveSameBytes(storage, child.uri, listed.uri)) ? 'manifest' : null;
   }
 }
-
-const mayBeOlder = (path: string) => path.endsWith('.sha256') && !path.includes('/');
-
-/** An archive may keep a manifest for every month, and the start of each is enough to know it. */
-const startOnly = (storage: Storage): Storage =>
-  Object.assign(Object.create(storage) as Storage, {
-    async read(uri: string): Promise<Reader> {
-      const reader = await storage.read(uri);
-      let left = SAMPLE_BYTES;
-      return {
-        async next() {
-          const chunk = left > 0 ? ((await reader.next())?.subarray(0, left) ?? null) : null;
-          left -= chunk?.length ?? 0;
-          return chunk;
-        },
-        close: () => reader.close()
-      };
-    },
-    describe: (uri: string) => storage.describe(uri)
-  });

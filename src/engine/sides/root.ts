@@ -1,6 +1,7 @@
 import type { FileRef, Stamp } from '@/types';
 import type { Description, Storage } from '../core/ports';
 import { describePick, storageGone } from '../files/reach';
+import { looksUnchanged } from '../files/times';
 
 /** A picked folder, and where it was when the attempt began. */
 export class Root {
@@ -27,7 +28,7 @@ export class Root {
   /** Asks the drive whether a file is still there with this stamp. */
   stillHas(uri: string, stamp: Stamp): Promise<boolean> {
     return this.storage.describe(uri).then(
-      now => now.modified === stamp.modified && (now.size ?? stamp.size) === stamp.size,
+      now => looksUnchanged(now, stamp),
       () => false
     );
   }

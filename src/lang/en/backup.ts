@@ -39,6 +39,7 @@ export const backup = {
   empty: (n: number) => `${count(n, 'empty file was', 'empty files were')} not looked for.`,
   reason: {
     absent: (name: string) => `Not in ${name}`,
+    partlyUnread: (name: string) => `Not found in ${name}, part of which could not be read`,
     otherContent: (name: string) => `${name} has this name with other content`,
     unreadable: (name: string) => `${name} has this name, but it cannot be read`,
     otherDrive: (name: string) => `${name} has this name only on a drive that is mounted inside it`,
@@ -49,7 +50,7 @@ export const backup = {
 export const backupFindings: Findings<BackupNotice, BackupFailure> = {
   notice: {
     originalChanged: ({ dropped }) =>
-      'The original has changed since it was read, so this is a new check. The earlier one is still in Jobs.' +
+      'The original has changed since it was read, or gives no times that could tell, so this is a new check. The earlier one is still in Jobs.' +
       (dropped.length > 0 ? ` Out of reach, and to be added again: ${dropped.join(', ')}.` : ''),
     onOriginalDrive: ({ name }) =>
       `“${name}” is on the original’s drive, and would be formatted with it.`,

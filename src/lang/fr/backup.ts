@@ -39,6 +39,7 @@ export const backup: typeof english = {
     `${count(n, 'fichier vide n’a pas été cherché', 'fichiers vides n’ont pas été cherchés')}.`,
   reason: {
     absent: name => `Absent de ${name}`,
+    partlyUnread: name => `Introuvable dans ${name}, dont une partie est illisible`,
     otherContent: name => `${name} a ce nom avec un autre contenu`,
     unreadable: name => `${name} a ce nom, mais le fichier est illisible`,
     otherDrive: name => `${name} n’a ce nom que sur un autre disque, monté à l’intérieur`,
@@ -49,7 +50,7 @@ export const backup: typeof english = {
 export const backupFindings: Findings<BackupNotice, BackupFailure> = {
   notice: {
     originalChanged: ({ dropped }) =>
-      'L’original a changé depuis sa lecture, donc ceci est un nouveau contrôle. Le précédent reste dans Tâches.' +
+      'L’original a changé depuis sa lecture, ou n’a pas de dates qui permettent de le savoir, donc ceci est un nouveau contrôle. Le précédent reste dans Tâches.' +
       (dropped.length > 0
         ? ` Hors d’atteinte, à ajouter de nouveau\u00a0: ${dropped.join(', ')}.`
         : ''),

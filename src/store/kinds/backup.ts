@@ -4,7 +4,7 @@ import { fileNameFor } from '../actions/fileNames';
 import { pickOfKind } from '../actions/picks';
 import { ask, userAction } from '../actions/prompts';
 import { refreshFilePick, restorePicks } from '../actions/restorePicks';
-import { filtersFor, filtersOf, followUp } from '../actions/start';
+import { filtersFor, filtersOf } from '../actions/start';
 import { submitJob } from '../actions/submit';
 import type { AppThunk, Step } from '../actions/thunk';
 import { backupDraftChanged } from '../state/drafts';
@@ -143,7 +143,12 @@ export const addBackup = (job: BackupJob) =>
   });
 
 export const recheckBackup = (job: BackupJob, position: number) =>
-  userAction(dispatch => dispatch(followUp(dispatch(continuing(job, {}, position)), true)));
+  userAction(async dispatch => {
+    const restored = await dispatch(restorePicks(dispatch(continuing(job, {}, position)), true));
+    // What the user said of the drives was about the old pick.
+    const samePick = restored?.backups[position].uri === job.backups[position].uri;
+    return restored && dispatch(samePick ? submitJob(restored) : submitCheck(restored));
+  });
 
 export const canSaveManifest = ({ state, original, summary }: BackupJob) =>
   state === 'completed' && original.kind === 'folder' && !!summary?.original.files;

@@ -84,7 +84,11 @@ export async function rememberedCopies(
   pages: PageStore
 ): Promise<Map<string, KnownCopy>[]> {
   const remembered = job.backups.map(() => new Map<string, KnownCopy>());
-  const own = [job.log, ...job.earlierLogs].filter(log => splitLogId(log.id).jobId === job.id);
+  // Copies are logged by the position of their backup, which a restart may have changed.
+  const own = [job.log, ...job.earlierLogs].filter(log => {
+    const { jobId, attempt } = splitLogId(log.id);
+    return jobId === job.id && attempt > (job.restart?.afterLog ?? 0);
+  });
   for (const log of own.reverse()) {
     for (let page = 0; page < log.pages; page++) {
       for (const { leftHash: hash, copies } of (await readPage(pages, log, page)) ?? []) {

@@ -2,15 +2,14 @@ import type { Copy, FolderRef, Whereabouts } from '@/types';
 import type { JobControl } from '../../core/control';
 import { JobError } from '../../core/errors';
 import type { Host, Storage } from '../../core/ports';
-import { areNested, pathInside } from '../../search/places';
+import { looksUnchanged } from '../../files/times';
+import { areNested, isInTrash, pathInside } from '../../search/places';
 import type { Source } from '../../sides/entry';
 import { NO_FILTERS } from '../../sides/filters';
 import { OwnManifests } from '../../sides/ownManifests';
 import { Root } from '../../sides/root';
 import { folderSource } from '../../sides/walk';
 import { parentOf } from '../../util/paths';
-
-const TRASH = /(^|\/)(\.Trash[^/]*\/|\.trashed-|\$RECYCLE\.BIN\/)/i;
 
 export interface Backup {
   ref: FolderRef;
@@ -29,12 +28,12 @@ export async function openBackup(
   const root = await Root.open(storage, ref);
   const own = await OwnManifests.open(storage, control, [], null);
   const nested = pathInside(root.description, original);
-  const inTrash = TRASH.test(`${root.description.place ?? ref.displayName}/`);
+  const inTrash = isInTrash(`${root.description.place ?? ref.displayName}/`);
   const list = (skipsFolder?: (folder: string) => boolean) => {
     const skips = (path: string) =>
       inTrash ||
       path === nested ||
-      TRASH.test(path) ||
+      isInTrash(path) ||
       (path.endsWith('/') && skipsFolder?.(path) === true);
     return folderSource({ root, own, skips, filters: NO_FILTERS, side: 'right' }, control);
   };
@@ -86,10 +85,9 @@ export async function copiesChanged(
   }
   await backup.root.assertPresent();
   for await (const entries of backup.list(folder => !folders.has(folder)).entries()) {
-    for (const { path, size, modified, cause } of entries) {
-      const copy = unseen.get(path);
-      if (copy && !cause && modified === copy.modified && (size ?? copy.size) === copy.size)
-        unseen.delete(path);
+    for (const entry of entries) {
+      const copy = unseen.get(entry.path);
+      if (copy && !entry.cause && looksUnchanged(entry, copy)) unseen.delete(entry.path);
     }
     await control.proceed();
   }

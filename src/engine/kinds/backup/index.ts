@@ -1,15 +1,15 @@
-import type { BackupJob, Basis, Counts, Whereabouts } from '@/types';
+import type { BackupJob, Counts, Whereabouts } from '@/types';
 import type { JobControl } from '../../core/control';
 import { JobError } from '../../core/errors';
 import type { Host } from '../../core/ports';
-import { isReachable } from '../../files/reach';
 import type { JobKind, JobPick } from '../../job/kind';
 import { manifestOutput } from '../../output/manifestText';
-import { Pipeline, type Setup } from '../../pipeline/pipeline';
+import { Pipeline, type Setup, type Steps } from '../../pipeline/pipeline';
 import { NO_SIDE } from '../../sides/open';
+import { recallOriginal, restartOf } from './basis';
 import { CopyLog, keptCopies, rememberedCopies } from './copyLog';
 import { openBackup, refuseOverlaps } from './folders';
-import { listOriginal, recallOriginal } from './original';
+import { listOriginal, type Original } from './original';
 import { backupNotices, backupVerdictOf, MAX_BACKUPS } from './outcome';
 import { BackupSearches, searchIn, type BackupSearch } from './searches';
 import { summarise } from './summary';
@@ -17,39 +17,37 @@ import { summarise } from './summary';
 /** Each result names up to four more paths, and a page must stay small. */
 const RESULTS_PER_PAGE = 80;
 
-/** A job whose original has changed starts afresh, with those of the older backups that are in reach. */
-async function withoutBasis(job: BackupJob, basis: Basis, { storage }: Host) {
-  const inReach = await Promise.all(
-    job.backups.map((ref, at) => !basis.kept[at] || isReachable(storage, ref))
-  );
-  const dropped = job.backups.filter((_, at) => !inReach[at]).map(ref => ref.displayName);
-  return {
-    backups: job.backups.filter((_, at) => inReach[at]),
-    notice: { kind: 'originalChanged', dropped } as const
-  };
-}
-
-async function prepare(job: BackupJob, host: Host, control: JobControl): Promise<Setup<BackupJob>> {
+/** A change in the original is stored as soon as it is seen, since the card may be pulled the next moment. */
+const prepare: Steps<BackupJob>['prepare'] = async (job, host, control, amend) => {
   if (job.backups.length > MAX_BACKUPS) throw new JobError({ kind: 'tooManyBackups' });
-  const recalled = job.basis && (await recallOriginal(job, job.basis, host, control));
-  const restart = job.basis && !recalled ? await withoutBasis(job, job.basis, host) : null;
-  const basis = recalled ? job.basis : null;
-  const original = recalled ?? (await listOriginal(job, host, control));
+  const { basis } = job;
+  if (!basis) return setUp(job, await listOriginal(job, host, control), host, control);
+  const restart = async () => amend(await restartOf(job, basis, host));
+  const original = await recallOriginal(job, basis, host, control);
+  if (!original) return prepare(await restart(), host, control, amend);
+  const hasChanged = async () => (await original.hasChanged()) && restart().then(() => true);
+  return setUp(job, { ...original, hasChanged }, host, control);
+};
+
+async function setUp(
+  job: BackupJob,
+  original: Original,
+  host: Host,
+  control: JobControl
+): Promise<Setup<BackupJob>> {
+  const { basis } = job;
   const { files } = original;
   const name = job.original.ref.displayName;
   if (job.output && [...files.algorithms].some(algorithm => algorithm !== 'SHA-256'))
     throw new JobError({ kind: 'cannotSaveList', name });
 
-  const refs = restart?.backups ?? job.backups;
   const where: Whereabouts = files.folder?.root.description ?? basis?.readings.left ?? {};
-  // Copies are logged by the position of their backup, which a restart changes.
-  const remembered =
-    refs.length === job.backups.length ? await rememberedCopies(job, host.pages) : [];
+  const remembered = await rememberedCopies(job, host.pages);
   const log = new CopyLog();
   const takenDevices = new Set([where.device]);
   const searches: BackupSearch[] = [];
   const backups = await Promise.all(
-    refs.map(async (ref, at) => {
+    job.backups.map(async (ref, at) => {
       const kept = basis?.kept[at];
       if (kept) return { ref, copies: await keptCopies(basis, at, host.pages), facts: () => kept };
       const backup = await openBackup(ref, where, host, control);
@@ -93,8 +91,6 @@ async function prepare(job: BackupJob, host: Host, control: JobControl): Promise
         throw new JobError({ kind: 'nothingToHash', name });
       await log.finish(pass.log, control);
       const findings = {
-        backups: refs,
-        basis,
         summary: await summarise(
           log.pages,
           backups.map(({ facts }) => facts())
@@ -104,7 +100,7 @@ async function prepare(job: BackupJob, host: Host, control: JobControl): Promise
       };
       return {
         ...findings,
-        notices: [...(restart ? [restart.notice] : []), ...backupNotices({ ...job, ...findings })]
+        notices: backupNotices({ ...job, ...findings })
       };
     }
   };

@@ -1,15 +1,10 @@
-import type { BackupJob, Basis, Result } from '@/types';
+import type { BackupJob } from '@/types';
 import type { JobControl } from '../../core/control';
 import type { Host } from '../../core/ports';
-import { LogCursor } from '../../log/cursor';
-import { wholeLog } from '../../log/read';
-import { listingDiffers } from '../../pipeline/relist';
 import { FolderReader } from '../../search/folderReader';
 import { Originals } from '../../search/originals';
-import { newEntry, type Entries, type Entry, type Source } from '../../sides/entry';
-import { NO_SIDE, openFolder, openSide, type OpenSide } from '../../sides/open';
-import type { Root } from '../../sides/root';
-import { sortKey } from '../../util/paths';
+import type { Entries, Entry, Source } from '../../sides/entry';
+import { openSide, type OpenSide } from '../../sides/open';
 
 export interface Original {
   /** For the pass, which reads these very entries. */
@@ -19,7 +14,11 @@ export interface Original {
   hasChanged(): Promise<boolean>;
 }
 
-async function collect(batches: AsyncIterable<Entry[]>, files: Originals, control: JobControl) {
+export async function collectOriginals(
+  batches: AsyncIterable<Entry[]>,
+  files: Originals,
+  control: JobControl
+) {
   const listed: Entry[][] = [];
   for await (const entries of batches) {
     for (const entry of entries) files.add(entry);
@@ -31,7 +30,8 @@ async function collect(batches: AsyncIterable<Entry[]>, files: Originals, contro
   };
 }
 
-const outputsOf = ({ output, basis }: BackupJob) => (basis?.outputs ?? []).concat(output ?? []);
+export const outputsOf = ({ output, basis, restart }: BackupJob) =>
+  ((basis ?? restart)?.outputs ?? []).concat(output ?? []);
 
 /** Lists the original whole before anything is read, since the search needs all its sizes. */
 export async function listOriginal(
@@ -53,7 +53,7 @@ export async function listOriginal(
     root && { root, reader: new FolderReader(root, host.hasher, control) },
     control
   );
-  const entries = await collect(source.entries(), files, control);
+  const entries = await collectOriginals(source.entries(), files, control);
   source.release();
   const listed: Source = {
     ...source,
@@ -64,72 +64,4 @@ export async function listOriginal(
     release: () => {}
   };
   return { side: { ...side, source: listed }, files, hasChanged: async () => false };
-}
-
-const entryOf = (
-  { path, leftHash, leftSize, leftModified, note, readAt, head }: Result,
-  uri?: string
-): Entry => ({
-  ...newEntry(sortKey(path), path, leftHash),
-  uri: uri ?? null,
-  size: leftSize,
-  modified: leftModified,
-  cause: note?.kind === 'failed' ? note.cause : null,
-  readAt,
-  head
-});
-
-/** The original as an older job read it. Null if it is in reach and has changed since. */
-export async function recallOriginal(
-  job: BackupJob,
-  basis: Basis,
-  host: Host,
-  control: JobControl
-): Promise<Original | null> {
-  const { storage, pages } = host;
-  const { kind, ref } = job.original;
-  const results: Result[][] = [];
-  for await (const page of wholeLog(pages, basis.log)) results.push(page);
-  const count = results.reduce((sum, page) => sum + page.length, 0);
-  const uris = new Map<string, string | null>();
-  let root = null as Root | null;
-
-  async function hasChanged(): Promise<boolean> {
-    const now = await storage.describe(ref.uri).catch(() => null);
-    if (!now) return false;
-    if (kind === 'manifest') return now.modified !== basis.manifests.left?.modified;
-    const folder = await openFolder(
-      ref,
-      { side: 'left', filters: job, outputs: outputsOf(job) },
-      storage,
-      control
-    );
-    root = folder.root;
-    async function* noting(): Entries {
-      for await (const entries of folder.source.entries()) {
-        for (const { path, uri } of entries) uris.set(path, uri);
-        yield entries;
-      }
-    }
-    return listingDiffers(
-      noting(),
-      'left',
-      { cursor: new LogCursor(pages, basis.log), count },
-      control
-    );
-  }
-
-  if (await hasChanged()) return null;
-  const files = new Originals(root && { root, reader: null }, control);
-  async function* recalled(): Entries {
-    for (let page; (page = results.shift());)
-      yield page.map(result => entryOf(result, uris.get(result.path) ?? undefined));
-  }
-  const source = {
-    ...NO_SIDE.source,
-    size: count,
-    entries: await collect(recalled(), files, control),
-    notices: () => basis.notices
-  };
-  return { side: { root: null, source }, files, hasChanged };
 }

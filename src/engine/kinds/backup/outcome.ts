@@ -53,13 +53,18 @@ export function backupVerdictOf(job: BackupJob): BackupVerdict {
 /** The time of a completed job's oldest reading, if that was over an hour old when the job ended. */
 export function backedUpAsOf({ readings, summary, updatedAt }: BackupJob): number | null {
   const all = [readings.left, ...(summary?.backups.map(({ reading }) => reading) ?? [])];
-  const oldest = Math.min(updatedAt, ...all.map(reading => reading?.first ?? Infinity));
-  return isRecent(oldest, updatedAt) ? null : oldest;
+  const old = all.flatMap(reading =>
+    reading && !isRecent(reading.first, updatedAt) ? reading.first : []
+  );
+  return old.length > 0 ? Math.min(...old) : null;
 }
 
 export function backupNotices(job: BackupJob): Notice[] {
   const names = job.backups.map(ref => ref.displayName);
-  return driveSharing(job).flatMap(({ onOriginalDrive, sharesWith }, at) => {
+  const first: Notice[] = job.restart
+    ? [{ kind: 'originalChanged', dropped: job.restart.dropped }]
+    : [];
+  const others = driveSharing(job).flatMap(({ onOriginalDrive, sharesWith }, at) => {
     const notices: Notice[] = [];
     const { found = 0, missing, unreadable: count = 0 } = job.summary?.backups[at] ?? {};
     const name = names[at];
@@ -69,6 +74,7 @@ export function backupNotices(job: BackupJob): Notice[] {
     if (count > 0 && missing?.files) notices.push({ kind: 'unreadInBackup', name, count });
     return notices;
   });
+  return [...first, ...others];
 }
 
 const ABOUT_BACKUPS: Notice['kind'][] = [

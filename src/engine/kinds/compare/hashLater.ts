@@ -6,7 +6,7 @@ import type { Child, Host, Storage } from '../../core/ports';
 import { describePick } from '../../files/reach';
 import { sameStamp } from '../../files/times';
 import { hashOneFile } from '../../hashing/oneFile';
-import { SIDES } from '../../log/statuses';
+import { SIDES, stampOf } from '../../log/statuses';
 import { nameOf } from '../../util/paths';
 
 async function findFile(
@@ -35,7 +35,7 @@ export async function withMissingHashes(
 
   async function hashOf(side: SideName): Promise<string | null> {
     const { kind, ref } = job[side];
-    const stamp = { size: result[`${side}Size`], modified: result[`${side}Modified`] };
+    const stamp = stampOf(result, side);
     if (result[`${side}Hash`] !== null || kind !== 'folder' || stamp.size === null)
       return result[`${side}Hash`];
     const file = await control.unlessCancelled(

@@ -61,6 +61,15 @@ const grade: JobKind<CompareJob>['grade'] = job => {
   return verdict === 'identical' ? 'clean' : verdict === 'different' ? verdict : 'inconclusive';
 };
 
+/** That every file of a side has a copy. */
+const vouches = ({ notices }: CompareJob) =>
+  notices.some(
+    notice =>
+      notice.kind === 'moved' &&
+      notice.unchecked === 0 &&
+      (notice.noCopy === 0 || notice.noCopyRight === 0)
+  );
+
 export const compareKind: JobKind<CompareJob> = {
   picks: job => SIDES.map(side => ({ ...job[side], side, reading: job.readings[side] })),
   withPicks: (job, [left, right]) => ({
@@ -68,7 +77,7 @@ export const compareKind: JobKind<CompareJob> = {
     left: { ...job.left, ref: left },
     right: { ...job.right, ref: right }
   }),
-  work: (job, host, control) => new Pipeline(job, { prepare, grade }, host, control),
+  work: (job, host, control) => new Pipeline(job, { prepare, grade, vouches }, host, control),
   output: () => null,
   needsLogs: ({ writtenBy }) => (writtenBy ? [writtenBy.log] : []),
   addsNotesLate: job => job.findMoved || job.left.kind !== job.right.kind,

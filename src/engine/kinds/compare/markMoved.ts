@@ -1,10 +1,11 @@
 import type { Counts, Note, Notice, Result, SideName } from '@/types';
 import { timesAlike } from '../../files/times';
+import { blocksVerdict } from '../../job/notices';
 import { SIDES } from '../../log/statuses';
 import type { Pass } from '../../pipeline/pass';
 import type { FinishedLog } from '../../review/finishedLog';
 import { isEmptyFile } from '../../search/contentFilter';
-import { areApart, fileId, mayShareFiles } from '../../search/places';
+import { areApart, fileId, isInTrash, mayShareFiles } from '../../search/places';
 import type { Sides } from '../../sides/open';
 import type { Root } from '../../sides/root';
 import { truncatePath } from '../../util/paths';
@@ -68,18 +69,17 @@ async function contentsInPlay(log: FinishedLog, counts: Counts): Promise<Set<str
 }
 
 /** Pairs moved files, and marks each file, on either side, whose content the other side lacks. */
-export async function markMoved(
-  log: FinishedLog,
-  { tally, sides, badLines }: Pass,
-  plan: MovedPlan
-): Promise<Notice> {
+export async function markMoved(log: FinishedLog, pass: Pass, plan: MovedPlan): Promise<Notice> {
+  const { tally, sides, badLines } = pass;
   const { counts } = tally;
+  // An incomplete manifest lacks files, of which nothing can be said.
+  const flaws = SIDES.filter(side => sides[side].source.notices().some(blocksVerdict)).length;
   const totals = {
     pairs: 0,
     duplicates: 0,
     noCopy: 0,
     noCopyRight: 0,
-    unchecked: counts.error + badLines
+    unchecked: counts.error + Math.max(badLines, flaws)
   };
   if (differencesIn(counts) === 0) return { kind: 'moved', ...totals };
 
@@ -91,7 +91,7 @@ export async function markMoved(
   await log.each(result => {
     for (const side of SIDES) {
       const hash = contentOn(result, side);
-      if (!inPlay.has(hash)) continue;
+      if (!inPlay.has(hash) || isInTrash(result.path)) continue;
       const files = holders[side].get(hash) ?? new Holders();
       holders[side].set(hash, files);
       if (files.any.length < MAX_HOLDERS) files.any.push(result);
@@ -112,7 +112,10 @@ export async function markMoved(
     const hash = contentOn(result, side);
     const [own, others] = [holders[side].get(hash), holders[otherSide(side)].get(hash)];
     // One to one, in path order, so that one copy never stands in for two files.
-    const partner = own && result.status !== 'differ' ? others?.oneSided[own.paired++] : undefined;
+    const partner =
+      own && result.status !== 'differ' && !isInTrash(result.path)
+        ? others?.oneSided[own.paired++]
+        : undefined;
     let sure = planHolds;
     for (const other of (partner ? [partner] : []).concat(others?.any ?? [])) {
       const same = await (side === 'left' ? isSameFile(result, other) : isSameFile(other, result));

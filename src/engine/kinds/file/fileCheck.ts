@@ -4,7 +4,7 @@ import type { JobControl } from '../../core/control';
 import { JobError } from '../../core/errors';
 import type { Host } from '../../core/ports';
 import { describePick, toJobError } from '../../files/reach';
-import { sameStamp } from '../../files/times';
+import { isUnchanged, sameStamp } from '../../files/times';
 import { hashOneFile } from '../../hashing/oneFile';
 import type { Snapshot, Work } from '../../job/attempt';
 import { isRecent, joinReadings } from '../../job/readings';
@@ -92,8 +92,7 @@ export class FileCheck implements Work {
     const stamp = { size, modified };
     const holds =
       findings &&
-      modified !== null &&
-      sameStamp(findings.stamp, stamp) &&
+      isUnchanged(stamp, findings.stamp) &&
       isRecent(readings.left?.first ?? 0, Date.now());
     const digests = holds ? { ...findings.digests } : {};
     let reading = holds ? readings.left : undefined;

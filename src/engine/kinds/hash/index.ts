@@ -36,13 +36,20 @@ async function review(
   if (hashed + kept === 0) throw new JobError({ kind: 'nothingToHash', name: source.displayName });
   if (!base) return { notices: [] };
   const prefixes = await reviewOneSided(tally.counts, log);
-  // Every old file would be listed a second time with a new hash, damaged or not.
-  if (prefixes) {
+  // The wrong folder was picked. With a prefix on both sides, the top folder was renamed.
+  if (prefixes && !(prefixes.left && prefixes.right)) {
     const prefix = prefixes.right || prefixes.left;
     throw new JobError({ kind: 'baseMisaligned', name: base.displayName, prefix });
   }
-  const { changes, suspects } = await sortChanges(log, new Set(), DEFAULT_ACCEPTANCE, NO_FILTERS);
+  const { changes, suspects, namesakes } = await sortChanges(
+    log,
+    new Set(),
+    DEFAULT_ACCEPTANCE,
+    NO_FILTERS
+  );
   const { added, renamed, deleted: gone } = changes.counts;
+  if (namesakes > 0 && kept + renamed === 0)
+    throw new JobError({ kind: 'algorithmUnproven', name: base.displayName });
   const notices: Notice[] = [{ kind: 'extended', added, carried: kept, gone, renamed }];
   if (suspects.count > 0) notices.unshift({ kind: 'movedSuspects', ...suspects });
   return { notices };

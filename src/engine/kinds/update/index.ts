@@ -49,8 +49,8 @@ async function review(
     writtenBy
   } as const;
   const edited = differ > 0 ? await editedPaths(log, evidence, pages) : new Set<string>();
-  const { changes } = await sortChanges(log, edited, job.accept, job);
-  if (differ > 0 && tally.equalHashes + changes.counts.renamed === 0 && !writtenBy)
+  const { changes, namesakes } = await sortChanges(log, edited, job.accept, job);
+  if (differ + namesakes > 0 && tally.equalHashes + changes.counts.renamed === 0 && !writtenBy)
     throw new JobError({ kind: 'algorithmUnproven', name: manifest.displayName });
   return { notices: [], changes };
 }
