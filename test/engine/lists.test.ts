@@ -147,6 +147,11 @@ describe('a list that is not understood names the cause', () => {
     expect(hasProblems(job)).toBe(true);
   });
 
+  test('a hashdeep list with CR alone is not taken for a table', async () => {
+    const { message } = await compareList(written('hashdeep').replaceAll('\n', '\r'));
+    expect(message).toMatch(/CR alone/);
+  });
+
   test('an escaped backslash where the folder has a slash', async () => {
     const { results } = await compareList(manifestOf({ 'a\\b': '1' }), { 'a/b': '1' });
     expect(results.map(({ note }) => note?.kind)).toEqual(['separator', 'separator']);

@@ -59,6 +59,7 @@ test.each([
   ['a folder headed Path', `Name,Path,Hash\na.jpg,DCIM,${HASH}`, 'DCIM/a.jpg'],
   ['a whole path beside its name', `Name,Path,Hash\na.jpg,DCIM/a.jpg,${HASH}`, 'DCIM/a.jpg'],
   ['a title beside the path', `Name,Path,Hash\nSunset,DCIM/a.jpg,${HASH}`, 'DCIM/a.jpg'],
+  ['rows of units and totals', `file,bytes,hash\n,B,\na.jpg,0,${HASH}\nTotal,0,`, 'a.jpg'],
   ['spaces after commas', `hash, file\n${HASH}, "a.jpg"`, 'a.jpg'],
   ['a checksum kept as text', `file,hash\na.jpg,="${HASH}"`, 'a.jpg'],
   ['a repeated header and a folder row', `file,hash\nDCIM/,\nfile,hash\na.jpg,${HASH}`, 'a.jpg']

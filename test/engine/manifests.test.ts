@@ -128,14 +128,14 @@ describe('duplicates', () => {
   });
 });
 
-test('a long manifest gives the same entries in any order', async () => {
+test.each([27_000, 140_000])('%i lines give the same entries in any order', async count => {
   const names = ['a', 'a.txt', 'a/b', 'a b', 'é', 'Ａ', '📷', 'a\u0001'];
   const files = Object.fromEntries(
     Array.from({ length: 24_000 }, (_, at) => [`${at >> 3}/${names[at % 8]}`, String(at)])
   );
-  const lines = manifestOf({ ...files, ...manyFiles(3000) }).split(/^/m);
+  const lines = manifestOf({ ...files, ...manyFiles(count - 24_000) }).split(/^/m);
   const job = await compare([...lines].sort().join(''), lines.join(''));
-  expect(job.counts).toEqual(counts({ match: 27_000 }));
+  expect(job.counts).toEqual(counts({ match: count }));
   const written = job.results.map(({ leftHash, path }) => `${leftHash}  ${path}\n`);
   expect(written.join('')).toBe(lines.join(''));
 });

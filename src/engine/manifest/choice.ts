@@ -15,6 +15,11 @@ export interface Choice {
 
 export const checksumsOf = (row: Row) => row.checksums.split(',');
 
+export function firstChecksum({ checksums }: Row): string {
+  const comma = checksums.indexOf(',');
+  return comma < 0 ? checksums : checksums.slice(0, comma);
+}
+
 const hasAlgorithm = (rows: Row[], algorithm: HashAlgorithm) =>
   rows.some(row => checksumsOf(row).some(checksum => algorithmOf(checksum) === algorithm));
 
@@ -46,7 +51,6 @@ export class ChecksumChooser {
           const earlier = seen[algorithm];
           if (earlier) this.addRepeat(earlier, row, checksum);
           const found = (seen[algorithm] = { hash: checksum, cause: null, line, size });
-          // Among these algorithms, the longer hash is the stronger.
           const isStrongest = checksum.length >= (choice.hash?.length ?? 0);
           if (isStrongest && (!others?.length || hasAlgorithm(others, algorithm))) choice = found;
         } else if (checksum === 'failedInList') {

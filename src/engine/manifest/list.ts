@@ -18,8 +18,8 @@ export class ChecksumList {
   line = 0;
   /** Whether any entry has a hash that can be checked. */
   hasHash = false;
-  /** Whether every entry has one such hash and no other checksum. */
-  hasOneHashEach = true;
+  /** Whether every entry has such a hash, and no two of one algorithm. */
+  isRegular = true;
   /** It is made of checksum lines, and speaks for a whole folder. */
   plain = false;
   incomplete = false;
@@ -33,7 +33,8 @@ export class ChecksumList {
   ignores: ((path: string) => boolean) | undefined;
   /** The likely cause, should none of its paths be found. */
   ifUnmatched: 'maybeExtraColumn' | 'maybeNotTheBag' | undefined;
-  private readonly seen: Partial<Record<HashAlgorithm, boolean>> = {};
+  /** `beside`: so far only in entries that have a stronger hash too. */
+  private readonly seen: Partial<Record<HashAlgorithm, 'first' | 'beside'>> = {};
   private otherAlgorithm: string | undefined;
   private problem: FileProblem | undefined;
 
@@ -47,17 +48,29 @@ export class ChecksumList {
     return STRONGEST_FIRST.filter(algorithm => this.seen[algorithm]);
   }
 
+  /** Those that are the strongest of some entry. */
+  get leadingAlgorithms(): HashAlgorithm[] {
+    return STRONGEST_FIRST.filter(algorithm => this.seen[algorithm] === 'first');
+  }
+
   add(path: string, checksums: Checksum[], size: number | null = null): void {
     if (path === '') return this.addBadLine('noName', path);
     if (path.includes('\0')) return this.addBadLine('encoding', path);
-    for (let at = 0; at < checksums.length; at++) this.noteAlgorithm(checksums[at]);
-    if (checksums.length !== 1) this.hasOneHashEach = false;
-    const joined = checksums.length === 1 ? checksums[0] : checksums.join() || 'noChecksum';
+    // The strongest goes first. Among these algorithms, it is the longest.
+    const sorted = checksums.length > 1 ? checksums.sort((a, b) => b.length - a.length) : checksums;
+    const first = sorted[0] ?? 'noChecksum';
+    this.noteFirst(first);
+    for (let at = 1; at < sorted.length; at++) {
+      const algorithm = algorithmOf(sorted[at]);
+      if (algorithm) this.seen[algorithm] ??= 'beside';
+      if (algorithm && sorted[at].length === sorted[at - 1].length) this.isRegular = false;
+    }
+    const joined = sorted.length > 1 ? sorted.join() : first;
     this.table.add(path, joined, this.line, size);
   }
 
   addPlainLines(text: string, digits: number): void {
-    this.noteAlgorithm(text.slice(0, digits));
+    this.noteFirst(text.slice(0, digits));
     this.line += this.table.addPlainLines(text, digits, this.line + 1);
   }
 
@@ -79,12 +92,12 @@ export class ChecksumList {
     return new JobError({ kind: 'notAManifest', name, problem: this.problem ?? lack });
   }
 
-  private noteAlgorithm(checksum: Checksum): void {
+  private noteFirst(checksum: Checksum): void {
     const algorithm = algorithmOf(checksum);
-    if (algorithm) this.seen[algorithm] = true;
-    else this.hasOneHashEach = false;
+    if (algorithm) this.seen[algorithm] = 'first';
+    else this.isRegular = false;
     // A list of nothing but failed files has something to tell.
     if (algorithm || checksum === 'failedInList') this.hasHash = true;
-    else this.otherAlgorithm ??= checksum;
+    else if (checksum !== 'noChecksum') this.otherAlgorithm ??= checksum;
   }
 }

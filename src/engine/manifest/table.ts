@@ -1,11 +1,19 @@
 import { isOwnSortKey, sortKey } from '../util/paths';
-import { BLOCK_SIZE, sortRows, type Cursor, type Pause } from '../util/sorting';
+import {
+  areSorted,
+  bucketOf,
+  inBlocks,
+  sampleBounds,
+  sortRows,
+  type Cursor,
+  type Pause
+} from '../util/sorting';
 import { compact } from './textBlocks';
 
 export interface Row {
   key: string;
   path: string;
-  /** One `Checksum`, or several with commas between them. */
+  /** One `Checksum`, or several with commas between them and the strongest first. */
   checksums: string;
   line: number;
   size: number | null;
@@ -19,6 +27,8 @@ interface Block {
   plain: boolean;
 }
 
+const SPENT_BLOCK: Block = { paths: '', checksums: '', plain: true };
+
 // A row is six numbers: its block, where its path and its checksums lie there, and its line.
 const BLOCK = 0;
 const PATH_START = 1;
@@ -28,16 +38,33 @@ const SUMS_END = 4;
 const LINE = 5;
 const ROW_WIDTH = 6;
 
+const ROWS_PER_BLOCK = 128;
+// Reading a long table in another order waits on memory at every row, so it is first dealt into
+// parts that fit the processor's cache.
+const MOST_ROWS_UNDEALT = 130_000;
+const ROWS_PER_PART = 4000;
+
 const CARRIAGE_RETURN = 13;
+
+/** Lets go of each cursor once it has ended. */
+function chain(cursors: Cursor<Row>[]): Cursor<Row> {
+  return () => {
+    let row;
+    while (cursors.length > 0 && !(row = cursors[0]())) cursors.shift();
+    return row;
+  };
+}
 
 /** A list's entries, in any order going in and in path order coming out. */
 export class ManifestTable {
   size = 0;
   private blocks: Block[] = [];
-  private cells = new Uint32Array(BLOCK_SIZE * ROW_WIDTH);
+  private cells = new Uint32Array(ROWS_PER_BLOCK * ROW_WIDTH);
   /** Ends at the last row that has a size. */
   private sizes: (number | null)[] = [];
   private order: Uint32Array | null = null;
+  /** Tables that have taken over the rows, each with the paths that follow the last one's. */
+  private parts: ManifestTable[] = [];
   private open = { paths: [] as string[], checksums: [] as string[], pathsEnd: 0, sumsEnd: 0 };
 
   add(path: string, checksums: string, line: number, size: number | null): void {
@@ -55,7 +82,7 @@ export class ManifestTable {
     cells[at + SUMS_END] = open.sumsEnd += checksums.length;
     cells[at + LINE] = line;
     open.checksums.push(checksums);
-    if (open.paths.push(path) === BLOCK_SIZE) this.closeBlock();
+    if (open.paths.push(path) === ROWS_PER_BLOCK) this.closeBlock();
   }
 
   /**
@@ -120,14 +147,14 @@ export class ManifestTable {
   }
 
   async sort(pause: Pause): Promise<void> {
-    const { blocks, cells } = this;
-    const keyOf = (row: number) =>
-      blocks[cells[row * ROW_WIDTH + BLOCK]].plain ? this.pathOf(row) : sortKey(this.pathOf(row));
-    this.order = await sortRows(this.size, keyOf, pause);
+    if (await areSorted(this.size, this.keyOf, pause)) return;
+    const tables = this.size > MOST_ROWS_UNDEALT ? await this.deal(pause) : [this];
+    for (const table of tables) table.order = await sortRows(table.size, table.keyOf, pause);
   }
 
   /** In path order once sorted; rows of one path come in line order. */
   rows(): Cursor<Row> {
+    if (this.parts.length > 0) return chain(this.parts.map(part => part.rows()));
     const { blocks, cells, sizes, order, size } = this;
     let taken = 0;
     return () => {
@@ -152,6 +179,30 @@ export class ManifestTable {
     this.cells = new Uint32Array(0);
     this.sizes = [];
     this.order = null;
+    this.parts = [];
+  }
+
+  private readonly keyOf = (row: number): string => {
+    const path = this.pathOf(row);
+    return this.blocks[this.cells[row * ROW_WIDTH + BLOCK]].plain ? path : sortKey(path);
+  };
+
+  private async deal(pause: Pause): Promise<ManifestTable[]> {
+    // V8 compares a string of its own twice as fast as a slice of another.
+    const bounds = sampleBounds(this.size, row => `${this.keyOf(row)}\0`, ROWS_PER_PART);
+    const parts = Array.from({ length: bounds.length + 1 }, () => new ManifestTable());
+    const nextRow = this.rows();
+    await inBlocks(this.size, pause, (start, end) => {
+      for (let at = start, row; at < end && (row = nextRow()); at++)
+        parts[bucketOf(`${row.key}\0`, bounds)].add(row.path, row.checksums, row.line, row.size);
+      const [first, last] = [Math.max(0, start - 1), end - 1].map(
+        row => this.cells[row * ROW_WIDTH + BLOCK]
+      );
+      this.blocks.fill(SPENT_BLOCK, first, last);
+    });
+    for (const part of parts) part.closeBlock();
+    this.release();
+    return (this.parts = parts);
   }
 
   private makeRoom(rows: number): Uint32Array {

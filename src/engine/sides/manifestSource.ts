@@ -4,7 +4,7 @@ import type { JobControl } from '../core/control';
 import { JobError } from '../core/errors';
 import { BATCH_SIZE } from '../core/limits';
 import type { Storage } from '../core/ports';
-import { ChecksumChooser } from '../manifest/choice';
+import { ChecksumChooser, firstChecksum } from '../manifest/choice';
 import { ChecksumList } from '../manifest/list';
 import { normalisePaths, readList } from '../manifest/parse';
 import type { Row } from '../manifest/table';
@@ -65,7 +65,7 @@ class ManifestSource implements Source {
   ) {
     const { ignores } = list;
     this.size = list.table.size;
-    this.algorithms = list.algorithms;
+    this.algorithms = list.leadingAlgorithms;
     this.badLines = list.badLineCount;
     this.ignores = ignores && (path => ignores(stripped > 0 ? rules.prefix + path : path));
   }
@@ -97,7 +97,8 @@ class ManifestSource implements Source {
     this.chooser ??= chooser;
     const paths = new PathRows(this.list);
     const others = this.partner && new PathRows(this.partner);
-    const isSimple = this.list.hasOneHashEach && !others;
+    const isSimple = this.list.isRegular && !others;
+    const { plain } = this.list;
     let lastKey: string | undefined;
 
     function takeBatch(): Entry[] {
@@ -105,7 +106,7 @@ class ManifestSource implements Source {
       for (let taken = 0, row; (row = paths.next) && taken < BATCH_SIZE;) {
         const rows = paths.take(row);
         taken += rows.length;
-        const entry = newEntry(row.key, row.path, row.checksums);
+        const entry = newEntry(row.key, row.path, plain ? row.checksums : firstChecksum(row));
         entry.size = row.size;
         if (!isSimple || rows.length > 1) {
           const choice = chooser.choose(rows, others?.skipTo(row.key));
@@ -157,7 +158,7 @@ const refusal = (
 ) => new JobError({ kind, name, line });
 
 function refuseAsBase(list: ChecksumList): void {
-  if (!list.plain || !list.hasOneHashEach || list.algorithms.join() !== 'SHA-256')
+  if (!list.plain || !list.isRegular || list.algorithms.join() !== 'SHA-256')
     throw new JobError({ kind: 'notPlainSha256', name: list.name });
   if (list.badLines.length > 0) throw refusal('flawedManifest', list, list.badLines[0].line);
 }

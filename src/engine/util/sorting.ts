@@ -51,21 +51,26 @@ export async function inBlocks(
   return true;
 }
 
-const BUCKET_SIZE = 500;
-const LARGEST_SORT = 4000;
+/** Gives the key of a row from its number. No key may hold a NUL. */
+export type RowKey = (row: number) => string;
 
-// A key carries its row after a NUL, since engines sort far faster with no comparator. Seven bits
-// to a character keep ASCII text at one byte a character.
-const rowMark = (row: number) => String.fromCharCode(0, row >> 14, (row >> 7) & 127, row & 127);
+export const areSorted = (count: number, keyOf: RowKey, pause: Pause) =>
+  inBlocks(count, pause, (start, end) => {
+    for (let row = start, last = keyOf(Math.max(0, start - 1)); row < end; row++) {
+      const key = keyOf(row);
+      if (key < last) return false;
+      last = key;
+    }
+    return true;
+  });
 
-function rowOf(marked: string): number {
-  const at = marked.length - 3;
-  return (
-    (marked.charCodeAt(at) << 14) | (marked.charCodeAt(at + 1) << 7) | marked.charCodeAt(at + 2)
-  );
+/** Random keys, in order, that split the rows into buckets of about `bucketSize`. */
+export function sampleBounds(count: number, keyOf: RowKey, bucketSize: number): string[] {
+  const anyKey = () => keyOf(Math.floor(Math.random() * count));
+  return Array.from({ length: count / bucketSize }, anyKey).sort();
 }
 
-function bucketOf(key: string, bounds: string[]): number {
+export function bucketOf(key: string, bounds: string[]): number {
   let low = 0;
   for (let high = bounds.length; low < high;) {
     const middle = (low + high) >> 1;
@@ -75,53 +80,45 @@ function bucketOf(key: string, bounds: string[]): number {
   return low;
 }
 
-/**
- * The numbers of `count` rows in the order of their keys, or null if they are in order already.
- * Rows with equal keys keep their order. No key may hold a NUL.
- *
- * A sample sort: random keys bound buckets that are each small enough to sort in one go. Only one
- * bucket's keys exist at a time, and nothing is left to merge.
- */
-export async function sortRows(
-  count: number,
-  keyOf: (row: number) => string,
-  pause: Pause
-): Promise<Uint32Array | null> {
-  const isSorted = await inBlocks(count, pause, (start, end) => {
-    for (let row = start, last = keyOf(Math.max(0, start - 1)); row < end; row++) {
-      const key = keyOf(row);
-      if (key < last) return false;
-      last = key;
-    }
-    return true;
-  });
-  if (isSorted) return null;
+const LARGEST_SORT = 5 * BLOCK_SIZE;
 
+// A key carries its row after a NUL, since engines sort far faster with no comparator. Seven bits
+// to a character keep ASCII text at one byte a character.
+const rowMark = (row: number) => String.fromCharCode(0, row >> 14, (row >> 7) & 127, row & 127);
+
+function rowOf(key: string): number {
+  const at = key.length - 3;
+  return (key.charCodeAt(at) << 14) | (key.charCodeAt(at + 1) << 7) | key.charCodeAt(at + 2);
+}
+
+/**
+ * The numbers of `count` rows in the order of their keys. Rows with equal keys keep their order.
+ * A sample sort: each bucket is small enough to sort between taps, and nothing is left to merge.
+ */
+export async function sortRows(count: number, keyOf: RowKey, pause: Pause): Promise<Uint32Array> {
   const order = new Uint32Array(count);
-  const marked = (row: number) => keyOf(row) + rowMark(row);
   let placed = 0;
 
-  async function place(size: number, rowAt: (at: number) => number): Promise<void> {
-    const anyKey = () => marked(rowAt(Math.floor(Math.random() * size)));
-    const bounds = Array.from({ length: size / BUCKET_SIZE }, anyKey).sort();
-    const buckets = Array.from({ length: bounds.length + 1 }, (): number[] => []);
+  async function place(size: number, markedKey: RowKey): Promise<void> {
+    const bounds = sampleBounds(size, markedKey, BLOCK_SIZE);
+    const buckets = Array.from({ length: bounds.length + 1 }, (): string[] => []);
     await inBlocks(size, pause, (start, end) => {
       for (let at = start; at < end; at++) {
-        const row = rowAt(at);
-        buckets[bucketOf(marked(row), bounds)].push(row);
+        const key = markedKey(at);
+        buckets[bucketOf(key, bounds)].push(key);
       }
     });
-    for (const rows of buckets) {
-      if (rows.length > LARGEST_SORT) await place(rows.length, at => rows[at]);
-      else
-        rows
-          .map(marked)
-          .sort()
-          .forEach(key => (order[placed++] = rowOf(key)));
+    for (const keys of buckets) {
+      if (keys.length > LARGEST_SORT) {
+        await place(keys.length, at => keys[at]);
+      } else {
+        keys.sort();
+        for (let at = 0; at < keys.length; at++) order[placed++] = rowOf(keys[at]);
+      }
       await pause();
     }
   }
 
-  await place(count, row => row);
+  await place(count, row => keyOf(row) + rowMark(row));
   return order;
 }

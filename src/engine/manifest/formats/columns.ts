@@ -28,6 +28,9 @@ const ALGORITHMS = [/^((hash|checksum|digest)?algo(rithme?)?|(hash|checksum)type
 const CHECKSUM =
   /^(?:file)?(.*?)(?:checksum|hash|digest|sum|empreinte|sommedecontrole)(.*?)(?:value|hex)?$/;
 
+/** What a row of units or totals has for a name. */
+const ASIDE = /^(((grand )?totals?|totaux) ?:?)?$/i;
+
 const plainWord = (heading: string) =>
   heading
     .slice(0, 100)
@@ -67,7 +70,7 @@ function joinPath(folder: string, name: string): string {
 // Spreadsheets keep a cell from becoming a number with `'` or `="…"`.
 const unwrapped = (cell: string) => cell.trim().replace(/^(?:'|="|0x)(\w*)"?$/, '$1');
 
-/** Adds one row of a table to a list. An empty row or a repeated header adds nothing. */
+/** Adds one row of a table to a list. A row that is about no file adds nothing. */
 export function addRow(list: ChecksumList, columns: Columns, cells: string[]): void {
   const name = cells[columns.path] ?? '';
   const path = columns.folder < 0 ? name : joinPath(cells[columns.folder] ?? '', name);
@@ -95,6 +98,8 @@ export function addRow(list: ChecksumList, columns: Columns, cells: string[]): v
   if (checksums.length === 0) {
     const text = cells.join('').trim();
     if (text === '' || text[0] === '#' || endsInSeparator(path)) return;
+    const isAside = ASIDE.test(name.trim()) && cells.length >= columns.headings.length;
+    if (isAside && !holdsHash(cells.join())) return;
     if (path === '' || text === name.trim()) return list.addBadLine('malformed', cells.join());
   }
   list.add(path, checksums, columns.size < 0 ? null : sizeOf(cells[columns.size]));

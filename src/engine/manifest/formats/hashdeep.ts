@@ -8,7 +8,7 @@ const PIECE = / offset \d+-\d+$/;
 
 /** hashdeep's lists. Nothing is quoted: the name comes last, and may hold commas. */
 export const hashdeep: Format = ({ content }, list) => {
-  if (content[0]?.trim() !== SIGNATURE) return null;
+  if (!content[0]?.startsWith(SIGNATURE)) return null;
   let columns: string[] = [];
 
   function readEntry(line: string): void {
@@ -32,6 +32,7 @@ export const hashdeep: Format = ({ content }, list) => {
 
   return lineByLine(list, line => {
     if (/^\w/.test(line)) return readEntry(line);
+    if (line.includes('\r')) return list.addBadLine('carriageReturns', line);
     const names = COLUMNS.exec(line.trim())?.[1].split(',');
     if (names) columns = names.map(name => algorithmNamed(name) ?? name.slice(0, 15));
     else if (line.trim() !== SIGNATURE && !isRemark(line)) list.addBadLine('malformed', line);

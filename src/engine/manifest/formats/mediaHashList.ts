@@ -49,8 +49,10 @@ class MediaHashListReader implements ListReader {
   private readonly elements: string[] = [];
   private readonly patterns = ['ascmhl/'];
   private file: FileRecord | null = null;
-  /** The text since the last opening tag. */
-  private text = '';
+  /** The text since the last opening tag; null once a tag has closed. */
+  private text: string | null = null;
+  /** Attributes are slow to read, and most blocks have no failed action. */
+  private mayHaveFailure = false;
   private block = '';
   /** How far into the block `list.line` has counted. */
   private counted = 0;
@@ -61,7 +63,9 @@ class MediaHashListReader implements ListReader {
     this.parser
       .on('openTag', (name, attributes) => this.open(name, attributes))
       .on('closeTag', name => this.close(name))
-      .on('text', text => this.addText(text.includes('&') ? unescapeXml(text) : text))
+      .on('text', text => {
+        if (this.text !== null) this.addText(text.includes('&') ? unescapeXml(text) : text);
+      })
       .on('cdata', text => this.addText(text))
       .on('error', () => this.stop('brokenXml'))
       // Outside the root, saxen also warns of the end of a valid DOCTYPE.
@@ -74,6 +78,7 @@ class MediaHashListReader implements ListReader {
     this.sinceLastTag += block.length;
     this.block = block;
     this.counted = 0;
+    this.mayHaveFailure = ['ail', 'AIL', '&'].some(sign => block.includes(sign));
     this.parser.write(block);
     this.countLinesTo(block.length);
   }
@@ -89,8 +94,8 @@ class MediaHashListReader implements ListReader {
   }
 
   private addText(text: string | null): void {
-    if (text !== null) this.text += text;
-    else if (this.file) this.file.problem = 'entity';
+    if (this.text !== null) this.text += text ?? '';
+    if (text === null && this.file) this.file.problem = 'entity';
   }
 
   private open(name: string, attributes: Attributes): void {
@@ -102,7 +107,7 @@ class MediaHashListReader implements ListReader {
     if (file) {
       if (depth !== file.depth + 1) return;
       if (name === 'path') file.size = sizeOf(attributes().size);
-      else if (ALGORITHMS.has(name) && isFailure(attributes().action)) file.failed = true;
+      else if (this.mayHaveFailure && isFailure(attributes().action)) file.failed = true;
     } else if (name === 'hash' && (depth === 2 || (depth === 3 && elements[1] === 'hashes'))) {
       this.file = { depth, path: '', size: null, checksums: [], failed: false, problem: null };
     } else if (name === 'hashlistreference') {
@@ -113,7 +118,9 @@ class MediaHashListReader implements ListReader {
   }
 
   private close(name: string): void {
-    const { elements, file, list, text } = this;
+    const { elements, file, list } = this;
+    const text = this.text ?? '';
+    this.text = null;
     const depth = elements.length;
     elements.pop();
     if (name === 'path' || name === 'file') {

@@ -2,7 +2,9 @@ import { holdsHash } from '../checksum';
 import { addRow, columnsOf } from './columns';
 import { lineByLine, type Format } from './reader';
 
-const isRule = (line: string) => /^\s*-{2,} [ -]+$/.test(line);
+const isRule = (line: string) => line.includes('-- ') && /^\s*-{2,} [ -]+$/.test(line);
+const isHashCut = (line: string) =>
+  (line.includes('... ') || line.includes('… ')) && /[0-9A-F]{8}(\.\.\.|…) /.test(line);
 
 /** Columns padded with spaces under a ruled header, as PowerShell and `7z h` print them. */
 export const paddedTable: Format = ({ lines }, list) => {
@@ -11,7 +13,7 @@ export const paddedTable: Format = ({ lines }, list) => {
   if (!columns || lines.slice(0, ruleAt).some(holdsHash)) return null;
   // Only the path can hold spaces.
   const cells = columns.headings.map((_, at) =>
-    at === columns.path ? '(\\S|\\S.*\\S)' : '(\\S+)'
+    at === columns.path ? '(\\S(?:.*\\S)?)' : '(\\S+)'
   );
   const row = new RegExp(`^${cells.join('\\s+')}$`);
   const header = columns.headings.join();
@@ -23,7 +25,7 @@ export const paddedTable: Format = ({ lines }, list) => {
     const text = line.trim();
     // 7-Zip lists a folder with no hash.
     if (text === '' || (line.startsWith(' '.repeat(8)) && !holdsHash(text))) return;
-    if (text.endsWith('...') || text.endsWith('…') || /^\S*\s*\w+(\.\.\.|…)\s/.test(text))
+    if (text.endsWith('...') || text.endsWith('…') || isHashCut(text))
       return list.addBadLine('shortened', line);
     const parts = row.exec(text);
     if (parts) addRow(list, columns, parts.slice(1));
