@@ -62,7 +62,7 @@ export type ManifestNotice =
 
 /** Why a manifest was refused. */
 export type ManifestFailure =
-  | { kind: 'notAManifest'; name: string; problem: FileProblem }
+  | { kind: 'notAManifest'; name: string; problem: FileProblem; forOneFile?: true }
   | { kind: 'otherAlgorithm'; name: string; algorithm: string }
   | { kind: 'noCommonAlgorithm'; left: HashAlgorithm[]; right: HashAlgorithm[] }
   | { kind: 'notPlainSha256'; name: string }

@@ -30,7 +30,7 @@ test('an entry with only a size, or a 32-bit hash, proves nothing', async () => 
 test('an ASC list leaves out its own folder and what its patterns name', async () => {
   const list = ascList(
     each(TREE, ascHash),
-    '<ignore><pattern>*.txt</pattern><pattern>/Proxy/</pattern></ignore>'
+    `<ignore>${['*.txt', '/Proxy/', 'x'.repeat(60_000)].map(text => `<pattern>${text}</pattern>`).join('')}</ignore>`
   );
   const unlisted = {
     'ascmhl/chain.xml': '',

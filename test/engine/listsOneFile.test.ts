@@ -103,6 +103,8 @@ describe('one file in a list', () => {
     [HASH.slice(1), 'a.sha256', 'notAChecksum'],
     [noise(3000), 'a.jpg', 'notAManifest']
   ])('any other file is refused %#', async (list, name, kind) => {
-    await expect(find(list, 'a', name)).rejects.toMatchObject({ failure: { kind } });
+    const { failure } = await find(list, 'a', name).catch(error => error);
+    expect(failure.kind).toBe(kind);
+    expect(words.en.failure(failure)).not.toMatch(/Check one file/);
   });
 });

@@ -72,7 +72,7 @@ export async function findInList(
   const lone = list.plain && isLone && parseChecksum(start);
   if (lone && 'hash' in lone) return loneChecksum(lone.hash, list.name);
   if (lone && 'digits' in lone.problem) throw new JobError({ kind: 'notAChecksum', ...lone });
-  if (!list.hasHash) throw list.refusal();
+  if (!list.hasHash) throw list.refusal({ forOneFile: true });
   await normalisePaths(list, '', pause);
 
   const byPath = new Map<string, Row[]>();

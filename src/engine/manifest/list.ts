@@ -85,11 +85,11 @@ export class ChecksumList {
   }
 
   /** Why a list without a hash is of no use. */
-  refusal(): JobError {
+  refusal(context?: { forOneFile: true }): JobError {
     const { name, otherAlgorithm: algorithm } = this;
     if (algorithm) return new JobError({ kind: 'otherAlgorithm', name, algorithm });
     const lack = this.incomplete ? 'unfinished' : this.plain ? 'malformed' : 'noChecksums';
-    return new JobError({ kind: 'notAManifest', name, problem: this.problem ?? lack });
+    return new JobError({ kind: 'notAManifest', name, problem: this.problem ?? lack, ...context });
   }
 
   private noteFirst(checksum: Checksum): void {

@@ -155,13 +155,17 @@ export class ManifestTable {
   /** In path order once sorted; rows of one path come in line order. */
   rows(): Cursor<Row> {
     if (this.parts.length > 0) return chain(this.parts.map(part => part.rows()));
-    const { blocks, cells, sizes, order, size } = this;
+    const { cells, sizes, order, size } = this;
+    const blocks = [...this.blocks];
+    let spent = 0;
     let taken = 0;
     return () => {
       if (taken === size) return undefined;
       const row = order ? order[taken++] : taken++;
       const at = row * ROW_WIDTH;
-      const block = blocks[cells[at + BLOCK]];
+      const blockAt = cells[at + BLOCK];
+      const block = blocks[blockAt];
+      if (!order && spent < blockAt) blocks[spent++] = SPENT_BLOCK;
       const path = block.paths.slice(cells[at + PATH_START], cells[at + PATH_END]);
       return {
         key: block.plain ? path : sortKey(path),
@@ -192,16 +196,12 @@ export class ManifestTable {
     const bounds = sampleBounds(this.size, row => `${this.keyOf(row)}\0`, ROWS_PER_PART);
     const parts = Array.from({ length: bounds.length + 1 }, () => new ManifestTable());
     const nextRow = this.rows();
+    this.release();
     await inBlocks(this.size, pause, (start, end) => {
       for (let at = start, row; at < end && (row = nextRow()); at++)
         parts[bucketOf(`${row.key}\0`, bounds)].add(row.path, row.checksums, row.line, row.size);
-      const [first, last] = [Math.max(0, start - 1), end - 1].map(
-        row => this.cells[row * ROW_WIDTH + BLOCK]
-      );
-      this.blocks.fill(SPENT_BLOCK, first, last);
     });
     for (const part of parts) part.closeBlock();
-    this.release();
     return (this.parts = parts);
   }
 

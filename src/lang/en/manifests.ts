@@ -115,8 +115,8 @@ export const manifests: Findings<ManifestNotice, ManifestFailure> = {
     prefixCollision: 'That prefix cannot be stripped'
   },
   advice: {
-    notAManifest: ({ name, problem }) =>
-      `${isAlgorithm(problem) ? `These look like ${problem} checksums, not SHA-256` : FILE[problem]} (${name}).${NEXT_STEP[problem] ?? ''}`,
+    notAManifest: ({ name, problem, forOneFile }) =>
+      `${isAlgorithm(problem) ? `These look like ${problem} checksums, not SHA-256` : FILE[problem]} (${name}).${(!forOneFile && NEXT_STEP[problem]) || ''}`,
     otherAlgorithm: ({ name, algorithm }) =>
       `These look like ${algorithm} checksums (${name}). ${CHECKED}`,
     noCommonAlgorithm: ({ left, right }) =>

@@ -120,8 +120,8 @@ export const manifests: Findings<ManifestNotice, ManifestFailure> = {
     prefixCollision: 'Ce préfixe ne peut pas être retiré'
   },
   advice: {
-    notAManifest: ({ name, problem }) =>
-      `${isAlgorithm(problem) ? `Ces empreintes ressemblent à du ${problem}, pas à du SHA-256` : FILE[problem]} (${name}).${NEXT_STEP[problem] ?? ''}`,
+    notAManifest: ({ name, problem, forOneFile }) =>
+      `${isAlgorithm(problem) ? `Ces empreintes ressemblent à du ${problem}, pas à du SHA-256` : FILE[problem]} (${name}).${(!forOneFile && NEXT_STEP[problem]) || ''}`,
     otherAlgorithm: ({ name, algorithm }) =>
       `Ces empreintes ressemblent à du ${algorithm} (${name}). ${CHECKED}`,
     noCommonAlgorithm: ({ left, right }) =>

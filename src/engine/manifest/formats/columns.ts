@@ -1,4 +1,4 @@
-import { algorithmNamed, checksumOf } from '../checksum';
+import { algorithmNamed, checksumOf, holdsHash } from '../checksum';
 import type { ChecksumList } from '../list';
 import { sizeOf } from './reader';
 

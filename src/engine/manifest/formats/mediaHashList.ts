@@ -7,7 +7,9 @@ import type { ChecksumList } from '../list';
 import { LineTooLong, type TextBlock } from '../textBlocks';
 import { sizeOf, type Format, type ListReader } from './reader';
 
+// Each becomes a regular expression. A pattern past these leaves nothing out, which hides nothing.
 const MAX_PATTERNS = 1000;
+const LONGEST_PATTERN = 1000;
 
 const ALGORITHMS = new Map([
   ['xxhash', 'XXH32'],
@@ -129,7 +131,8 @@ class MediaHashListReader implements ListReader {
     }
     if (!file) {
       const isPattern = name === 'pattern' && elements[depth - 2] === 'ignore';
-      if (isPattern && this.patterns.length < MAX_PATTERNS) this.patterns.push(text);
+      if (isPattern && text.length <= LONGEST_PATTERN && this.patterns.length < MAX_PATTERNS)
+        this.patterns.push(text);
     } else if (depth === file.depth + 1) {
       readField(file, name, text);
       if (file.checksums.length > ALGORITHMS.size) this.stop('brokenXml');
