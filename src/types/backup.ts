@@ -1,31 +1,6 @@
-import type { FileRef, Filters, FolderRef, Side, Stamp } from './picks';
+import type { FileRef, Filters, FolderRef, Side, Whereabouts } from './picks';
 import type { JobRecord, Progress, Reading } from './record';
 import type { LineEnding } from './settings';
-
-/** Where a file's content is in one backup. */
-export interface Copy extends Stamp {
-  path: string;
-  readAt: number;
-  fromDrive: boolean;
-}
-
-/**
- * Why a backup has no copy of a file. `partlyUnread` is `absent`, for a backup that could not all be
- * read. The others speak of a file of that name in the backup:
- * it has other content, cannot be read, is the original file itself, or lies on the drive of the
- * original or of another backup, which is mounted inside this one.
- */
-export type MissingReason =
-  'absent' | 'partlyUnread' | 'otherContent' | 'unreadable' | 'sameFile' | 'otherDrive';
-
-/** Null for a file that was not looked for: it is empty or unread, or the job is unfinished. */
-export type CopyResult = Copy | MissingReason | null;
-
-/** Where a folder is, as far as its host knows. These are as in the engine's `Description`. */
-export interface Whereabouts {
-  device?: string;
-  place?: string;
-}
 
 /** A number of files and their size. A manifest may not give sizes. */
 export interface Amount {
@@ -88,14 +63,3 @@ export interface BackupRequest extends Filters {
 export type BackupJob = JobRecord & BackupRequest;
 
 export type BackupVerdict = 'backedUp' | 'missing' | 'inconclusive' | 'unfinished';
-
-export type BackupNotice =
-  | { kind: 'originalChanged'; dropped: string[] }
-  | { kind: 'onOriginalDrive'; name: string }
-  | { kind: 'sharedDrive'; names: [string, string] }
-  | { kind: 'unreadInBackup'; name: string; count: number };
-
-export type BackupFailure =
-  | { kind: 'backupsOverlap'; names: [string, string] }
-  | { kind: 'backupIsOriginal' | 'cannotSaveList'; name: string }
-  | { kind: 'tooManyBackups' };

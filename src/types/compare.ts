@@ -1,7 +1,7 @@
 import type { Prefixes } from './manifest';
 import type { Filters, Side } from './picks';
 import type { JobRecord } from './record';
-import type { WrittenBy } from './update';
+import type { WrittenBy } from './result';
 
 export interface CompareRequest extends Filters {
   type: 'compare';

@@ -4,6 +4,7 @@ export type * from './file';
 export type * from './hash';
 export type * from './job';
 export type * from './manifest';
+export type * from './marks';
 export type * from './notice';
 export type * from './picks';
 export type * from './prompt';

@@ -1,4 +1,3 @@
-import type { BackupFailure, BackupNotice } from './backup';
 import type { ManifestFailure, ManifestNotice, Prefixes } from './manifest';
 import type { SideName } from './result';
 
@@ -13,6 +12,17 @@ export type HostNotice = {
     | 'saidOffOriginalDrive'
     | 'saidSameDrive';
 };
+
+export type BackupNotice =
+  | { kind: 'originalChanged'; dropped: string[] }
+  | { kind: 'onOriginalDrive'; name: string }
+  | { kind: 'sharedDrive'; names: [string, string] }
+  | { kind: 'unreadInBackup'; name: string; count: number };
+
+export type BackupFailure =
+  | { kind: 'backupsOverlap'; names: [string, string] }
+  | { kind: 'backupIsOriginal' | 'cannotSaveList'; name: string }
+  | { kind: 'tooManyBackups' };
 
 /** Something that a job found which belongs to no single result. `lang` has the words. */
 export type Notice =

@@ -9,6 +9,8 @@ export interface FileRef {
 
 export type FolderRef = FileRef;
 
+export type SideName = 'left' | 'right';
+
 export interface Side {
   kind: 'folder' | 'manifest';
   ref: FolderRef | FileRef;
@@ -26,4 +28,10 @@ export interface Stamp {
   size: number | null;
   /** Milliseconds since 1970; null when unknown. */
   modified: number | null;
+}
+
+/** Where a folder is, as far as its host knows. These are as in the engine's `Description`. */
+export interface Whereabouts {
+  device?: string;
+  place?: string;
 }

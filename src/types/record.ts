@@ -1,7 +1,6 @@
-import type { Whereabouts } from './backup';
 import type { HashAlgorithm } from './manifest';
 import type { Failure, HostNotice, Notice } from './notice';
-import type { Stamp } from './picks';
+import type { Stamp, Whereabouts } from './picks';
 import type { Counts, LogRef, SideName, SkipEntry } from './result';
 
 /** When the files of one folder were really read. */

@@ -1,8 +1,8 @@
-import type { CopyResult } from './backup';
 import type { ListCause } from './manifest';
-import type { Change } from './update';
+import type { Change, CopyResult } from './marks';
+import type { SideName } from './picks';
 
-export type SideName = 'left' | 'right';
+export type { SideName };
 export type Status = 'match' | 'leftOnly' | 'rightOnly' | 'differ' | 'error';
 export type Counts = Record<Status, number>;
 
@@ -63,4 +63,10 @@ export interface LogRef {
   id: string;
   pages: number;
   tail: number;
+}
+
+/** The job that wrote a manifest. Its log has the time of each file. */
+export interface WrittenBy {
+  log: LogRef;
+  time: number;
 }

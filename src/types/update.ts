@@ -1,21 +1,8 @@
+import type { ChangeKind } from './marks';
 import type { FileRef, Filters, FolderRef } from './picks';
 import type { JobRecord } from './record';
-import type { LogRef } from './result';
+import type { LogRef, WrittenBy } from './result';
 import type { LineEnding } from './settings';
-
-export type ChangeKind = 'suspect' | 'added' | 'renamed' | 'edited' | 'deleted';
-
-/** How a folder's path differs from its manifest. */
-export interface Change {
-  /** `movedAway` is the old path of a file that is `renamed` or `suspect` at its new one. */
-  kind: ChangeKind | 'movedAway';
-  /** For a file that moved: its other path. */
-  path?: string;
-  /** For a suspect that moved: the hash that its old path had. */
-  oldHash?: string;
-  /** Whether the new manifest follows the folder here. A comparison leaves it out. */
-  accepted?: boolean;
-}
 
 export interface Acceptance {
   groups: Exclude<ChangeKind, 'suspect'>[];
@@ -39,12 +26,6 @@ export interface Changes {
   unreadNew: number;
   /** The largest first, and no more than a hundred. */
   renames: Rename[];
-}
-
-/** The job that wrote a manifest. Its log has the time of each file. */
-export interface WrittenBy {
-  log: LogRef;
-  time: number;
 }
 
 export interface UpdateRequest extends Filters {
