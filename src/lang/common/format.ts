@@ -61,6 +61,11 @@ function formatsFor(language: Language) {
   return {
     number,
     plural,
+    /** "A, B and C". */
+    list: (items: string[]) =>
+      [items.slice(0, -1).join(', '), ...items.slice(-1)]
+        .filter(Boolean)
+        .join(language === 'fr' ? ' et ' : ' and '),
     /** A number with its noun: "1 file", "2,140 files". */
     count: (count: number, one: string, many: string) =>
       `${number(count)} ${plural(count, one, many)}`,

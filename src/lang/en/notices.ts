@@ -51,7 +51,7 @@ export const sentences: Sentences = {
     onlySystemFilesDiffer: () =>
       'All the differences are system files, which computers and phones leave on drives by themselves.',
     discardedFilesDiffer: notice =>
-      `${count(notice.count, 'difference is a recovered or deleted file', 'differences are recovered or deleted files')}, in ${notice.folders.join(' and ')}. Look there before you format: such folders can hold your own photos. Any other differences are system files.`,
+      `${count(notice.count, 'difference is a recovered or deleted file', 'differences are recovered or deleted files')}, in ${formats.en.list(notice.folders)}. Look there before you format: such folders can hold your own photos. Any other differences are system files.`,
     outsideList: notice =>
       `${count(notice.count, 'file that the list does not cover was', 'files that the list does not cover were')} left out.`,
     manifestsLeftOut: notice =>

@@ -1,3 +1,4 @@
+import { formats } from '../common/format';
 import type { Questions } from '../common/sentences';
 import { results } from './results';
 
@@ -57,7 +58,7 @@ export const prompts: Questions = {
   }),
   separateDrives: ({ names }) => ({
     title: 'Are these on separate drives?',
-    body: `Samesum cannot tell which drives hold ${names.map(name => `“${name}”`).join(' and ')}. A copy on the original’s drive would be formatted with it, and two copies on one drive count as one. The report records your answer.`,
+    body: `Samesum cannot tell which drives hold ${formats.en.list(names.map(name => `“${name}”`))}. A copy on the original’s drive would be formatted with it, and two copies on one drive count as one. The report records your answer.`,
     yes: 'Yes, separate drives',
     anyway: 'No, a drive is shared'
   }),

@@ -101,7 +101,7 @@ export const results = {
     span: (first: string, last: string) => `read ${first} to ${last}`,
     fromDrive: 'Every file was read from the drive, not from memory.',
     maybeCached: (names: string[]) =>
-      `${names.join(' and ')} may have been read from memory. To be sure, replug ${names.length > 1 ? 'their drives' : 'its drive'} and check again.`,
+      `${formats.en.list(names)} may have been read from memory. To be sure, replug ${names.length > 1 ? 'their drives' : 'its drive'} and check again.`,
     name: (name: string, side?: SideName) => `“${name}”${side ? ` (${side})` : ''}`
   },
   notification: {

@@ -58,7 +58,7 @@ export const sentences: Sentences = {
     maybeSameSource: () =>
       'Les deux côtés ont partout les mêmes noms, tailles et dates. Le même dossier ou fichier a peut-être été choisi deux fois.',
     discardedFilesDiffer: notice =>
-      `${count(notice.count, 'différence est un fichier récupéré ou supprimé', 'différences sont des fichiers récupérés ou supprimés')}, dans ${notice.folders.join(' et ')}. Regardez-y avant de formater\u00a0: de tels dossiers peuvent contenir vos photos. Les autres différences éventuelles sont des fichiers système.`,
+      `${count(notice.count, 'différence est un fichier récupéré ou supprimé', 'différences sont des fichiers récupérés ou supprimés')}, dans ${formats.fr.list(notice.folders)}. Regardez-y avant de formater\u00a0: de tels dossiers peuvent contenir vos photos. Les autres différences éventuelles sont des fichiers système.`,
     outsideList: notice =>
       `${count(notice.count, 'fichier que la liste ne couvre pas a été écarté', 'fichiers que la liste ne couvre pas ont été écartés')}.`,
     manifestsLeftOut: notice =>

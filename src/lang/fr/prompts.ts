@@ -1,3 +1,4 @@
+import { formats } from '../common/format';
 import type { Questions } from '../common/sentences';
 import { cite } from './phrases';
 import { results } from './results';
@@ -58,7 +59,7 @@ export const prompts: Questions = {
   }),
   separateDrives: ({ names }) => ({
     title: 'Sont-ils sur des disques distincts\u00a0?',
-    body: `Samesum ne sait pas sur quels disques sont ${names.map(cite).join(' et ')}. Une copie sur le disque de l’original serait formatée avec lui, et deux copies sur un même disque comptent pour une. Le rapport consigne votre réponse.`,
+    body: `Samesum ne sait pas sur quels disques sont ${formats.fr.list(names.map(cite))}. Une copie sur le disque de l’original serait formatée avec lui, et deux copies sur un même disque comptent pour une. Le rapport consigne votre réponse.`,
     yes: 'Oui, disques distincts',
     anyway: 'Non, un disque est partagé'
   }),

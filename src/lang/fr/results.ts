@@ -100,7 +100,7 @@ export const results: typeof english = {
     fromDrive: 'Chaque fichier a été lu sur le disque, et non en mémoire.',
     maybeCached: names =>
       names.length > 1
-        ? `${names.join(' et ')} ont pu être lus en mémoire. Par précaution, rebranchez leurs disques et recommencez.`
+        ? `${formats.fr.list(names)} ont pu être lus en mémoire. Par précaution, rebranchez leurs disques et recommencez.`
         : `${names[0]} a pu être lu en mémoire. Par précaution, rebranchez son disque et recommencez.`,
     name: (name, side) => `${cite(name)}${side ? ` (à ${SIDE[side]})` : ''}`
   },

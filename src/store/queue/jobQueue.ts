@@ -11,7 +11,6 @@ import {
   portableHasher,
   runJob,
   WatchedStorage,
-  type Hasher,
   type Host,
   type JobEnd,
   type OutputPort,
@@ -51,7 +50,6 @@ export class JobQueue {
   private waiting: string[] = [];
   private running: Running | null = null;
   private draining = false;
-  private checkedHasher: Promise<Hasher> | undefined;
 
   constructor(
     private readonly store: StoreAccess,
@@ -128,7 +126,7 @@ export class JobQueue {
   async host(): Promise<Host> {
     const { accelerated, storage } = this.platform;
     const hasher = this.store.getState().settings.accelerated
-      ? await (this.checkedHasher ??= chooseHasher(accelerated, storage))
+      ? await chooseHasher(accelerated, storage)
       : portableHasher(storage);
     return { storage, hasher, pages: this.pages };
   }
