@@ -20,8 +20,7 @@ export const fileScreens: typeof english = {
   share: 'Partager l’empreinte',
   copyExpected: 'Copier l’empreinte attendue',
   pasted: algorithm => `${algorithm} attendu, tel que collé`,
-  listed: (list, line) =>
-    `Attendu, selon ${list}${line === null ? '' : `, ligne ${number(line)}`}`,
+  listed: (list, line) => `Attendu, selon ${list}${line === null ? '' : `, ligne ${number(line)}`}`,
   list: 'Liste',
   listedAs: 'Nom dans la liste',
   otherName: 'La liste n’a pas le nom de ce fichier, mais elle a son empreinte sous un autre nom.',

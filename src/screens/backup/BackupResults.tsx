@@ -91,7 +91,12 @@ function Troubles({ job, filters, scroll }: TroublesProps) {
           <NextStepsButton job={job} />
         </View>
       }
-      footer={<>{few && totals}<Ending job={job} /></>}
+      footer={
+        <>
+          {few && totals}
+          <Ending job={job} />
+        </>
+      }
     />
   );
 }

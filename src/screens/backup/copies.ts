@@ -23,7 +23,8 @@ export function copyStatusOf(result: Result): keyof typeof copyStyles {
 
 /** With the empty files apart, so that the number is the one that a whole backup has. */
 export const originalAmount = ({ original, empty }: BackupSummary, t: ScreenWords) =>
-  t.backup.amount({ ...original, files: original.files - empty }) + (empty > 0 ? t.backupCheck.andEmpty(empty) : '');
+  t.backup.amount({ ...original, files: original.files - empty }) +
+  (empty > 0 ? t.backupCheck.andEmpty(empty) : '');
 
 export type CopyFilter = 'missing' | 'unread' | 'all';
 

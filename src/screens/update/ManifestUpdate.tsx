@@ -75,7 +75,11 @@ export function ManifestUpdate({ job }: { job: UpdateJob }) {
   const since = time === null ? manifest.displayName : text.since(t.format.date(time));
   return (
     <DetailPage title={t.name(job)} verdict={t.headline(job)} footer={<Actions job={job} />}>
-      {output ? <JobHero job={job} /> : <JobHero job={job} title={t.results.update} subtitle={since} />}
+      {output ? (
+        <JobHero job={job} />
+      ) : (
+        <JobHero job={job} title={t.results.update} subtitle={since} />
+      )}
       {!isFinished(job) && <JobProgress job={job} />}
       {state === 'completed' && (
         <>
