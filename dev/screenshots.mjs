@@ -33,13 +33,24 @@ try {
     await page.screenshot({ path: `docs/screenshots/${name}.png` });
   }
 
+  async function checkBackups(...backups) {
+    await app.openTab('Compare');
+    await app.tap(/^Check a backup/);
+    await app.pick('Pick the original', sample('Iceland'));
+    for (const backup of backups) await app.pick('Add a backup', sample(backup));
+    await app.tap('Check');
+    await app.tap('Yes, separate drives');
+  }
+
   await page.goto(server.url);
   await app.pickSides(sample('Iceland'), sample('Backup'));
-  await shoot('compare', app.text('Backup'));
+  await shoot('compare', app.text(/^Backup$/));
   await app.tap('Compare');
   await shoot('results', app.button('waterfall.MP4, Right only'));
   await app.tap('IMG_0412.CR3, Different');
   await shoot('file', app.button('Copy path'));
+  await checkBackups('Shoots', 'Photo library');
+  await shoot('backup', app.button(/^MVI_2206/));
 
   await page.emulateMedia({ colorScheme: 'dark' });
   await app.compare(sample('Iceland'), sample('Archive'));

@@ -22,7 +22,7 @@ export const jobIcons = {
   backup: 'albums-outline',
   update: 'sync-outline',
   file: 'document-outline'
-} satisfies Record<string, IconName>;
+} satisfies Record<Job['type'], IconName>;
 
 const stateStyles: Record<JobState, StatusStyle> = {
   queued: { icon: 'time', tone: 'quiet' },
