@@ -36,7 +36,9 @@ async function awaitFreshTap(target) {
   const { x, y, timeStamp } = (window.lastTap ??= {});
   target.scrollIntoViewIfNeeded();
   const box = target.getBoundingClientRect();
-  if (Math.hypot(box.x + box.width / 2 - x, box.y + box.height / 2 - y) < 48)
+  const near = Math.hypot(box.x + box.width / 2 - x, box.y + box.height / 2 - y) < 48;
+  // A target that has just gone may have a successor on the same spot.
+  if (near || !target.checkVisibility())
     await new Promise(resolve => setTimeout(resolve, timeStamp + 420 - performance.now()));
 }
 
