@@ -212,3 +212,17 @@ test('an original that is a manifest cannot be the output', async () => {
   card = storage.file('sd/card.sha256', manifestOf(CARD));
   expect((await check({ 'ssd/lib': CARD }, { output: card })).failure.kind).toBe('outputIsBase');
 });
+
+test('two backups on one drive share its lanes', async () => {
+  ({ storage, run } = memoryEngine({ maxLanes: 1 }));
+  card = storage.folder('sd/card', CARD);
+  let [reading, most] = [0, 0];
+  storage.before = async (operation, uri) => {
+    if (operation !== 'next' || !uri.startsWith('hdd/')) return;
+    most = Math.max(most, ++reading);
+    await new Promise(resolve => setTimeout(resolve, 2));
+    reading--;
+  };
+  await check({ 'hdd/one': CARD, 'hdd/two': CARD });
+  expect(most).toBe(1);
+});

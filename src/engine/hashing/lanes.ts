@@ -1,118 +1,53 @@
-import type { HashAlgorithm } from '@/types';
-import {
-  CHUNK_BYTES,
-  HEAD_BYTES,
-  type Digest,
-  type FileToHash,
-  type HashBatch,
-  type Hasher
-} from '../core/ports';
-import { Queue } from '../util/queue';
+import type { JobControl } from '../core/control';
+import type { HashBatch, Hasher, HashStep } from '../core/ports';
 import { LaneTuner, workOf } from './tuner';
 
-export interface Read extends FileToHash {
-  /** The place of its path among all the job's paths. */
-  position: number;
-  algorithm?: HashAlgorithm;
+export interface LaneUser {
+  /** Starts one step through `advance`, and says whether it had one to start. */
+  takeLane(): boolean;
 }
 
-export interface LaneListener<R> {
-  digested(read: R, digest: Digest): void;
-  advanced(bytes: number, files: number): void;
-  failed(error: unknown): void;
-}
-
-interface OpenBatch<R> {
-  handle: HashBatch;
-  reads: R[];
-  finished: number;
-  advancing: boolean;
-}
-
-/** Hashes the files of one drive in the order given, as many at once as that drive likes. */
-export class DriveLanes<R extends Read> {
-  private readonly waiting = new Queue<R>();
+/** One drive's lanes: as many steps at once as that drive likes, whoever asks for them. */
+export class DriveLanes {
+  private readonly users: LaneUser[] = [];
   private readonly tuner: LaneTuner;
-  private open: OpenBatch<R>[] = [];
   private advancing = 0;
-  private lastStarted = -1;
-  private lastWanted = Infinity;
 
-  constructor(
-    private readonly hasher: Hasher,
-    private readonly listener: LaneListener<R>
-  ) {
-    this.tuner = new LaneTuner(hasher.maxLanes);
+  constructor(maxLanes: number) {
+    this.tuner = new LaneTuner(maxLanes);
   }
 
-  /** The position up to which this drive has begun all of its reads. */
-  get reach(): number {
-    return this.waiting.length > 0 ? this.lastStarted : Infinity;
-  }
-
-  /** Takes effect at the next `pump`, so that small files added together share a batch. */
-  add(read: R): void {
-    this.waiting.push(read);
+  /** The latest goes first, so that a search's few short reads do not wait for a whole card. */
+  join(user: LaneUser): void {
+    this.users.unshift(user);
   }
 
   pump(): void {
-    while (this.advancing < this.tuner.lanes) {
-      const batch = this.open.find(({ advancing }) => !advancing) ?? this.startBatch();
-      if (!batch) return;
-      this.step(batch).catch(error => this.listener.failed(error));
-    }
+    while (this.advancing < this.tuner.lanes) if (!this.users.some(user => user.takeLane())) return;
   }
 
-  /** Abandons every read past a position. */
-  stopAfter(position: number): void {
-    this.lastWanted = position;
-    for (const batch of this.open)
-      if (batch.reads[batch.finished].position > position) this.close(batch);
-  }
-
-  private startBatch(): OpenBatch<R> | undefined {
-    const reads: R[] = [];
-    let bytes = 0;
-    for (let read; (read = this.waiting.peek()) && read.position <= this.lastWanted;) {
-      bytes += read.head === 'only' ? HEAD_BYTES : (read.size ?? Infinity);
-      const full = bytes > CHUNK_BYTES || reads.length === this.hasher.filesPerBatch;
-      if (reads.length > 0 && (full || read.algorithm !== reads[0].algorithm)) break;
-      reads.push(read);
-      this.lastStarted = read.position;
-      this.waiting.drop();
-    }
-    if (reads.length === 0) return undefined;
-    const files = reads.map(({ uri, size, head }) => ({ uri, size, head }));
-    const handle = this.hasher.start(files, reads[0].algorithm);
-    const batch = { handle, reads, finished: 0, advancing: false };
-    this.open.push(batch);
-    return batch;
-  }
-
-  private async step(batch: OpenBatch<R>): Promise<void> {
+  async advance(batch: HashBatch): Promise<HashStep> {
     const { tuner } = this;
     const { round } = tuner;
     const began = performance.now();
-    batch.advancing = true;
     this.advancing++;
-    const { bytes, digests } = await batch.handle.advance(tuner.nextStepMs());
-    if (this.advancing === tuner.lanes) {
-      tuner.record(round, workOf(bytes, digests.length), performance.now() - began);
+    try {
+      const step = await batch.advance(tuner.nextStepMs());
+      if (this.advancing === tuner.lanes)
+        tuner.record(round, workOf(step.bytes, step.digests.length), performance.now() - began);
+      return step;
+    } finally {
+      this.advancing--;
     }
-    batch.advancing = false;
-    this.advancing--;
-
-    // What a closed batch reports was cut short, and says nothing about its file.
-    if (this.open.includes(batch)) {
-      for (const digest of digests) this.listener.digested(batch.reads[batch.finished++], digest);
-      if (batch.finished === batch.reads.length) this.close(batch);
-      this.listener.advanced(bytes, digests.length);
-    }
-    this.pump();
   }
+}
 
-  private close(batch: OpenBatch<R>): void {
-    this.open = this.open.filter(other => other !== batch);
-    batch.handle.close();
-  }
+const byAttempt = new WeakMap<JobControl, Map<string, DriveLanes>>();
+
+/** Everything that an attempt reads from one drive shares its lanes, or a hard disk would seek. */
+export function lanesOf(drive: string, { maxLanes }: Hasher, control: JobControl): DriveLanes {
+  const drives = byAttempt.get(control) ?? new Map<string, DriveLanes>();
+  const lanes = drives.get(drive) ?? new DriveLanes(maxLanes);
+  byAttempt.set(control, drives.set(drive, lanes));
+  return lanes;
 }

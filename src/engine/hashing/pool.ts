@@ -1,9 +1,11 @@
 import type { Cause } from '@/types';
+import type { JobControl } from '../core/control';
 import { faultOf } from '../core/errors';
 import { CHUNK_BYTES, HEAD_BYTES, type Digest, type Hasher } from '../core/ports';
 import type { Entry } from '../sides/entry';
 import type { Root } from '../sides/root';
-import { DriveLanes, type Read } from './lanes';
+import { lanesOf } from './lanes';
+import { ReadQueue, type Read } from './readQueue';
 
 /** A head only ever rules a file out, so a short one risks no more than a needless read. */
 const HEAD_DIGITS = 12;
@@ -29,36 +31,37 @@ export interface PoolListener<R> {
 export class HashPool<R extends FileRead> {
   bytesRead = 0;
   filesRead = 0;
-  private readonly drives = new Map<string, DriveLanes<R>>();
+  private readonly drives = new Map<string, ReadQueue<R>>();
 
   constructor(
     private readonly hasher: Hasher,
+    private readonly control: JobControl,
     private readonly listener: PoolListener<R>
   ) {}
 
   /** The position up to which every drive has begun all of its reads. */
   get reach(): number {
-    return Math.min(...[...this.drives.values()].map(lanes => lanes.reach));
+    return Math.min(...[...this.drives.values()].map(queue => queue.reach));
   }
 
   /** Takes effect at the next `pump`. */
   add(read: R): void {
-    this.lanesOf(read.root.drive).add(read);
+    this.queueOf(read.root.drive).add(read);
   }
 
   pump(): void {
-    this.drives.forEach(lanes => lanes.pump());
+    this.drives.forEach(queue => queue.lanes.pump());
   }
 
   /** Abandons every read past a position. */
   stopAfter(position: number): void {
-    this.drives.forEach(lanes => lanes.stopAfter(position));
+    this.drives.forEach(queue => queue.stopAfter(position));
   }
 
-  private lanesOf(drive: string): DriveLanes<R> {
-    let lanes = this.drives.get(drive);
-    if (!lanes) {
-      lanes = new DriveLanes<R>(this.hasher, {
+  private queueOf(drive: string): ReadQueue<R> {
+    let queue = this.drives.get(drive);
+    if (!queue) {
+      queue = new ReadQueue<R>(this.hasher, lanesOf(drive, this.hasher, this.control), {
         digested: (read, digest) => this.digested(read, digest),
         advanced: (bytes, files) => {
           this.bytesRead += bytes;
@@ -68,9 +71,9 @@ export class HashPool<R extends FileRead> {
         },
         failed: error => this.listener.failed(error)
       });
-      this.drives.set(drive, lanes);
+      this.drives.set(drive, queue);
     }
-    return lanes;
+    return queue;
   }
 
   private digested(read: R, digest: Digest): void {

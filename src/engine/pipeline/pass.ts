@@ -65,7 +65,7 @@ export class Pass {
   ) {
     this.reusable = new ReusableHashes(before, sides, plan, host.pages);
     this.log = new LogWriter(host.pages, nextLog(before.log).id, plan.pageSize);
-    this.pool = new HashPool<SlotRead>(host.hasher, {
+    this.pool = new HashPool<SlotRead>(host.hasher, control, {
       settled: ({ slot, entry, side }, fromDrive) => {
         slot.unread--;
         this.readings[side].add(entry, fromDrive);

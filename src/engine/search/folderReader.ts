@@ -31,7 +31,7 @@ export class FolderReader {
     hasher: Hasher,
     private readonly control: JobControl
   ) {
-    this.pool = new HashPool<Request>(hasher, {
+    this.pool = new HashPool<Request>(hasher, control, {
       settled: (request, fromDrive) => {
         this.pending.delete(request);
         request.resolve(fromDrive);
@@ -68,7 +68,10 @@ export class FolderReader {
     }
   }
 
-  private read(entry: FileEntry, how: Pick<Request, 'head' | 'algorithm'>): Promise<boolean> {
+  private read(
+    entry: FileEntry,
+    { head, algorithm }: Pick<Request, 'head' | 'algorithm'>
+  ): Promise<boolean> {
     this.applyStopRequest();
     if (this.stopped) return Promise.reject(this.stopped.error);
     // A moment later, so that small files asked for together share a batch.
@@ -77,7 +80,8 @@ export class FolderReader {
     return new Promise((resolve, reject) => {
       const { uri, size } = entry;
       const request = {
-        ...how,
+        head,
+        algorithm,
         uri,
         size,
         entry,
