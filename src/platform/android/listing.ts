@@ -36,8 +36,9 @@ export async function list(folderUri: string): Promise<Child[]> {
   if (rows.length === 0 && (await inspect(folderUri)).kind !== 'folder') {
     throw new StorageError('vanished');
   }
+  const prefix = documentUri(folderUri, '');
   return rows.map(row => {
     if (!row.id) throw new StorageError('unreadable', 'The provider listed a file with no id');
-    return toChild(row, documentUri(folderUri, row.id));
+    return toChild(row, prefix + encodeURIComponent(row.id));
   });
 }
