@@ -22,6 +22,15 @@ export const calls = (kind: string) =>
 export const phoneRests = () =>
   eventually(() => expect([phone.app.service, phone.app.awake]).toEqual([null, false]));
 
+/** Waits for the job that an action started, and gives its record. */
+export async function finished(started) {
+  const id = await started;
+  const job = () => actions.selectJob(store.getState(), id);
+  await eventually(() => expect(job()).toMatchObject({ state: 'completed', failure: null }));
+  await phoneRests();
+  return job();
+}
+
 export async function launch() {
   phone.launch();
   await eventually(() => expect(actions.selectReady(store.getState())).toBe(true));

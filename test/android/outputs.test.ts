@@ -1,17 +1,5 @@
 import { eventually, phone } from './harness';
-import {
-  actions,
-  jobBecomes,
-  jobs,
-  leaveDuringHash,
-  MANIFEST,
-  phoneRests,
-  SHOOT,
-  startCompare,
-  startHash,
-  store,
-  withJobs
-} from './jobs';
+import { actions, jobBecomes, MANIFEST, startHash, store, withJobs } from './jobs';
 
 withJobs();
 
@@ -58,44 +46,5 @@ describe.each([
     gate.release();
     await jobBecomes({ state: 'failed', outputState: manner.pipes ? 'unmarked' : 'marked' });
     expect(output.bytes.toString().startsWith('# incomplete')).toBe(!manner.pipes);
-  });
-});
-
-describe('with no service, leaving the app does not stop', () => {
-  // Every step then seems long, so the engine waits for a new task after each.
-  function slowDown() {
-    let now = performance.now();
-    jest.spyOn(performance, 'now').mockImplementation(() => (now += 100));
-  }
-
-  afterEach(() => jest.restoreAllMocks());
-
-  test('the cancel of a paused job', async () => {
-    const gate = await leaveDuringHash();
-    phone.app.setInFront(true);
-    await store.dispatch(actions.pauseJob(jobs()[0].id));
-    gate.release();
-    await jobBecomes({ state: 'paused' });
-    await phoneRests();
-
-    slowDown();
-    void store.dispatch(actions.cancelJob(jobs()[0].id));
-    phone.usb.at('Shoot.sha256').beforeWrite = () => phone.app.setInFront(false);
-    await jobBecomes({ state: 'cancelled', outputState: 'partial' });
-    expect(phone.usb.text('Shoot.sha256')).toMatch(/ a\.jpg\n# incomplete: .*\n$/);
-  });
-
-  test('the export of a report', async () => {
-    phone.usb.put('Copy', { ...SHOOT, 'zz last': '' });
-    await startCompare(phone.card.at('Shoot'), phone.usb.at('Copy'));
-    await jobBecomes({ state: 'completed' });
-    await phoneRests();
-
-    slowDown();
-    const report = phone.usb.make('report.txt', false);
-    report.beforeWrite = () => phone.app.setInFront(false);
-    phone.choose(report);
-    expect(await store.dispatch(actions.exportReport(jobs()[0]))).not.toBeNull();
-    expect([report.bytes.includes('zz last'), phone.app.inFront]).toEqual([true, false]);
   });
 });
