@@ -1,4 +1,4 @@
-import type { SideName } from './result';
+import type { SideName } from './picks';
 
 export interface ManifestEntry {
   hash: string;

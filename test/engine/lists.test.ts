@@ -78,6 +78,12 @@ test('NUL line ends keep every character of a name', async () => {
 
 test.each([
   ['a comment that looks like a header', text => `# sha256, path\n${text}`, 'list.txt'],
+  [
+    'such a comment over tabs',
+    text => `# path\tsha256\n${text.replace(/^(\w+) +/gm, '$1\t')}`,
+    'a'
+  ],
+  ['a comment that names an animal', text => `# Tiger\n${text}`, 'list.txt'],
   ['a comment that names a card', text => `# B2\n${text}`, 'list.txt'],
   ['a file name that only mentions an algorithm', text => text, 'blake3 sources B3.txt'],
   ['the extension of another checked algorithm', text => text, 'card.md5']
@@ -137,6 +143,8 @@ describe('a list that is not understood names the cause', () => {
 
   test.each([
     [file => `${reversed(file.sha256)}  ${file.path}\n`, /may use another algorithm/],
+    [file => `${file.sha256} | ${file.path}\n`, /column or mark/],
+    [file => `${file.sha256}  2026-01-02 10:00  ${file.path}\n`, /column or mark/],
     [file => `${file.sha256} U${file.path}\n`, /column or mark/],
     [file => `${file.sha256}      ${file.size}  ${file.path}\n`, /column or mark/],
     [file => `${file.sha256}\t${file.path}\t${file.size}\n`, /column or mark/],

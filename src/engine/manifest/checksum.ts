@@ -28,7 +28,7 @@ const SPELLINGS = Object.entries({
   'SHA-384': /^sha2?384$/,
   'SHA-512/224': /^sha2?512t?224$/,
   'SHA-512/256': /^sha2?512t?256$/,
-  'SHA-3': /^(sha3|shake|keccak)(\d{3})?$/,
+  'SHA-3': /^(sha3|(sha3|shake|keccak)\d{3})$/,
   BLAKE2: /^(b2|blake2[bs]?p?\d{0,3})$/,
   BLAKE3: /^(b3|blake3)$/,
   CRC32: /^crc(32[bc]?)?$/,
@@ -72,12 +72,30 @@ const IN_FILE_NAME = [
   /\.([\w-]+)$/
 ];
 
-/** The algorithm that a file's name gives to hashes of so many digits. */
-export function algorithmOfFile(name: string, digits: number): string | undefined {
-  // xxhsum's lists have one name for every width.
-  if (digits === 32 && /\.xxh(ash)?$|^xxhsums?(\.txt)?$/i.test(name)) return 'XXH128';
+/** The algorithm that a file's name hints at. */
+export function algorithmOfFile(name: string): string | undefined {
+  // xxhsum's lists have one name for every width, and only this one is as long as another.
+  if (/\.xxh(ash)?$|^xxhsums?(\.txt)?$/i.test(name)) return 'XXH128';
   return IN_FILE_NAME.map(form => algorithmNamed(form.exec(name)?.[1] ?? '')).find(Boolean);
 }
+
+const FIXED_DIGITS: Record<string, number | undefined> = {
+  CRC32: 8,
+  XXH32: 8,
+  CRC64: 16,
+  XXH3: 16,
+  XXH128: 32,
+  MD2: 32,
+  MD4: 32,
+  Tiger: 48,
+  'SHA-224': 56,
+  'SHA-384': 96,
+  Whirlpool: 128
+};
+
+/** Whether a hash can be of an algorithm that is only hinted at. `# Tiger` may be about the photos. */
+export const canBe = (algorithm: string, hash: string) =>
+  (FIXED_DIGITS[algorithm] ?? hash.length) === hash.length;
 
 const CHECKED = new Set<string>([...STRONGEST_FIRST, XXH64_REVERSED]);
 const UNCHECKED_BY_DIGITS: Record<number, string | undefined> = {

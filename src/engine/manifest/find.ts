@@ -5,7 +5,7 @@ import { JobError } from '../core/errors';
 import type { Storage } from '../core/ports';
 import { nameOf } from '../util/paths';
 import { inBlocks, type Pause } from '../util/sorting';
-import { algorithmOfFile, isChecked, STRONGEST_FIRST } from './checksum';
+import { algorithmOfFile, canBe, isChecked, STRONGEST_FIRST } from './checksum';
 import { ChecksumChooser, checksumsOf } from './choice';
 import { ChecksumList } from './list';
 import { normalisePaths, readList } from './parse';
@@ -33,8 +33,8 @@ export interface ListSearch {
 }
 
 function loneChecksum(hash: string, name: string): ListSearch {
-  const algorithm = algorithmOfFile(nameOf(name), hash.length);
-  if (algorithm && !isChecked(algorithm))
+  const algorithm = algorithmOfFile(nameOf(name));
+  if (algorithm && !isChecked(algorithm) && canBe(algorithm, hash))
     throw new JobError({ kind: 'otherAlgorithm', name, algorithm });
   const file = { path: null, hash, cause: null, line: 1 };
   return {

@@ -1,6 +1,6 @@
 import type { LineProblem } from '@/types';
 import { algorithmOf } from '../../core/algorithms';
-import { algorithmNamed, algorithmOfFile, checksumOf, isChecked } from '../checksum';
+import { algorithmNamed, algorithmOfFile, canBe, checksumOf, isChecked } from '../checksum';
 import { INCOMPLETE_MARK, parseLine, UNPROVEN_MARK } from '../line';
 import type { ChecksumList } from '../list';
 import { isRemark, lineByLine, type Format, type ListReader, type Opening } from './reader';
@@ -16,8 +16,13 @@ const PLAIN_LINE = /^[0-9a-f]{64} [ *][^\r]+$/;
 
 const SECTION_HEADING = /^[#;][#;\s]*([\w/-]+?)(?: ?(?:checksums?|hash(?:es)?|sums?))?:?$/i;
 
-// shasum's U and ^ modes, a number, a second tab or quotes. Each could also be part of a name.
-const MAYBE_EXTRA_COLUMN = /^\w+( [U^]| \d+ |\s+\d+( [ *]|\t)|\s+\S[^\t]*\t|\s+")/;
+// Each of these could also be part of a name, so they only explain a list that matches nothing.
+const EXTRA_COLUMNS = [
+  /^\w+ ([U^]|\d+ )/, // shasum's modes, or a size
+  /^\w+\s+("|[|:=-] |\d+ \*)/,
+  /^\w+\s+\S.*?( {2}|\t)/
+];
+const mayHaveExtraColumn = (line: string) => EXTRA_COLUMNS.some(form => form.test(line));
 
 export const isChecksumLine = (line: string) => typeof parseLine(line) !== 'string';
 
@@ -28,11 +33,11 @@ export class LineReader {
   private inSignature = false;
 
   constructor(
-    { fileName, content }: Opening,
+    { fileName }: Opening,
     private readonly list: ChecksumList,
     private readonly decodePath?: (written: string) => string
   ) {
-    this.declare(algorithmOfFile(fileName, content[0]?.indexOf(' ')));
+    this.declare(algorithmOfFile(fileName));
   }
 
   readonly read = (line: string): void => {
@@ -41,7 +46,9 @@ export class LineReader {
       return list.add(line.slice(66), [line.slice(0, 64)]);
     const parsed = parseLine(line);
     if (typeof parsed === 'string') return this.readOther(line, parsed);
-    const { hash, path, algorithm = unchecked } = parsed;
+    const { hash, path } = parsed;
+    const algorithm =
+      parsed.algorithm ?? (unchecked && canBe(unchecked, hash) ? unchecked : undefined);
     const checksum = !algorithm && algorithmOf(hash) ? hash : checksumOf(hash, algorithm);
     if (checksum === null) return list.addBadLine(algorithm ? 'badChecksum' : 'malformed', line);
     if (line[0] !== hash[0] && line.trimStart()[0] === '\\') list.keepsBackslashes = true;
@@ -85,8 +92,7 @@ export function checksumLines(opening: Opening, list: ChecksumList): ListReader 
   const lines = new LineReader(opening, list);
   const { read } = lineByLine(list, lines.read);
   const first = opening.content.filter(isChecksumLine);
-  if (first.length > 0 && first.every(line => MAYBE_EXTRA_COLUMN.test(line)))
-    list.ifUnmatched = 'maybeExtraColumn';
+  if (first.length > 0 && first.every(mayHaveExtraColumn)) list.ifUnmatched = 'maybeExtraColumn';
   list.plain = true;
   return {
     lineEnd: '\n',

@@ -1,10 +1,11 @@
 import Papa from 'papaparse';
 import { MAX_LINE_BYTES } from '../../core/limits';
-import { holdsHash } from '../checksum';
+import { checksumOf, holdsHash } from '../checksum';
 import type { ChecksumList } from '../list';
 import type { TextBlock } from '../textBlocks';
+import { isChecksumLine } from './checksumLines';
 import { addRow, columnsOf, type Columns } from './columns';
-import { linesOf, OPENING_LINES, type Format, type ListReader } from './reader';
+import { isRemark, linesOf, OPENING_LINES, type Format, type ListReader } from './reader';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** A quote that is still open after this many lines is a stray one. */
@@ -101,10 +102,15 @@ export const csv: Format = (opening, list) => {
   const lineEnd = opening.lines.length === 1 && opening.lines[0].includes('\r') ? '\r' : '\n';
   const lines = lineEnd === '\n' ? opening.lines : opening.text.split(lineEnd, OPENING_LINES);
   for (const [at, line] of lines.entries()) {
+    if (isChecksumLine(line)) return null;
     for (const delimiter of DELIMITERS.filter(character => line.includes(character))) {
       const columns = columnsOf(parse(line, delimiter).data[0]);
       if (!columns) continue;
       const rows = parse(lines.slice(at + 1).join('\n'), delimiter).data;
+      const fits = (row: string[]) =>
+        columns.checksums.some(({ at }) => checksumOf(row[at]?.trim() ?? ''));
+      // A manifest's comment can read like a header.
+      if (isRemark(line) && !rows.some(fits)) continue;
       return new CsvReader(list, withFolder(columns, rows), at + 1, delimiter, lineEnd);
     }
   }

@@ -1,4 +1,11 @@
-import { algorithmNamed, algorithmOfFile, checksumOf, isChecked, type Checksum } from '../checksum';
+import {
+  algorithmNamed,
+  algorithmOfFile,
+  canBe,
+  checksumOf,
+  isChecked,
+  type Checksum
+} from '../checksum';
 import { isChecksumLine } from './checksumLines';
 import { isRemark, lineByLine, mostMatch, type Format } from './reader';
 
@@ -22,6 +29,7 @@ function split(line: string, most: number): { name: string; checksums: Checksum[
 /** A name and then its checksums, as in SFV files and rhash's lists of several algorithms. */
 export const nameFirst: Format = ({ content, fileName }, list) => {
   if (content.some(isChecksumLine) || !mostMatch(content, ENDS_IN_HEX)) return null;
+  if (content.some(line => line.includes('\r'))) return null;
   // `SHA256: <hash>` names no file.
   if (content.every(line => algorithmNamed(split(line, 1).name))) return null;
   // Dates and amounts are hex too.
@@ -33,7 +41,7 @@ export const nameFirst: Format = ({ content, fileName }, list) => {
     .sort((a, b) => a.length - b.length);
   // Only its length tells a column's algorithm.
   if (!columns || new Set(columns.map(({ length }) => length)).size < columns.length) return null;
-  const named = algorithmOfFile(fileName, columns[0].length);
+  const named = algorithmOfFile(fileName);
   list.ifUnmatched = 'maybeExtraColumn';
   return lineByLine(list, line => {
     if (line.startsWith('; ')) return;
@@ -41,7 +49,10 @@ export const nameFirst: Format = ({ content, fileName }, list) => {
     if (checksums.length < columns.length) {
       if (!isRemark(line)) list.addBadLine('malformed', line);
     } else {
-      list.add(name, named && !isChecked(named) ? [named] : checksums);
+      list.add(
+        name,
+        named && !isChecked(named) && canBe(named, checksums[0]) ? [named] : checksums
+      );
     }
   });
 };

@@ -1,8 +1,8 @@
 import { checksumOf } from '../checksum';
 import { isRemark, lineByLine, mostMatch, sizeOf, type Format } from './reader';
 
-// Not after two spaces or ` *`, where a number is the start of a name.
-const SIZE_SECOND = /^\s*(\w{16,128})[ \t](\d+)(?: [ *]|\t)(.+)$/;
+// With any other spacing, the number could well be the start of a name.
+const SIZE_SECOND = /^\s*(\w{16,128})(?= \d+ \*|\t\d+\t).(\d+)(?: \*|\t)(.+)$/;
 const SIZE_FIRST = /^\s*(\d{1,15}) {2}(\w{32,128}) {2}(.+)$/;
 
 /** Checksum lines with a size after the hash or, as `md5deep -z` writes them, before it. */
