@@ -135,4 +135,9 @@ describeOn('ext4', 'backups on drives of their own', () => {
       notices: [{ kind: 'backupsOverlap' }]
     });
   });
+
+  test('a copy on the card is on its drive, though the backup’s folder is not', () => {
+    const { root } = loopDrive('ext4', { 'DCIM/A': A, 'COPY/A': A });
+    expect(check(join(root, 'DCIM'), dirname(root)).verdict).toBe('missing');
+  });
 });

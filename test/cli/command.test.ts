@@ -39,6 +39,7 @@ test.each([
   [['check-backup', clean, folder, join(folder, 'DCIM')], /overlap/],
   [['check-backup', folder, ...[1, 2, 3, 4, 5].map(() => realFolder())], /up to 4/],
   [['check-backup', folder, realFolder(), '--save', clean], /already exists/],
+  [['check-backup', clean, folder, '--save', clean, '--force', '--no-hidden'], /never changed/],
   [['check-backup', realFolder(), folder, '--save', clean, '--force'], /Nothing to hash/],
   [['update', clean, folder], /--output/],
   [['update', clean, folder, '-o', clean], /never changed/],
