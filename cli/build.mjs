@@ -20,6 +20,9 @@ await build({
   supported: { 'dynamic-import': false },
   outdir: '../dist/cli',
   bundle: true,
+  // Names are kept, for profiles and stack traces.
+  minifyWhitespace: true,
+  minifySyntax: true,
   platform: 'node',
   // ES modules first, so that only the parts of a library that are used have to be loaded.
   mainFields: ['module', 'main'],

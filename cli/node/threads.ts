@@ -4,6 +4,8 @@ import type { Tasks } from './tasks';
 
 /** No drive feeds more threads than this. */
 const MAX_THREADS = 16;
+/** A job that is shorter than this would lose more by starting further threads than it gains. */
+const GROW_AFTER_MS = 1000;
 
 export class Thread {
   /** Hash batches that have a file open here, and so will call again. */
@@ -53,7 +55,8 @@ export class Threads {
 
   /** A batch may last minutes, and its thread waits for its drive, so it gets one to itself. */
   forBatch(): Thread {
-    if (this.all.length < MAX_THREADS && this.all.every(({ batches }) => batches > 0))
+    const mayGrow = this.all.length < MAX_THREADS && performance.now() > GROW_AFTER_MS;
+    if (mayGrow && this.all.every(({ batches }) => batches > 0))
       this.all.push(new Thread(this.script));
     return this.least(({ batches }) => batches);
   }
