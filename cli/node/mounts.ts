@@ -11,6 +11,7 @@ interface Mount {
   /** The folder of the file system that is shown at `point`. */
   root: string;
   point: string;
+  type: string;
   source: string;
 }
 
@@ -20,7 +21,8 @@ const unescaped = (field: string) =>
 function parseMount(line: string): Mount {
   const fields = line.split(' ').map(unescaped);
   const [, , volume, root, point] = fields;
-  return { volume, root, point, source: fields[fields.indexOf('-') + 2] };
+  const [type, source] = fields.slice(fields.indexOf('-') + 1);
+  return { volume, root, point, type, source };
 }
 
 const holds = (folder: string, path: string) =>
@@ -35,14 +37,16 @@ function disksUnder(sysfsLink: string): string[] {
   return lower.flatMap(name => disksUnder(`${node}/slaves/${name}`));
 }
 
-function deviceOf({ volume, source }: Mount): string | undefined {
+/** A volume with no disk to be found under it, such as a network share, counts as a device. */
+function deviceOf({ volume, type, source }: Mount): string {
+  if (type === 'zfs') return `pool ${source.split('/')[0]}`;
   try {
     // Btrfs and most FUSE volumes have a number of their own, and name their device as the source.
     const named = volume.startsWith('0:') && statSync(source).isBlockDevice();
     const link = named ? `class/block/${basename(realpathSync(source))}` : `dev/block/${volume}`;
     return [...new Set(disksUnder(`/sys/${link}`))].sort().join('+');
   } catch {
-    return undefined;
+    return volume;
   }
 }
 
@@ -63,7 +67,7 @@ export class Mounts {
   private readonly mounts = existsSync(MOUNT_TABLE)
     ? readFileSync(MOUNT_TABLE, 'utf8').split('\n').filter(Boolean).map(parseMount)
     : [];
-  private readonly devices = new Map<Mount, string | undefined>();
+  private readonly devices = new Map<Mount, string>();
 
   locate(path: string): Pick<Description, 'device' | 'place'> {
     const real = realPath(path);
