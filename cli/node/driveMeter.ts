@@ -1,5 +1,5 @@
-import { fdatasyncSync, fstatSync, readSync } from 'node:fs';
-import { codeOf, isFull } from './faults';
+import { fstatSync, readSync } from 'node:fs';
+import { syncFile } from './faults';
 import type { Kernel } from './kernel';
 
 /** The bits of a device number that are zero for tmpfs and other volumes with no disk. */
@@ -20,12 +20,7 @@ export class DriveMeter {
 
   /** The system keeps pages that it has yet to write, unless this comes before `drop`. */
   sync(): void {
-    try {
-      fdatasyncSync(this.descriptor);
-    } catch (error) {
-      // Read-only file systems refuse it. These errors mean that the file never reached the drive.
-      if (codeOf(error) === 'EIO' || isFull(error)) throw error;
-    }
+    syncFile(this.descriptor);
   }
 
   drop(): void {

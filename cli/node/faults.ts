@@ -1,3 +1,4 @@
+import { fdatasyncSync } from 'node:fs';
 import { StorageError } from '@/engine';
 import type { SkipReason } from '@/types';
 
@@ -13,4 +14,13 @@ export const isFull = (error: unknown) => codeOf(error) === 'ENOSPC' || codeOf(e
 
 export function rethrow(error: Error): never {
   throw new StorageError(isFull(error) ? 'full' : reasonOf(error), error.message);
+}
+
+/** Some file systems have no sync, so this throws only if the file did not reach the drive. */
+export function syncFile(descriptor: number): void {
+  try {
+    fdatasyncSync(descriptor);
+  } catch (error) {
+    if (codeOf(error) === 'EIO' || isFull(error)) throw error;
+  }
 }

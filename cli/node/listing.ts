@@ -86,12 +86,16 @@ export class Lister {
     return this.scouts.get(root);
   }
 
+  /** A few parts at a time, so that lanes and a cancel do not wait behind a whole folder. */
   private stampInParts(folder: string, files: Child[], hashing: boolean) {
+    let next = 0;
     return Promise.all(
-      Array.from({ length: Math.ceil(files.length / FILES_PER_CALL) }, async (_, at) => {
-        const part = files.slice(at * FILES_PER_CALL, (at + 1) * FILES_PER_CALL);
-        const names = part.map(({ name }) => name).join(SEPARATOR);
-        addStamps(part, await this.threads.call('stamps', folder, names, hashing));
+      Array.from({ length: this.threads.maxCalls }, async () => {
+        while (next < files.length) {
+          const part = files.slice(next, (next += FILES_PER_CALL));
+          const names = part.map(({ name }) => name).join(SEPARATOR);
+          addStamps(part, await this.threads.call('stamps', folder, names, hashing));
+        }
       })
     );
   }

@@ -3,8 +3,6 @@ import type { Threads } from './threads';
 
 /** How many entries may be listed and not yet asked for. */
 const MAX_AHEAD = 20_000;
-/** A thread has its next calls at hand, since this one may be too busy to answer it at once. */
-const CALLS_PER_THREAD = 3;
 const MAX_FOLDERS_PER_CALL = 100;
 
 /**
@@ -65,7 +63,7 @@ export class Scout {
   }
 
   private sendMore(): void {
-    const maxCalls = this.threads.cores * CALLS_PER_THREAD;
+    const { maxCalls } = this.threads;
     while (this.calls < maxCalls && this.ahead < MAX_AHEAD && this.stacks[0] && !this.stopped) {
       const nearest = this.stacks.reduce((a, b) => (b[b.length - 1] < a[a.length - 1] ? b : a));
       const count = Math.min(Math.ceil(nearest.length / maxCalls), MAX_FOLDERS_PER_CALL);

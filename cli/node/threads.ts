@@ -38,8 +38,9 @@ export class Thread {
 
   /** Waits for its answers first: Node aborts if a worker is ended while it is inside koffi. */
   async stop(): Promise<void> {
-    while (this.calls.length > 0) await this.call('abandon', 0).catch(() => {});
+    const answered = this.calls.length > 0 && this.call('abandon', 0).catch(() => {});
     this.failure = new Error('The thread has stopped');
+    await answered;
     void this.worker.terminate();
   }
 }
@@ -47,6 +48,8 @@ export class Thread {
 /** A worker thread for each core, and more when several drives are read at once. */
 export class Threads {
   readonly cores = Math.min(availableParallelism(), MAX_THREADS);
+  /** Each worker has its next calls at hand, since this thread may be too busy to answer at once. */
+  readonly maxCalls = this.cores * 3;
   private readonly all: Thread[];
 
   constructor(private readonly script: string) {

@@ -1,14 +1,7 @@
-import {
-  fdatasyncSync,
-  fstatSync,
-  ftruncateSync,
-  readFileSync,
-  writeFileSync,
-  writeSync
-} from 'node:fs';
+import { fstatSync, ftruncateSync, readFileSync, writeFileSync, writeSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import type { Writer } from '@/engine';
-import { codeOf, rethrow } from './faults';
+import { codeOf, rethrow, syncFile } from './faults';
 
 export async function fileWriter(path: string): Promise<Writer> {
   const file = await open(path, 'w').catch(rethrow);
@@ -52,7 +45,7 @@ function redirectedWriter(size: number): Writer {
   const position = outputPosition(size);
   const writer: Writer = {
     write: bytes => attempt(() => writeFileSync(STDOUT, bytes)),
-    commit: () => attempt(() => fdatasyncSync(STDOUT)),
+    commit: () => attempt(() => syncFile(STDOUT)),
     // With no mark at its head, what was appended is taken back.
     abort: () => attempt(() => position ?? ftruncateSync(STDOUT, size)).catch(() => {})
   };

@@ -1,4 +1,4 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync, readFileSync, symlinkSync, truncateSync, writeFileSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import fc from 'fast-check';
 import { SEEDED, tree } from '../support/arbitraries';
 import { manifestOf, manyFiles, sha256 } from '../support/bytes';
-import { BUILT, compareJson, realFile, realFolder, samesum } from '../support/disk';
+import { compareJson, realFile, realFolder, samesum, startSamesum } from '../support/disk';
 import { counts } from '../support/jobs';
 import { CLEAN, EQUAL_FORMS, FILES, linesAs, windows } from '../support/manifestForms';
 
@@ -155,14 +155,16 @@ test('more files than one page or one look-ahead holds come out whole', () => {
   expect(samesum(['hash', realFolder(files)]).stdout === manifestOf(files)).toBe(true);
 });
 
-test('Ctrl-C leaves an existing output as it was', async () => {
-  const source = realFolder({ huge: '' });
+test.each([
+  ['hash', (source, list) => ['hash', source, '--extend', list, '--force', '-o', 'out.sha256']],
+  ['update', (source, list) => ['update', list, source, '-o', 'new.sha256']]
+])('Ctrl-C during %s leaves the outputs as they were', async (_, argsFor) => {
+  const source = realFolder({ ...FILES, huge: '' });
   truncateSync(join(source, 'huge'), 500e9);
   const outputs = realFolder({ 'out.sha256': CLEAN });
   const pipe = join(realFolder(), 'base');
   execFileSync('mkfifo', [pipe]);
-  const args = ['hash', source, '--extend', pipe, '--force', '-o', join(outputs, 'out.sha256')];
-  const child = spawn(process.execPath, [join(BUILT, 'samesum.js'), ...args]);
+  const child = startSamesum(argsFor(source, pipe), { cwd: outputs });
   // This write ends only once the job is reading its manifest, and so is listening for the signal.
   await writeFile(pipe, CLEAN);
   child.kill('SIGINT');
