@@ -144,23 +144,41 @@ test('a file that cannot be read withholds the verdict, and is listed', async ({
   await expect(app.status).toContainText('Not proven, 1 error');
   await expect(app.text('Has all 2 files, as far as the original could be read')).toBeVisible();
   await app.expectFits('backup unread');
+  await app.saved(() => app.tap('Save manifest'));
+  await expect(app.button(/^Share manifest/)).toBeVisible();
   await app.tap(/^IMG_0437.CR3, .*Vanished/);
   await expect(app.status).toContainText('Unread');
+});
+
+test('a manifest’s malformed line withholds the verdict, and opens no empty list', async ({
+  app,
+  disk,
+  t
+}) => {
+  const manifest = disk.file('Card.sha256', `${manifestOf(CARD)}cut short\n`);
+  await check(app, t, manifest, disk.folder('Shoots', RENAMED));
+  await expect(app.status).toContainText('Not proven');
+  await expect(app.text('is not a checksum line')).toBeVisible();
+  await expect(app.role('radio', 'Unread')).toBeHidden();
 });
 
 test('cancelling Add a backup leads back to the earlier result', async ({ app, disk, page, t }) => {
   await check(app, t, disk.folder('Card', clips()));
   await expect(app.status).toContainText('No backup checked yet');
   await app.expectFits('backup awaited');
+  await app.pick('Add a backup', disk.folder('Mirror', clips()));
+  await app.tap(SEPARATE);
+  await expect(app.status).toHaveText(/Backed up$/);
   await stallDrive(page);
-  await app.pick('Add a backup', disk.folder('Shoots', clips()));
+  await app.pick(/^Add a backup/, disk.folder('Shoots', clips()));
   await app.tap(SEPARATE);
   await expect(app.status).toContainText('Checking');
+  await expect(app.text('Checked earlier')).toBeVisible();
   await app.expectFits('backup running');
   await app.tap('Cancel');
   await app.tap('Cancel job');
   await app.tap('Back to the earlier result');
-  await expect(app.status).toContainText('No backup checked yet');
+  await expect(app.status).toHaveText(/Backed up$/);
 });
 
 test('a manifest or a hash job can be the original', async ({ app, disk, t }) => {

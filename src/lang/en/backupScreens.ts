@@ -14,13 +14,15 @@ export const backupScreens = {
   start: 'Check',
   andEmpty: (n: number) => `, and ${number(n)} empty`,
   pending: 'Not checked yet',
+  kept: 'Checked earlier',
   originalRead: 'The original has been read. You can unplug it, connect a backup and add it here.',
   recheck: 'Recheck',
   recheckOne: (name: string) => `Recheck ${name}`,
   notCounted: {
     onOriginalDrive: 'on the original’s drive',
     shared: 'on a shared drive',
-    unproven: 'as far as the original could be read'
+    unproven: 'but this is not proven',
+    unread: 'as far as the original could be read'
   },
   filters: { missing: 'Missing', unread: 'Unread', all: 'All' },
   missingOfType: (extension: string) =>

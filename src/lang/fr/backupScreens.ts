@@ -15,6 +15,7 @@ export const backupScreens: typeof english = {
   start: 'Vérifier',
   andEmpty: n => `, et ${count(n, 'vide', 'vides')}`,
   pending: 'Pas encore vérifiée',
+  kept: 'Déjà vérifiée',
   originalRead:
     'L’original a été lu. Vous pouvez le débrancher, brancher une sauvegarde et l’ajouter ici.',
   recheck: 'Relire',
@@ -22,7 +23,8 @@ export const backupScreens: typeof english = {
   notCounted: {
     onOriginalDrive: 'sur le disque de l’original',
     shared: 'sur un disque commun',
-    unproven: 'pour ce qui a pu être lu de l’original'
+    unproven: 'mais ce n’est pas prouvé',
+    unread: 'pour ce qui a pu être lu de l’original'
   },
   filters: { missing: 'Manquants', unread: 'Non lus', all: 'Tout' },
   missingOfType: extension => (extension ? `${extension} manquants` : 'Manquants sans extension'),

@@ -23,15 +23,17 @@ const findingsOf = ({ state, summary }: BackupJob, at: number) =>
 /** The shield is only for a backup that would hold everything once the original is formatted. */
 function standingOf(job: BackupJob, at: number, t: ScreenWords): StatusStyle & { text: string } {
   const findings = findingsOf(job, at);
-  const { pending, notCounted } = t.backupCheck;
+  const { kept, pending, notCounted } = t.backupCheck;
+  const unknown = job.basis?.kept[at] ? kept : pending;
   if (!findings || findings.found + findings.missing.files === 0)
-    return { icon: 'folder-outline', tone: 'quiet', text: findings ? t.backup.nothing : pending };
+    return { icon: 'folder-outline', tone: 'quiet', text: findings ? t.backup.nothing : unknown };
   const text = t.backup.standing(findings);
   if (findings.missing.files > 0) return { ...statusStyles.differ, text };
 
   const { onOriginalDrive, sharesWith } = driveSharing(job)[at];
   const caveat =
     (onOriginalDrive && notCounted.onOriginalDrive) ||
+    (job.counts.error > 0 && notCounted.unread) ||
     (hasProblems(job) && notCounted.unproven) ||
     (sharesWith !== null && notCounted.shared);
   return caveat

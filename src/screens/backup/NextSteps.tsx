@@ -21,7 +21,7 @@ import {
   shareOutput
 } from '@/store';
 import type { BackupJob, FileRef } from '@/types';
-import { JobControls, StartAgain } from '../jobParts/JobControls';
+import { ButtonPair, JobControls, StartAgain } from '../jobParts/JobControls';
 import { ExportButtons } from '../jobParts/Reports';
 
 /** The original was read alone, so adding a backup is the main action. */
@@ -118,8 +118,8 @@ export function BackupActions({ job }: { job: BackupJob }) {
     );
   if (job.state === 'failed')
     return <StartAgain at="/check-backup" prepare={() => dispatch(redraft(job))} />;
-  if (awaitsBackup(job))
-    return <Button label={t.backupCheck.add} icon="add" onPress={() => start(addBackup(job))} />;
   const again = { label: t.results.runAgain, onPress: () => start(checkAgain(job)) };
+  const add = { label: t.backupCheck.add, onPress: () => start(addBackup(job)) };
+  if (awaitsBackup(job)) return <ButtonPair other={again} main={add} />;
   return <ExportButtons job={job} other={again} />;
 }

@@ -28,11 +28,13 @@ export const originalAmount = ({ original, empty }: BackupSummary, t: ScreenWord
 
 export type CopyFilter = 'missing' | 'unread' | 'all';
 
-export function selectionOf({ summary, counts }: BackupJob, name: CopyFilter): Selection {
+export function selectionOf({ summary, counts, skipped }: BackupJob, name: CopyFilter): Selection {
   if (name === 'all') return { name, passes: () => true };
   const passes = (result: Result) => copyStatusOf(result) === name;
+  // A manifest's malformed lines are errors too, and have no row.
+  const unread = skipped.length > 0 ? counts.error : 0;
   return name === 'unread'
-    ? { name, passes, most: counts.error }
+    ? { name, passes, most: unread }
     : { name, passes, most: summary?.missing.files, pages: summary?.missingPages };
 }
 

@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { Caption } from '@/components/Caption';
 import { Card } from '@/components/Card';
 import { DetailPage } from '@/components/DetailPage';
 import { Name } from '@/components/Name';
-import { Text } from '@/components/Text';
 import { isFinished, supersededBy } from '@/engine';
 import { useJobStarter } from '@/hooks/useJobStarter';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWords } from '@/hooks/useWords';
 import { selectJob, shareOutput, verify, writeUpdate } from '@/store';
-import { space } from '@/theme';
 import type { FileRef, UpdateJob } from '@/types';
 import { dotted } from '../fileList/ListRow';
 import { Footnotes } from '../jobParts/Footnotes';
@@ -86,11 +85,7 @@ export function ManifestUpdate({ job }: { job: UpdateJob }) {
           {output && <NewManifest output={output} old={manifest} />}
           <Suspects job={job} />
           <OtherChanges job={job} />
-          {!output && (
-            <Text variant="caption" tone="quiet" style={styles.inset}>
-              {text.ticks}
-            </Text>
-          )}
+          {!output && <Caption>{text.ticks}</Caption>}
           <Notices job={job} />
           <Footnotes job={job} />
         </>
@@ -98,5 +93,3 @@ export function ManifestUpdate({ job }: { job: UpdateJob }) {
     </DetailPage>
   );
 }
-
-const styles = StyleSheet.create({ inset: { paddingHorizontal: space.l } });
