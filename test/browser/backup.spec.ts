@@ -63,6 +63,7 @@ test('missing files come with their reasons, and Recheck finds them once they ar
   disk.remove('Card');
   await app.tap('Recheck Library');
   await app.pickAgain(library);
+  await app.tap(SEPARATE);
   await expect(app.status).toContainText('Backed up twice');
   await app.expectAccessible();
   await app.openTab('Jobs');
@@ -240,7 +241,8 @@ for (const [device, options] of Object.entries(DEVICES)) {
       await pickAll(app, t, card, disk.folder('Shoots', RENAMED), library);
       await app.expectFits('backup picks');
       await app.tap(text.start);
-      await app.tap(t.prompt({ kind: 'separateDrives', names: [] }).yes);
+      const separate = t.prompt({ kind: 'separateDrives', names: [] }).yes;
+      await app.tap(separate);
       await expect(app.status).toContainText(t.backup.missing(2));
       await app.expectFits('backup missing');
       await app.button(text.recheckOne(name)).scrollIntoViewIfNeeded();
@@ -256,6 +258,7 @@ for (const [device, options] of Object.entries(DEVICES)) {
       disk.folder(name, RENAMED);
       await app.tap(text.recheckOne(name));
       await app.pick(t.picks.pick, library);
+      await app.tap(separate);
       await expect(app.status).toContainText(t.backup.backedUp(2, null));
       await app.expectFits('backup whole');
     });
