@@ -12,7 +12,8 @@ const layers = (...names) => ({
 });
 
 const hostPackages = {
-  regex: '^(?!\\.|@/|crypto-es|@exodus/bytes|escape-html|saxes|papaparse|udsv|xxhashjs|ignore)',
+  regex:
+    '^(?!\\.|@/|crypto-es|@exodus/bytes|escape-html|@pacote/xxhash|quick-lru|saxen|papaparse|ignore)',
   message: 'This code runs on every host, so it imports no React, Redux, Expo or Node.'
 };
 
