@@ -1,5 +1,5 @@
 import { fstatSync, statSync } from 'node:fs';
-import type { Description, Storage, Writer } from '@/engine';
+import type { Description, Storage } from '@/engine';
 import { rethrow } from './faults';
 import { Lister, type Walks } from './listing';
 import { Mounts } from './mounts';
