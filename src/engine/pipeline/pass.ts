@@ -37,7 +37,7 @@ const QUICK_FILES_PER_MS = 10;
 export class Pass {
   /** `rechecking` lasts until the new log has something that the old one lacks. */
   phase: 'rechecking' | 'reading' = 'rechecking';
-  readonly tally = new Tally();
+  readonly tally: Tally;
   readonly log: LogWriter;
   private readonly found = new Workload();
   /** Counts reused hashes too. */
@@ -63,6 +63,7 @@ export class Pass {
     host: Host,
     private readonly control: JobControl
   ) {
+    this.tally = new Tally(sides.right.source.size !== 0);
     this.reusable = new ReusableHashes(before, sides, plan, host.pages);
     this.log = new LogWriter(host.pages, nextLog(before.log).id, plan.pageSize);
     this.pool = new HashPool<SlotRead>(host.hasher, control, {

@@ -5,6 +5,7 @@ import { timesAlike } from '../files/times';
 import { noCounts } from '../log/statuses';
 import type { LeftOut } from '../sides/entry';
 import { discardedIn, isSystemPath } from '../sides/filters';
+import { PackedPaths } from '../util/packedPaths';
 import { truncatePath } from '../util/paths';
 
 const reasonFor = (cause: Cause): SkipReason =>
@@ -16,6 +17,8 @@ export class Tally {
   readonly skipped: SkipEntry[] = [];
   /** Lets the review skip the pages that it has no use for. */
   readonly pages = { oneSided: new Set<number>(), unmatched: new Set<number>() };
+  /** Spares the review two readings of the log. */
+  readonly oneSided = { left: new PackedPaths(), right: new PackedPaths() };
   total = 0;
   /** Matches whose two hashes are both known. */
   equalHashes = 0;
@@ -28,6 +31,9 @@ export class Tally {
   readonly discarded = new Map<string, number>();
   private readonly leftOut = { hidden: 0, system: 0, outside: 0, own: 0 };
   private readonly manifests = new PathList();
+
+  /** With one side, every path is one-sided and none is worth keeping. */
+  constructor(private readonly hasTwoSides = false) {}
 
   leaveOut(reason: LeftOut, path: string): void {
     if (reason === 'manifest') this.manifests.add(path);
@@ -49,7 +55,10 @@ export class Tally {
     this.onlySystemFilesDiffer &&= isSystemPath(path);
     const folder = this.onlySystemFilesDiffer && discardedIn(path);
     if (folder) this.discarded.set(folder, (this.discarded.get(folder) ?? 0) + 1);
-    if (status === 'leftOnly' || status === 'rightOnly') this.pages.oneSided.add(page);
+    if (status === 'leftOnly' || status === 'rightOnly') {
+      this.pages.oneSided.add(page);
+      if (this.hasTwoSides) this.oneSided[status === 'leftOnly' ? 'left' : 'right'].add(path);
+    }
     this.pages.unmatched.add(page);
     if (note?.kind === 'failed' && this.skipped.length < MAX_LISTED) {
       this.skipped.push({

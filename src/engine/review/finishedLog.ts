@@ -16,7 +16,7 @@ export class FinishedLog {
     /** The pages with one-sided results, and those with anything but matches. */
     private readonly marked: Record<'oneSided' | 'unmatched', ReadonlySet<number>>,
     private readonly pages: PageStore,
-    private readonly control: JobControl
+    readonly control: JobControl
   ) {
     log.publish();
     this.ref = log.ref;
@@ -32,11 +32,6 @@ export class FinishedLog {
 
   async each(visit: (result: Result) => void): Promise<void> {
     for await (const results of this.everyPage()) results.forEach(visit);
-  }
-
-  async eachOneSided(visit: (result: Result) => void): Promise<void> {
-    for (const page of this.marked.oneSided)
-      (await this.read(page)).filter(isOneSided).forEach(visit);
   }
 
   async eachUnmatched(visit: (result: Result) => void): Promise<void> {

@@ -10,15 +10,24 @@ export class LeadingFolders {
   private readonly leftByName = new Map<string, string>();
   private readonly votes = new Map<string, Prefixes & { count: number }>();
 
-  addLeft(path: string): void {
-    this.narrow('left', path);
-    if (this.leftByName.size < SAMPLE_SIZE) this.leftByName.set(nameOf(path), path);
+  /** The paths are in order, so the first and the last show what they all start with. */
+  addLeft(paths: string[]): void {
+    this.narrow('left', paths[0]);
+    this.narrow('left', paths[paths.length - 1]);
+    for (const path of paths) {
+      if (this.leftByName.size >= SAMPLE_SIZE) return;
+      this.leftByName.set(nameOf(path), path);
+    }
   }
 
   /** Call once every left path is in. */
-  addRight(path: string): void {
-    this.narrow('right', path);
-    if (!this.shared.left && !this.shared.right) return;
+  addRight(paths: string[]): void {
+    this.narrow('right', paths[0]);
+    this.narrow('right', paths[paths.length - 1]);
+    if (this.shared.left || this.shared.right) paths.forEach(path => this.vote(path));
+  }
+
+  private vote(path: string): void {
     const namesake = this.leftByName.get(nameOf(path));
     const prefixes = namesake !== undefined && differingStarts(namesake, path);
     if (!prefixes || !this.leadsEveryPath(prefixes)) return;

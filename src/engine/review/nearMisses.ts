@@ -1,4 +1,5 @@
 import type { Note, Result } from '@/types';
+import { PATH_SEPARATOR } from '../util/packedPaths';
 import { truncatePath } from '../util/paths';
 
 const NOT_ASCII = /[\u0080-\uffff]/;
@@ -7,6 +8,17 @@ const composed = (path: string) => (NOT_ASCII.test(path) ? path.normalize('NFC')
 const caseless = (path: string) => composed(path).toLowerCase();
 const trimmed = (path: string) => caseless(path).trim();
 const folded = (path: string) => trimmed(path.includes('\\') ? path.replaceAll('\\', '/') : path);
+
+const FOLDS_TO_LOWER_CASE = /^[\0 -[\]-~]*$/;
+
+/** `block` is the paths joined. Most blocks can be folded in one call. */
+const foldAll = (paths: string[], block: string) =>
+  FOLDS_TO_LOWER_CASE.test(block) &&
+  block === block.trim() &&
+  !block.includes(' \0') &&
+  !block.includes('\0 ')
+    ? block.toLowerCase().split(PATH_SEPARATOR)
+    : paths.map(folded);
 
 /** Finds one-sided paths that differ only in case, Unicode form, outer spaces or separators. */
 export class NearMisses {
@@ -18,15 +30,15 @@ export class NearMisses {
     return this.right.size > 0;
   }
 
-  addLeft(path: string): void {
-    const key = folded(path);
-    this.left.set(key, key === path ? key : path);
+  addLeft(paths: string[], block: string): void {
+    foldAll(paths, block).forEach((key, at) => this.left.set(key, paths[at]));
   }
 
   /** Call once every left path is in. */
-  addRight(path: string): void {
-    const key = folded(path);
-    if (this.left.has(key)) this.right.set(key, path);
+  addRight(paths: string[], block: string): void {
+    foldAll(paths, block).forEach((key, at) => {
+      if (this.left.has(key)) this.right.set(key, paths[at]);
+    });
   }
 
   noteFor({ path, status }: Result): Note | null {

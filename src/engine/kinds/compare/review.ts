@@ -42,7 +42,7 @@ export async function reviewComparison(
 ): Promise<Notice[]> {
   const { tally, badLines } = pass;
   const { counts } = tally;
-  const prefixes = await reviewOneSided(counts, log);
+  const prefixes = await reviewOneSided(tally, log);
   const notices = prefixes ? leadingFolderNotices(prefixes, job) : listNotices(job, pass);
   if (moved) notices.unshift(await markMoved(log, pass, moved));
   if (tally.onlySystemFilesDiffer && counts.match < tally.total && badLines === 0)

@@ -35,7 +35,7 @@ async function review(
   // The mount point of a drive that is not there is an empty folder.
   if (hashed + kept === 0) throw new JobError({ kind: 'nothingToHash', name: source.displayName });
   if (!base) return { notices: [] };
-  const prefixes = await reviewOneSided(tally.counts, log);
+  const prefixes = await reviewOneSided(tally, log);
   // The wrong folder was picked. With a prefix on both sides, the top folder was renamed.
   if (prefixes && !(prefixes.left && prefixes.right)) {
     const prefix = prefixes.right || prefixes.left;
