@@ -105,6 +105,9 @@ export class CopySearch {
           if (likely === 'needsHead') unsure.push(entry);
           else this.readOrPostpone(entry, likely);
         }
+        // The listing waits for the drive, or every file would hold its promises in memory at once.
+        if (this.guessing.length > 2 * BATCH_SIZE)
+          await allSettled(this.guessing.splice(0, this.guessing.length - BATCH_SIZE));
         if (unsure.length < BATCH_SIZE && this.reader.currentPath) continue;
         await Promise.all(unsure.map(file => this.guessByHead(file)));
         unsure = [];

@@ -28,6 +28,8 @@ export class CopyLog {
   sources: CopySource[] = [];
   private readonly pageOfHash = new Map<string | null, number>();
   private readonly stale = new Set<number>();
+  /** Written since they filled up, so the pass has not written over them. */
+  private readonly stored = new Set<number>();
 
   logged(result: Result, page: number): void {
     (this.pages[page] ??= []).push(result);
@@ -55,10 +57,17 @@ export class CopyLog {
   }
 
   private write(log: LogWriter, page: number, final: boolean): void {
-    this.pages[page] = this.pages[page].map(result => {
-      const copies = this.sources.map(source =>
-        isLookedFor(result) ? source.copyOf(result, final) : null
-      );
+    const results = this.pages[page];
+    const found = results.map(result =>
+      this.sources.map(source => (isLookedFor(result) ? source.copyOf(result, final) : null))
+    );
+    const unchanged = found.every((copies, at) =>
+      copies.every((copy, backup) => copy === (results[at].copies?.[backup] ?? null))
+    );
+    if (unchanged && (this.stored.has(page) || !(final || results[0].copies))) return;
+    if (page < this.pages.length - 1) this.stored.add(page);
+    this.pages[page] = results.map((result, at) => {
+      const copies = found[at];
       const missing = copies.some(copy => typeof copy === 'string');
       return missing ? { ...result, copies, noCopy: 'left' } : { ...result, copies };
     });

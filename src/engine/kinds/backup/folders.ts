@@ -1,4 +1,4 @@
-import type { Copy, FolderRef, Whereabouts } from '@/types';
+import type { Copy, FolderRef, Result, Whereabouts } from '@/types';
 import type { JobControl } from '../../core/control';
 import { JobError } from '../../core/errors';
 import type { Host, Storage } from '../../core/ports';
@@ -69,19 +69,23 @@ export async function refuseOverlaps(
 /** Whether any of the copies has gone or changed. Only their own folders are listed again. */
 export async function copiesChanged(
   backup: Backup,
-  copies: Copy[],
+  pages: Result[][],
+  copiesIn: (page: Result[]) => Copy[],
   control: JobControl
 ): Promise<boolean> {
   const unseen = new Map<string, Copy>();
   const folders = new Set<string>();
-  for (const copy of copies) {
-    unseen.set(copy.path, copy);
-    for (
-      let folder = parentOf(copy.path);
-      folder && !folders.has(folder);
-      folder = parentOf(folder)
-    )
-      folders.add(folder);
+  for (const page of pages) {
+    for (const copy of copiesIn(page)) {
+      unseen.set(copy.path, copy);
+      for (
+        let folder = parentOf(copy.path);
+        folder && !folders.has(folder);
+        folder = parentOf(folder)
+      )
+        folders.add(folder);
+    }
+    await control.proceed();
   }
   await backup.root.assertPresent();
   for await (const entries of backup.list(folder => !folders.has(folder)).entries()) {

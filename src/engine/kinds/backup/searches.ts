@@ -1,3 +1,4 @@
+import type { Result } from '@/types';
 import { allSettled } from '../../core/allSettled';
 import { Stopped, type JobControl } from '../../core/control';
 import type { Host } from '../../core/ports';
@@ -105,14 +106,16 @@ export class BackupSearches implements Companion {
   }
 
   async hasChanged(): Promise<boolean> {
-    const results = this.log.pages.flat().filter(isLookedFor);
-    const changes = this.searches.map(({ backup, copyOf }) =>
-      copiesChanged(
+    const changes = this.searches.map(({ backup, copyOf }) => {
+      const copiesIn = (page: Result[]) =>
+        page.filter(isLookedFor).map(result => copyOf(result, true));
+      return copiesChanged(
         backup,
-        results.map(result => copyOf(result, true)).filter(isCopy),
+        this.log.pages,
+        page => copiesIn(page).filter(isCopy),
         this.control
-      )
-    );
+      );
+    });
     return (await Promise.all([this.original.hasChanged(), ...changes])).includes(true);
   }
 }
