@@ -86,7 +86,7 @@ describe('acceptance', () => {
     phone.card.put('Small', { ...SMALL, 'a.txt': 'jello\n' });
     phone.launch();
     await compare(phone.usb.at('Small.sha256'), phone.card.at('Small'));
-    await standingIs('1 difference');
+    await standingIs(/^1 difference/);
     await differencesAre([['a.txt', RED]]);
 
     await tap('a.txt, Different');

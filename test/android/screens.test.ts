@@ -1,9 +1,12 @@
+import { screenWords } from '@/lang/screens';
+import { sha256 } from '../support/bytes';
 import {
   compare,
   hashUpTo,
   hold,
   labels,
   openTab,
+  pick,
   screen,
   see,
   standingIs,
@@ -16,6 +19,7 @@ import { eventually, phone } from './harness';
 
 withApp();
 
+const t = screenWords.en;
 const SHOOT = { '1.jpg': 'one', '2.jpg': 'two', 'raw/3.cr3': 'three' };
 
 function compareWith(copy, names = ['Shoot', 'Copy']) {
@@ -102,4 +106,29 @@ test('long twin names are whole in Jobs, and a damaged record shows as damaged',
   await tap('Delete record');
   await eventually(() => expect(phone.database.rows.has(key)).toBe(false));
   warn.mockRestore();
+});
+
+test('a backup on another drive is checked with no question about drives', async () => {
+  phone.card.put('Shoot', SHOOT);
+  phone.usb.put('Library/Day 3', SHOOT);
+  phone.launch();
+  await openTab('/compare');
+  await tap(new RegExp(`^${t.compare.backup.label}`));
+  await pick(t.backupCheck.pickOriginal, phone.card.at('Shoot'));
+  await pick(t.backupCheck.add, phone.usb.at('Library'));
+  await tap('Check');
+  await standingIs('Backed up');
+});
+
+test('one file is held against the checksum on the clipboard', async () => {
+  phone.usb.put('', { 'image.iso': 'image' });
+  phone.clipboard = sha256('image').toUpperCase();
+  phone.launch();
+  await openTab('/compare');
+  await tap(new RegExp(`^${t.compare.oneFile.label}`));
+  await pick('Pick a file', phone.usb.at('image.iso'));
+  await tap(t.oneFile.paste);
+  await see('Read as SHA-256');
+  await tap(t.oneFile.use);
+  await standingIs('Matches');
 });

@@ -65,6 +65,7 @@ export class Phone {
   readonly synced: string[] = [];
   /** What would have crashed or frozen the app. Every test ends by expecting none. */
   readonly problems: string[] = [];
+  clipboard = '';
   hashCalls = 0;
   lastNotifeePress = null;
   lastExpoResponse = null;

@@ -42,6 +42,10 @@ export class AppProcess {
       SamesumNative: { cores: 4, ...this.calls(samesumNative(phone, this)) },
       ...fileModules(phone, this),
       ...notificationModules(phone, this),
+      ExpoClipboard: this.calls({
+        getStringAsync: () => phone.clipboard,
+        setStringAsync: (text: string) => Boolean((phone.clipboard = text))
+      }),
       ExpoGo: null
     };
     const core = jest.requireMock('expo-modules-core');
