@@ -1,4 +1,5 @@
 // Uses the web build as a person would. Browser tests, screenshots and benchmarks share it.
+/* global window */
 const { execSync, spawn } = require('node:child_process');
 const { statSync } = require('node:fs');
 const { stripVTControlCharacters } = require('node:util');
@@ -32,7 +33,7 @@ const ENGLISH = {
 
 /** Runs in the page. The app would take a quick tap on the spot of the last for half a double tap. */
 async function awaitFreshTap(target) {
-  if (!window.lastTap) addEventListener('pointerup', tap => (window.lastTap = tap), true);
+  if (!window.lastTap) window.addEventListener('pointerup', tap => (window.lastTap = tap), true);
   const { x, y, timeStamp } = (window.lastTap ??= {});
   target.scrollIntoViewIfNeeded();
   const box = target.getBoundingClientRect();
