@@ -64,13 +64,14 @@ test('system files are ignored on an offer, or by the setting', async ({ app, di
 });
 
 test('Add new files keeps old lines, and lists the files that are gone', async ({ app, disk }) => {
-  const archive = disk.folder('Archive', FILES);
+  const old = { ...FILES, 'sound.jpg': 'as it was' };
+  const archive = disk.folder('Archive', old);
   await app.saved(() => app.hash(archive));
   disk.folder('Archive', { 'a.jpg': 'damaged', 'c.jpg': 'three' });
   disk.remove('Archive/b.jpg');
   await app.tap(/^Add new files/);
   const { text } = await app.saved(() => app.pickAgain(archive));
-  expect(text).toBe(manifestOf({ ...FILES, 'c.jpg': 'three' }));
+  expect(text).toBe(manifestOf({ ...old, 'c.jpg': 'three' }));
   await expect(app.text('old files were not rechecked')).toBeVisible();
   await app.tap('Files that are gone');
   await expect(app.button('b.jpg, Gone')).toBeVisible();
@@ -81,7 +82,7 @@ test('any manifest can be extended, and the Hash tab never does so unasked', asy
   disk
 }) => {
   const archive = disk.folder('Archive', FILES);
-  const old = disk.file('old.sha256', manifestOf({ 'a.jpg': 'as it was' }));
+  const old = disk.file('old.sha256', manifestOf({ 'a.jpg': 'one', 'gone.jpg': 'as it was' }));
   async function pickOld() {
     await app.openTab('Hash');
     await app.tap(/^Add new files to a manifest/);
@@ -95,7 +96,7 @@ test('any manifest can be extended, and the Hash tab never does so unasked', asy
   await app.pick('Pick source folder', archive);
   await app.tap('Create output file');
   const { text } = await app.saved(() => app.tap('Add new files'));
-  expect(text).toBe(manifestOf({ ...FILES, 'a.jpg': 'as it was' }));
+  expect(text).toBe(manifestOf({ ...FILES, 'gone.jpg': 'as it was' }));
 });
 
 test('Run again follows the Ignore system files setting', async ({ app, disk }) => {
