@@ -12,8 +12,7 @@ const layers = (...names) => ({
 });
 
 const hostPackages = {
-  regex:
-    '^(?!\\.|@/|crypto-es|@exodus/bytes|escape-html|@pacote/xxhash|quick-lru|saxen|papaparse|ignore)',
+  regex: '^(?!\\.|@/|crypto-es|@exodus/bytes|escape-html|@pacote/xxhash|saxen|papaparse|ignore)',
   message: 'This code runs on every host, so it imports no React, Redux, Expo or Node.'
 };
 

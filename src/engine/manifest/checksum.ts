@@ -1,4 +1,3 @@
-import QuickLRU from 'quick-lru';
 import type { HashAlgorithm } from '@/types';
 import { algorithmOf } from '../core/algorithms';
 
@@ -51,7 +50,8 @@ const SPELLINGS = Object.entries({
 });
 
 // A list repeats its few labels on every line.
-const byLabel = new QuickLRU<string, string>({ maxSize: 100 });
+const byLabel = new Map<string, string>();
+const MOST_LABELS = 100;
 
 /** The algorithm that a tag, column heading or file extension names, checked or not. */
 export function algorithmNamed(label: string): string | undefined {
@@ -59,6 +59,7 @@ export function algorithmNamed(label: string): string | undefined {
   if (name === undefined) {
     const bare = label.toLowerCase().replace(/[\s_/-]/g, '');
     name = SPELLINGS.find(([, spelling]) => spelling.test(bare))?.[0] ?? '';
+    if (byLabel.size === MOST_LABELS) byLabel.clear();
     byLabel.set(label, name);
   }
   return name || undefined;

@@ -9,13 +9,6 @@ export class LineTooLong extends Error {}
 /** Hermes keeps decoded text at two bytes a character. `replace` rebuilds ASCII at one. */
 export const compact = (text: string) => ` ${text}`.replace(' ', '');
 
-function joined(start: Uint8Array, end: Uint8Array): Uint8Array {
-  const bytes = new Uint8Array(start.length + end.length);
-  bytes.set(start);
-  bytes.set(end, start.length);
-  return bytes;
-}
-
 /** The offset after the last line end that starts at or before `from`, or 0. */
 function afterLastEnd(bytes: Uint8Array, lineEnd: number[], from: number): number {
   const width = lineEnd.length;
@@ -27,7 +20,9 @@ function afterLastEnd(bytes: Uint8Array, lineEnd: number[], from: number): numbe
 
 /** A file as text. It holds no more than a chunk and a block, and cuts alike in any chunking. */
 export class TextFile {
-  private rest: Uint8Array = new Uint8Array(0);
+  private buffer = new Uint8Array(0);
+  /** The part of the buffer that is not yet in a block. */
+  private rest = this.buffer;
   private ended = false;
   private encoding: 'utf-8' | 'utf-16le' | 'utf-16be' = 'utf-8';
 
@@ -74,8 +69,17 @@ export class TextFile {
     while (!this.ended && this.rest.length < MAX_LINE_BYTES + 2) {
       const next = await this.chunks.next();
       if (next.done) this.ended = true;
-      else this.rest = joined(this.rest, next.value);
+      else this.append(next.value);
     }
+  }
+
+  private append(chunk: Uint8Array): void {
+    const { rest } = this;
+    const length = rest.length + chunk.length;
+    if (length > this.buffer.length) this.buffer = new Uint8Array(length + MAX_LINE_BYTES);
+    this.buffer.set(rest);
+    this.buffer.set(chunk, rest.length);
+    this.rest = this.buffer.subarray(0, length);
   }
 }
 
