@@ -80,6 +80,8 @@ test.describe('with a finger', () => {
   test('a double tap on Clear does not reach the page behind', async ({ app, disk, page }) => {
     await app.saved(() => app.hash(disk.folder('Card', { a: '1' })));
     await app.openTab('Settings');
+    // So high that Clear lies over the rows that open a page.
+    await page.setViewportSize({ width: 390, height: 560 });
     const before = await page.locator('#root').ariaSnapshot();
     await app.tap('Clear job history');
     await doubleTap(page, app.button('Clear'), () => expect(page.getByRole('dialog')).toBeHidden());
