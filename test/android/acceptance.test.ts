@@ -28,7 +28,7 @@ const summary = () => labels('radio', /^[A-Z][a-z ]+ \d+$/).join(', ');
 const differencesAre = expected =>
   eventually(() => {
     const rows = screen().queryAllByRole('button', {
-      name: /^[^,]+, (Left only|Right only|Different|Error)$/
+      name: /^[^,]+, (Left only|Right only|Different|Error)(, |$)/
     });
     const shown = rows.map(row => {
       const [name, status] = row.props.accessibilityLabel.split(', ');
@@ -89,7 +89,7 @@ describe('acceptance', () => {
     await standingIs(/^1 difference/);
     await differencesAre([['a.txt', RED]]);
 
-    await tap('a.txt, Different');
+    await tap(/^a\.txt, Different/);
     for (const content of ['hello\n', 'jello\n'])
       await see(sha256(content).match(/.{8}/g).join(' '));
   });
