@@ -15,6 +15,8 @@ export interface CompareRequest extends Filters {
   suspects?: { count: number; paths: string[] };
   /** That job's time, once the manifest is known to be still what it wrote. */
   unchangedSince: number | null;
+  /** The user has seen that the sides have equal times throughout, and says that they are two. */
+  confirmedApart?: boolean;
   /** `ignoreSystem` was chosen for this job, so Run again keeps it whatever the setting. */
   keepsIgnoring?: boolean;
 }

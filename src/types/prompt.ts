@@ -25,7 +25,7 @@ export type Prompt =
   /** Whether to go on with `picked` in place of `name`. */
   | { kind: 'otherPick'; name: string; picked: string }
   /** Whether two picks that the host cannot tell apart are two. */
-  | { kind: 'differentPlaces'; name: string }
+  | { kind: 'differentPlaces'; names: string[] }
   /** Whether the original and each backup have a drive of their own. `anyway` is no. */
   | { kind: 'separateDrives'; names: string[] }
   /** Follows a no to that: whether the backups at least avoid the original's drive. */

@@ -67,7 +67,12 @@ export async function startCompare(left, right, rightProvider = phone.external) 
   );
   phone.choose(right, rightProvider);
   await store.dispatch(actions.pickSide('right'));
-  return store.dispatch(actions.startCompare());
+  // As a user would who does not know that two apps can show one folder.
+  const stopAnswering = store.subscribe(() => {
+    if (store.getState().session.prompt?.kind === 'differentPlaces')
+      store.dispatch(actions.answerPrompt('yes'));
+  });
+  return store.dispatch(actions.startCompare()).finally(stopAnswering);
 }
 
 /** Starts a hash job, and leaves the app while the first file is being read. */

@@ -59,7 +59,7 @@ describe('one folder that another app shows under a name of its own', () => {
 
   test('is not identical if they do not', async () => {
     await compareWithView(true);
-    await jobBecomes({ state: 'completed' });
+    await jobBecomes({ state: 'completed', hostNotices: [{ kind: 'saidDifferentPlaces' }] });
     expect(verdictOf(jobs()[0])).toBe('inconclusive');
   });
 });

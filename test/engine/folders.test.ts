@@ -1,5 +1,5 @@
 import { chooseHasher, CHUNK_BYTES, verdictOf } from '@/engine';
-import { portableDigest } from '@/engine/hashing/portable';
+import { portableDigest } from '@/engine/hashing/digests';
 import { words } from '@/lang';
 import { manifestOf, manyFiles, noise } from '../support/bytes';
 import { compareJob, counts, hashJob, memoryEngine, statusesOf } from '../support/jobs';

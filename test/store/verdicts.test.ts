@@ -303,3 +303,14 @@ test('a clock that is set back does not make borrowed hashes a job’s own', asy
   flipBit('usb/copy/a');
   expect(await headline(phone.act(app.ignoreSystemFiles(first)))).toBe('1 difference');
 });
+
+test('two providers that may show one folder need a second word where all times are equal', async () => {
+  storage.same = async () => null;
+  for (const node of storage.nodes.values()) node.modified = 1000;
+  const first = await phone.ended(phone.compare(card, copy));
+  expect([phone.prompts[0].kind, words.en.headline(first)]).toEqual([
+    'differentPlaces',
+    'Not proven'
+  ]);
+  expect(await headline(phone.act(app.confirmDifferentPlaces(first)))).toBe('Identical');
+});

@@ -14,8 +14,6 @@ import {
 import { yieldToUi } from '../util/yieldToUi';
 import { startDigest, type RunningDigest } from './digests';
 
-export { portableDigest } from './digests';
-
 // A whole chunk takes Hermes a third of a second or more, so taps get their turn between parts.
 const PART_BYTES = 8 * 1024;
 

@@ -51,9 +51,9 @@ export const prompts: Questions = {
     body: `The earlier job read “${name}”, and you picked “${picked}”. Go on if it has been renamed, moved or emptied since.`,
     yes: 'Use this one'
   }),
-  differentPlaces: ({ name }) => ({
+  differentPlaces: ({ names: [left, right] }) => ({
     title: 'Are these in different places?',
-    body: `Both sides are named “${name}”, and a browser does not say where a pick is. Anything matches itself, so go on only if one is the original and the other its copy. The report records your answer.`,
+    body: `${left === right ? `Both sides are named “${left}”` : `“${left}” and “${right}” may be two views of one place`}, and Samesum cannot tell where they are. Anything matches itself, so go on only if one is the original and the other its copy. The report records your answer.`,
     yes: 'Yes, different places'
   }),
   separateDrives: ({ names }) => ({

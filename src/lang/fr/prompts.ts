@@ -52,9 +52,9 @@ export const prompts: Questions = {
     body: `La tâche précédente lisait ${cite(name)}, et vous avez choisi ${cite(picked)}. Continuez s’il a été renommé, déplacé ou vidé depuis.`,
     yes: 'Utiliser celui-ci'
   }),
-  differentPlaces: ({ name }) => ({
+  differentPlaces: ({ names: [left, right] }) => ({
     title: 'Sont-ils à des endroits différents\u00a0?',
-    body: `Les deux côtés s’appellent ${cite(name)}, et un navigateur ne dit pas où ils se trouvent. Tout est conforme à soi-même\u00a0: ne continuez que si l’un est l’original et l’autre sa copie. Le rapport consigne votre réponse.`,
+    body: `${left === right ? `Les deux côtés s’appellent ${cite(left)}` : `${cite(left)} et ${cite(right)} sont peut-être deux vues du même endroit`}, et Samesum ne peut pas les situer. Tout est conforme à soi-même\u00a0: ne continuez que si l’un est l’original et l’autre sa copie. Le rapport consigne votre réponse.`,
     yes: 'Oui, deux endroits'
   }),
   separateDrives: ({ names }) => ({

@@ -41,18 +41,19 @@ const askToOverwrite =
     return agreed ? { ...job, replaces: { size, modified } } : null;
   };
 
-/** Snapshots do not say where they were taken, so only the user knows a copy from its original. */
+/** Where the host cannot rule out that two sides are one, only the user can. */
 const askAboutPlaces =
   (job: Job): Step<HostNotice[]> =>
   async (dispatch, _, { storage }) => {
-    const [left, right] = picksOf(job).filter(
-      ({ side, ref }) => side && ref.pickedAt !== undefined
-    );
+    const [left, right] = picksOf(job).filter(({ side }) => side);
     if (!right || left.kind !== right.kind || hasNotice(job.hostNotices, 'saidDifferentPlaces'))
       return [];
-    if ((await storage.same(left.ref.uri, right.ref.uri)) !== null) return [];
-    const differ = await dispatch(agrees({ kind: 'differentPlaces', name: left.ref.displayName }));
-    return differ ? [{ kind: 'saidDifferentPlaces' }] : null;
+    // The job itself names the cause if a side is out of reach.
+    if ((await storage.same(left.ref.uri, right.ref.uri).catch(() => false)) !== null) return [];
+    const names = [left, right].map(({ ref }) => ref.displayName);
+    return (await dispatch(agrees({ kind: 'differentPlaces', names })))
+      ? [{ kind: 'saidDifferentPlaces' }]
+      : null;
   };
 
 /** Asks what must be asked before a job starts or resumes, queues it, and resolves with its id. */

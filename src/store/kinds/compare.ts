@@ -60,7 +60,7 @@ export const startCompare = () =>
 
 const compareAgain = (previous: CompareJob, afresh: boolean, changes: Partial<CompareJob>) =>
   userAction((dispatch, getState, { platform }) => {
-    const { left, right, stripPrefix, writtenBy, keepsIgnoring, label } = previous;
+    const { left, right, stripPrefix, writtenBy, keepsIgnoring, confirmedApart, label } = previous;
     const request: CompareRequest = {
       ...PLAIN_COMPARE,
       ...filtersOf(previous),
@@ -68,7 +68,8 @@ const compareAgain = (previous: CompareJob, afresh: boolean, changes: Partial<Co
       right,
       stripPrefix,
       writtenBy,
-      keepsIgnoring
+      keepsIgnoring,
+      confirmedApart
     };
     if (afresh) request.ignoreSystem = keepsIgnoring || getState().settings.ignoreSystem;
     return dispatch(followUp({ ...newJob(platform.newId(), request), label, ...changes }, afresh));
@@ -92,10 +93,7 @@ export const compareWithoutPrefix = (job: CompareJob, stripPrefix: Prefixes) =>
 
 /** The user's answer to the notice `maybeSameSource`. */
 export const confirmDifferentPlaces = (job: CompareJob) =>
-  refine(job, {
-    followUp: 'runAgain',
-    hostNotices: [...job.hostNotices, { kind: 'saidDifferentPlaces' }]
-  });
+  refine(job, { followUp: 'runAgain', confirmedApart: true });
 
 /** Whenever a file that differs could have its content at another path. */
 export function canFindMoved({ state, findMoved, counts }: CompareJob): boolean {

@@ -7,7 +7,7 @@ import { hasNotice } from '../../job/notices';
 
 /** Anything matches itself, which proves nothing. Resolves with whether the sides may be one. */
 export async function refuseSameSource(
-  { left, right, hostNotices }: CompareJob,
+  { left, right, hostNotices, confirmedApart }: CompareJob,
   storage: Storage
 ): Promise<boolean> {
   if (left.kind !== right.kind) return false;
@@ -20,9 +20,13 @@ export async function refuseSameSource(
       throw await toJobError(error, storage, left.ref, 'unreadable');
     }));
   if (same) throw new JobError({ kind: 'sameSource' });
+  // A user knows whether they picked one folder twice, but not always what two apps show.
+  const settled =
+    confirmedApart ||
+    (left.ref.pickedAt !== undefined && hasNotice(hostNotices, 'saidDifferentPlaces'));
   return (
     same === null &&
-    !hasNotice(hostNotices, 'saidDifferentPlaces') &&
+    !settled &&
     (left.kind === 'folder' ||
       ((a.size ?? b.size) === (b.size ?? a.size) && timesAlike(a.modified, b.modified)))
   );
