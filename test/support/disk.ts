@@ -39,6 +39,8 @@ export const compareJson = (...args) => samesumJson('compare', ...args);
 export function startThreads() {
   const threads = new Threads(join(BUILT, 'worker.js'));
   afterAll(() => threads.stop());
+  // Jest runs no `afterAll` for a file whose tests are all skipped.
+  for (const { worker } of threads.all) worker.unref();
   return threads;
 }
 
