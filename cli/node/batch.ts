@@ -4,18 +4,22 @@ import { FileHash } from './fileHash';
 import type { Kernel } from './kernel';
 
 /** Small files are asked of the drive this many at a time, and as many again ahead of their turn. */
-const REQUESTS = 16;
+const MAX_REQUESTS = 16;
+/** This many batches must be able to hold their requests open, or other opens would fail. */
+const MAX_BATCHES = 128;
 
 /** A `HashBatch`, on the thread that does its work. */
 export class Batch {
   private readonly files: FileHash[];
   private next = 0;
-  private requested: number;
+  private readonly requests: number;
+  private requested = 0;
 
   constructor(files: FileToHash[], digester: Digester, kernel: Kernel | null) {
     this.files = files.map(file => new FileHash(file, digester, kernel));
+    const share = Math.floor((kernel?.maxOpenFiles ?? 0) / MAX_BATCHES / 2);
     // Only small files share a batch.
-    this.requested = kernel && files.length > 1 ? 0 : Infinity;
+    this.requests = files.length > 1 ? Math.min(share, MAX_REQUESTS) : 0;
   }
 
   get finished(): boolean {
@@ -27,8 +31,8 @@ export class Batch {
     const digests: Digest[] = [];
     let bytes = 0;
     do {
-      while (this.requested < this.next + REQUESTS) {
-        for (const file of this.files.slice(this.requested, (this.requested += REQUESTS)))
+      while (this.requests > 0 && this.requested < this.next + this.requests) {
+        for (const file of this.files.slice(this.requested, (this.requested += this.requests)))
           file.request();
       }
       const file = this.files[this.next];

@@ -12,6 +12,8 @@ const PAGE_BYTES = 4096;
 
 /** The calls to Linux that Node lacks. */
 export interface Kernel {
+  /** How many files the process may have open, over all its threads. */
+  maxOpenFiles: number;
   /** Applies to the file's first `length` bytes, or to all. It may be ignored, so it proves nothing. */
   advise(descriptor: number, advice: keyof typeof ADVICE, length?: number): void;
   /** How many bytes this thread has asked of drives so far, read-ahead included. */
@@ -33,6 +35,7 @@ function bind(): Kernel {
   const fcntl = libc.func('fcntl', 'int', ['int', 'int', '...']);
   const usage = new (koffi.sizeof('long') === 8 ? BigUint64Array : Uint32Array)(RUSAGE.longs);
   return {
+    maxOpenFiles: libc.func('getdtablesize', 'int', [])() as number,
     advise: (descriptor, advice, length = 0) => fadvise(descriptor, 0, length, ADVICE[advice]),
     fetchedBytes() {
       getrusage(RUSAGE_THREAD, usage);

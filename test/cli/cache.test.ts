@@ -12,8 +12,16 @@ import { join } from 'node:path';
 import { CHUNK_BYTES, HEAD_BYTES } from '@/engine';
 import { nodeHasher } from '../../cli/node/hasher';
 import { nodeStorage } from '../../cli/node/storage';
-import { manifestOf, noise, sha256 } from '../support/bytes';
-import { BUILT, compareJson, digestsOf, realFolder, samesum, startThreads } from '../support/disk';
+import { manifestOf, manyFiles, noise, sha256 } from '../support/bytes';
+import {
+  BUILT,
+  compareJson,
+  digestsOf,
+  inShell,
+  realFolder,
+  samesum,
+  startThreads
+} from '../support/disk';
 import { describeOn, loopDrive, memoryDrive } from '../support/loop';
 
 const PHOTOS = { 'a.CR3': noise(3 * CHUNK_BYTES + 5), 'a.xmp': noise(700), 'b.xmp': noise(9000) };
@@ -141,4 +149,10 @@ test('without koffi the command still gives its verdict', () => {
     status: 0,
     stdout: expect.stringContaining('Identical')
   });
+});
+
+test.each([100, 256, 1024])('reading ahead keeps within a limit of %i open files', limit => {
+  const files = manyFiles(2000);
+  const line = `ulimit -n ${limit}; samesum compare ${realFolder(files)} ${realFolder(files)}`;
+  expect(inShell(line)).toMatchObject({ status: 0, stderr: '' });
 });

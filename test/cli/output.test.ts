@@ -110,9 +110,13 @@ test.each(['SIGINT', 'SIGTERM', 'SIGHUP', 'SIGQUIT'])(
 );
 
 test('a closed or full standard error does not change the exit status', async () => {
+  // So many warnings that the command is still at work when the first of them fails.
+  const links = realFolder({ a: 'a' });
+  for (let at = 0; at < 10_000; at++) symlinkSync('a', join(links, `${at}`));
   const warns = ['hash', realFolder({ a: 'a', '.b': 'b' }), '--no-hidden'];
   for (const [args, status] of [
     [warns, 0],
+    [['hash', links], 2],
     [['hash', 'nowhere'], 2]
   ]) {
     const child = startSamesum(args);
