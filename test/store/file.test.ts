@@ -17,8 +17,8 @@ beforeEach(async () => {
 const headline = async id => words.en.headline(await phone.ended(id));
 const reads = () => storage.urisOf('read').filter(uri => uri === 'dl/debian.iso').length;
 
-function pickFile() {
-  phone.documents.picks.push(storage.file('dl/debian.iso', 'image'));
+function pickFile(content = 'image') {
+  phone.documents.picks.push(storage.file('dl/debian.iso', content));
   return phone.act(app.pickFileToCheck());
 }
 
@@ -65,6 +65,11 @@ test.each([
   ['Matches', 'renamed.iso', manifestOf({ 'renamed.iso': 'image' })],
   ['Matches', null, `${MD5}\n`],
   ['Does not match', 'debian.iso', manifestOf({ 'debian.iso': 'x', 'other.iso': 'image' })],
+  [
+    'Does not match',
+    'dl/debian.iso',
+    manifestOf({ 'dl/debian.iso': 'x', 'old/debian.iso': 'image' })
+  ],
   ['Not in the list', undefined, manifestOf({ 'other.iso': 'x' })],
   [
     'Not proven',
@@ -83,4 +88,10 @@ test('the checksum is shared as a manifest of one line', async () => {
   expect(phone.documents.shared).toEqual([
     { name: 'debian.iso.sha256', text: manifestOf({ 'debian.iso': 'image' }) }
   ]);
+});
+
+test('an empty download does not match another empty file in the list', async () => {
+  phone.documents.picks.push(storage.file('dl/SUMS', manifestOf({ '.nomedia': '' })));
+  await phone.act(app.pickExpectedList());
+  expect(await headline(pickFile(''))).toBe('Not in the list');
 });

@@ -2,7 +2,7 @@ import type { FileJob, HashAlgorithm, Listed } from '@/types';
 import { algorithmOf } from '../../core/algorithms';
 import type { JobControl } from '../../core/control';
 import { JobError } from '../../core/errors';
-import type { Host } from '../../core/ports';
+import type { Host, Stamp } from '../../core/ports';
 import { describePick, toJobError } from '../../files/reach';
 import { isUnchanged, sameStamp } from '../../files/times';
 import { hashOneFile } from '../../hashing/oneFile';
@@ -10,10 +10,20 @@ import type { Snapshot, Work } from '../../job/attempt';
 import { isRecent, joinReadings } from '../../job/readings';
 import { progressOf } from '../../job/record';
 import { findInList } from '../../manifest/find';
+import { isEmptyFile } from '../../search/contentFilter';
 import { nameOf } from '../../util/paths';
 
 const algorithmsOf = (entries: Listed[]) =>
   entries.flatMap(({ hash }) => (hash && algorithmOf(hash)) || []);
+
+/** Of the entries that have the file's name, those whose whole path is the longest end of its own, if any is. */
+function nearest(named: Listed[], place = ''): Listed[] {
+  const lengths = named.map(({ path }) =>
+    path && `/${place}`.endsWith(`/${path}`) ? path.length : 0
+  );
+  const longest = lengths.reduce((most, length) => Math.max(most, length), 0);
+  return named.filter((_, at) => lengths[at] === longest);
+}
 
 /** Hashes one file, and holds it against a checksum or a list. */
 export class FileCheck implements Work {
@@ -58,6 +68,7 @@ export class FileCheck implements Work {
   private async check(): Promise<Partial<FileJob>> {
     const { job, host, control } = this;
     const { file, expected } = job;
+    const found = await describePick(host.storage, file);
     const list =
       expected && 'list' in expected
         ? await findInList(host.storage, expected.list, nameOf(file.displayName), control)
@@ -65,18 +76,20 @@ export class FileCheck implements Work {
     const named: Listed[] =
       expected && 'checksum' in expected
         ? [{ hash: expected.checksum, cause: null, path: null, line: null }]
-        : (list?.named ?? []);
+        : nearest(list?.named ?? [], found.place);
     const algorithms = new Set(named.length > 0 ? algorithmsOf(named) : list?.algorithms);
     if (job.withSha256 || !expected) algorithms.add('SHA-256');
 
-    const { reading, ...read } = await this.read([...algorithms]);
+    const { reading, ...read } = await this.read(found, [...algorithms]);
     const hashes = Object.values(read.digests);
     let listed =
       named.find(({ hash }) => hash && hashes.includes(hash)) ??
       named.find(({ hash }) => hash) ??
       named.at(0) ??
       null;
-    for (const hash of hashes) listed ??= (await list?.withHash(hash)) ?? null;
+    // A download that came out empty has the checksum of every empty file in the list.
+    for (const hash of hashes)
+      if (!isEmptyFile(null, hash)) listed ??= (await list?.withHash(hash)) ?? null;
     return {
       findings: { ...read, expected, listed },
       notices: list?.notices ?? [],
@@ -85,10 +98,9 @@ export class FileCheck implements Work {
   }
 
   /** The digests of an earlier attempt serve for an hour, while the file's size and time stay. */
-  private async read(algorithms: HashAlgorithm[]) {
+  private async read({ size, modified }: Stamp, algorithms: HashAlgorithm[]) {
     const { file, findings, readings } = this.job;
     const { storage, hasher } = this.host;
-    const { size, modified } = await describePick(storage, file);
     const stamp = { size, modified };
     const holds =
       findings &&
