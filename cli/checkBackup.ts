@@ -1,3 +1,4 @@
+import { hasNotice } from '@/engine';
 import { runInTerminal } from './host';
 import {
   filtersFrom,
@@ -50,6 +51,8 @@ export const checkBackupCommand: Subcommand<Options> = {
     if (destination) refuseUnlessWhole(job, destination);
     const wouldPass = statusOf({ ...job, acceptSameDrive: true }) !== statusOf(job);
     if (wouldPass && !options.json) warn('--same-drive accepts a copy on the original’s drive.');
+    if (hasNotice(job.notices, 'onlySystemFilesMissing') && !options.json)
+      warn('--ignore-system leaves those files out.');
     return statusOf(job);
   }
 };

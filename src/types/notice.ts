@@ -1,5 +1,5 @@
 import type { ManifestFailure, ManifestNotice, Prefixes } from './manifest';
-import type { SideName } from './result';
+import type { SideName } from './picks';
 
 /** A host's caveat, or the user's answer to what it could not tell. A job gets them as it starts. */
 export type HostNotice = {
@@ -15,13 +15,14 @@ export type HostNotice = {
 
 export type BackupNotice =
   | { kind: 'originalChanged'; dropped: string[] }
-  | { kind: 'onOriginalDrive'; name: string }
+  | { kind: 'onOriginalDrive' | 'noChecksumMatches'; name: string }
+  | { kind: 'onlySystemFilesMissing' }
   | { kind: 'sharedDrive'; names: [string, string] }
   | { kind: 'unreadInBackup'; name: string; count: number };
 
 export type BackupFailure =
   | { kind: 'backupsOverlap'; names: [string, string] }
-  | { kind: 'backupIsOriginal' | 'cannotSaveList'; name: string }
+  | { kind: 'backupIsOriginal' | 'cannotSaveList' | 'pickOutdated'; name: string }
   | { kind: 'tooManyBackups' };
 
 /** Something that a job found which belongs to no single result. `lang` has the words. */

@@ -1,6 +1,5 @@
 import type { Failure } from './notice';
-import type { PickKind } from './picks';
-import type { SideName } from './result';
+import type { PickKind, SideName } from './picks';
 
 /** A question or a message that the store needs shown. */
 export type Prompt =

@@ -1,7 +1,7 @@
 import type { HashAlgorithm } from './manifest';
 import type { Failure, HostNotice, Notice } from './notice';
-import type { Stamp, Whereabouts } from './picks';
-import type { Counts, LogRef, SideName, SkipEntry } from './result';
+import type { SideName, Stamp, Whereabouts } from './picks';
+import type { Counts, LogRef, SkipEntry } from './result';
 
 /** When the files of one folder were really read. */
 export interface Reading extends Whereabouts {

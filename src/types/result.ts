@@ -2,7 +2,6 @@ import type { ListCause } from './manifest';
 import type { Change, CopyResult } from './marks';
 import type { SideName } from './picks';
 
-export type { SideName };
 export type Status = 'match' | 'leftOnly' | 'rightOnly' | 'differ' | 'error';
 export type Counts = Record<Status, number>;
 

@@ -94,6 +94,17 @@ test('so do an incomplete manifest and a card of empty files, and filters are st
   expect(await headline({ 'ssd/lib': { empty: '' } })).toBe('Nothing to look for');
 });
 
+test('a cause that explains every missing file is named', async () => {
+  const causes = async files => (await check({ 'ssd/lib': files })).notices.map(({ kind }) => kind);
+  storage.file('sd/card/.DS_Store', 'finder');
+  expect(await causes(CARD)).toEqual(['onlySystemFilesMissing']);
+  storage.file('sd/card/LOST.DIR/17', 'a recovered photo');
+  expect(await causes(CARD)).toEqual([]);
+  card = storage.file('sd/card.sha256', manifestOf({ x: 'first', y: 'second' }));
+  expect(await causes({ x: 'FIRST', y: 'SECOND' })).toEqual(['noChecksumMatches']);
+  expect(await causes({ x: 'first' })).toEqual([]);
+});
+
 test('two backups and a manifest read the card once', async () => {
   const output = storage.file('sd/card/card.sha256');
   expect(await headline({ 'ssd/lib': CARD, 'hdd/lib': CARD }, { output })).toBe('Backed up twice');

@@ -82,6 +82,16 @@ test('a backup that is added later cannot overlap an earlier one, whose verdict 
   expect(headline(phone.job(first.id))).toBe('Backed up');
 });
 
+test('system files can be ignored for one check', async () => {
+  storage.file('sd/card/.DS_Store', 'finder');
+  const first = await check([storage.folder('ssd/lib', CARD)]);
+  const second = await phone.ended(phone.act(app.checkAgain(first, true)));
+  expect([first, second].map(headline)).toEqual([
+    '1 file is missing',
+    'Backed up, 1 item left out'
+  ]);
+});
+
 test('a hash job is an original, with its manifest on the card and its skips', async () => {
   const hashed = await phone.ended(phone.hash(card, storage.file('sd/card/card.sha256')));
   const job = await withPick(storage.folder('ssd/lib', CARD), app.checkBackupOf(hashed));

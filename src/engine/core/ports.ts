@@ -1,7 +1,5 @@
 import type { HashAlgorithm, Result, SkipReason, Stamp } from '@/types';
 
-export type { Stamp };
-
 /** Files are read and hashed this many bytes at a time. */
 export const CHUNK_BYTES = 1024 * 1024;
 

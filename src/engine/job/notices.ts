@@ -17,6 +17,8 @@ const BLOCKS: Record<Notice['kind'], boolean> = {
   onOriginalDrive: false,
   sharedDrive: false,
   unreadInBackup: false,
+  onlySystemFilesMissing: false,
+  noChecksumMatches: true,
   leadingFolder: false,
   deeperFolder: false,
   hiddenLeftOut: false,

@@ -13,6 +13,7 @@ const RESUMES: Record<Failure['kind'], boolean> = {
   historyDamaged: true,
   stalled: true,
   fileChanged: true,
+  pickOutdated: true,
   unexpected: true,
   nothingToHash: false,
   sameSource: false,

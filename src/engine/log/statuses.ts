@@ -1,5 +1,4 @@
-import type { Counts, Result, SideName, Status } from '@/types';
-import type { Stamp } from '../core/ports';
+import type { Counts, Result, SideName, Stamp, Status } from '@/types';
 
 export const SIDES: SideName[] = ['left', 'right'];
 

@@ -56,6 +56,10 @@ export const backupFindings: Findings<BackupNotice, BackupFailure> = {
       `“${name}” is on the original’s drive, and would be formatted with it.`,
     sharedDrive: ({ names }) =>
       `“${names[0]}” and “${names[1]}” are on one drive, so they count as one backup.`,
+    onlySystemFilesMissing: () =>
+      'All the missing files are system files, which computers and phones leave on drives by themselves.',
+    noChecksumMatches: ({ name }) =>
+      `Every name is there and no checksum matches, so “${name}” may use another algorithm with checksums of the same length, such as BLAKE3, SHA-3 or XXH128.`,
     unreadInBackup: notice =>
       `${count(notice.count, 'file or folder', 'files or folders')} in “${notice.name}” could not be read, and may hold what is missing.`
   },
@@ -63,6 +67,7 @@ export const backupFindings: Findings<BackupNotice, BackupFailure> = {
     backupsOverlap: 'Two backups overlap',
     backupIsOriginal: 'The backup is the original',
     cannotSaveList: 'No manifest can be saved from this list',
+    pickOutdated: 'The original has changed',
     tooManyBackups: 'Too many backups'
   },
   advice: {
@@ -71,6 +76,8 @@ export const backupFindings: Findings<BackupNotice, BackupFailure> = {
     backupIsOriginal: ({ name }) =>
       `“${name}” is the same folder as the original, and a file is never its own copy.`,
     cannotSaveList: ({ name }) => `Samesum writes only SHA-256, and “${name}” has other checksums.`,
+    pickOutdated: ({ name }) =>
+      `A browser sees “${name}” only as it was when you picked it. Resume, and pick it again for a new check.`,
     tooManyBackups: () => `A check takes up to ${MAX_BACKUPS} backups.`
   }
 };

@@ -9,6 +9,7 @@ export const jobScreens = {
     currentFile: 'Current file',
     lastFile: 'Last file',
     files: 'Files',
+    originalFiles: 'Original’s files',
     read: 'Read',
     speed: 'Speed',
     elapsed: 'Elapsed',

@@ -145,7 +145,7 @@ export const sentences: Sentences = {
     algorithmUnproven: ({ name }) =>
       `None of the files that were read matches its line in “${name}”. The list may use another algorithm, such as BLAKE3, or those files have all changed. No manifest was written.`,
     nothingToHash: ({ name }) =>
-      `With no files found to read in “${name}”, no manifest was written. Check that it is the right folder and that its drive is connected.`,
+      `With no files found to read in “${name}”, no manifest was written. Check that it is the right folder, that its drive is connected, and that its files are not left out as hidden or system files.`,
     stalled: () => 'Replug the drive, or check the app that provides it, and try again.',
     fileChanged: ({ name }) =>
       `“${name}” has changed or gone since it was listed. Run the job again.`,

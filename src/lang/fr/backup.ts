@@ -14,10 +14,10 @@ const amount = ({ files, bytes: size }: Amount) =>
   count(files, 'fichier', 'fichiers') + (size === null ? '' : `, ${bytes(size)}`);
 
 export const backup: typeof english = {
-  backedUp: (drives, asOf) => `Sauvegardé${TIMES[drives]}${asOf ? ` à la date du ${asOf}` : ''}`,
+  backedUp: (drives, asOf) => `Sauvegardé${TIMES[drives]}${asOf ? ` (état du ${asOf})` : ''}`,
   missing: n => `Il manque ${count(n, 'fichier', 'fichiers')}`,
   sameDrive: 'Copié, sur le même disque',
-  noBackup: 'Aucune sauvegarde contrôlée',
+  noBackup: 'Aucune sauvegarde vérifiée',
   nothing: 'Rien à chercher',
   amount,
   standing: ({ found, missing }) =>
@@ -58,6 +58,10 @@ export const backupFindings: Findings<BackupNotice, BackupFailure> = {
       `${cite(name)} est sur le disque de l’original, et serait formaté avec lui.`,
     sharedDrive: ({ names }) =>
       `${cite(names[0])} et ${cite(names[1])} sont sur un même disque et comptent pour une seule sauvegarde.`,
+    onlySystemFilesMissing: () =>
+      'Tous les fichiers manquants sont des fichiers système, que les ordinateurs et les téléphones déposent d’eux-mêmes sur les disques.',
+    noChecksumMatches: ({ name }) =>
+      `Tous les noms sont là, mais aucune empreinte ne correspond. ${cite(name)} utilise peut-être un autre algorithme aux empreintes de même longueur, comme BLAKE3, SHA-3 ou XXH128.`,
     unreadInBackup: notice =>
       `Dans ${cite(notice.name)}, ${count(notice.count, 'fichier ou dossier est illisible et pourrait', 'fichiers ou dossiers sont illisibles et pourraient')} contenir ce qui manque.`
   },
@@ -65,6 +69,7 @@ export const backupFindings: Findings<BackupNotice, BackupFailure> = {
     backupsOverlap: 'Deux sauvegardes se recouvrent',
     backupIsOriginal: 'La sauvegarde est l’original',
     cannotSaveList: 'Cette liste ne peut pas donner de manifeste',
+    pickOutdated: 'L’original a changé',
     tooManyBackups: 'Trop de sauvegardes'
   },
   advice: {
@@ -74,6 +79,8 @@ export const backupFindings: Findings<BackupNotice, BackupFailure> = {
       `${cite(name)} est le même dossier que l’original, et un fichier n’est jamais sa propre copie.`,
     cannotSaveList: ({ name }) =>
       `Samesum n’écrit que du SHA-256, et ${cite(name)} contient d’autres empreintes.`,
+    pickOutdated: ({ name }) =>
+      `Un navigateur ne voit ${cite(name)} que tel qu’il était quand vous l’avez choisi. Reprenez, et choisissez-le à nouveau pour un nouveau contrôle.`,
     tooManyBackups: () => `Un contrôle porte sur ${MAX_BACKUPS} sauvegardes au plus.`
   }
 };

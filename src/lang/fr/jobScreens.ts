@@ -10,6 +10,7 @@ export const jobScreens: typeof english = {
     currentFile: 'Fichier en cours',
     lastFile: 'Dernier fichier',
     files: 'Fichiers',
+    originalFiles: 'Fichiers de l’original',
     read: 'Lu',
     speed: 'Débit',
     elapsed: 'Durée',

@@ -98,7 +98,7 @@ export const sentences: Sentences = {
         .filter(Boolean)
         .join(' '),
     hashesReused: ({ time }) =>
-      `Les fichiers de mêmes taille et date que le ${moment(time)} n’ont pas été relus.`,
+      `Les fichiers dont la taille et la date n’ont pas changé depuis le ${moment(time)} n’ont pas été relus.`,
     oldHashesReused: ({ time }) =>
       `Les fichiers conformes ont été lus pour la dernière fois le ${moment(time)}. Relancez pour les vérifier dans leur état actuel.`,
     baseIncomplete: () =>
@@ -152,7 +152,7 @@ export const sentences: Sentences = {
     algorithmUnproven: ({ name }) =>
       `Aucun des fichiers lus n’est conforme à sa ligne de ${cite(name)}. La liste utilise peut-être un autre algorithme, comme BLAKE3, ou ces fichiers ont tous changé. Aucun manifeste n’a été écrit.`,
     nothingToHash: ({ name }) =>
-      `Faute de fichier lisible dans ${cite(name)}, aucun manifeste n’a été écrit. Vérifiez que c’est le bon dossier et que son disque est branché.`,
+      `Faute de fichier lisible dans ${cite(name)}, aucun manifeste n’a été écrit. Vérifiez que c’est le bon dossier, que son disque est branché et que ses fichiers ne sont pas écartés comme fichiers cachés ou système.`,
     stalled: () =>
       'Rebranchez le disque, ou vérifiez l’application qui le fournit, puis réessayez.',
     fileChanged: ({ name }) =>

@@ -100,8 +100,8 @@ export const results: typeof english = {
     fromDrive: 'Chaque fichier a été lu sur le disque, et non en mémoire.',
     maybeCached: names =>
       names.length > 1
-        ? `${formats.fr.list(names)} ont pu être lus en mémoire. Par précaution, rebranchez leurs disques et recommencez.`
-        : `${names[0]} a pu être lu en mémoire. Par précaution, rebranchez son disque et recommencez.`,
+        ? `${formats.fr.list(names)} ont peut-être été lus depuis la mémoire. Par précaution, rebranchez leurs disques et recommencez.`
+        : `${names[0]} a peut-être été lu depuis la mémoire. Par précaution, rebranchez son disque et recommencez.`,
     name: (name, side) => `${cite(name)}${side ? ` (à ${SIDE[side]})` : ''}`
   },
   notification: {

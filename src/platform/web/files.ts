@@ -1,4 +1,5 @@
-import { StorageError, type Stamp } from '@/engine';
+import { StorageError } from '@/engine';
+import type { Stamp } from '@/types';
 import { faultOf } from './fault';
 
 export const NO_STAMP: Stamp = { size: null, modified: null };

@@ -1,6 +1,8 @@
 import {
   fromScratch,
   isReachable,
+  isRecent,
+  isResumable,
   picksOf,
   withHostNotices,
   withPicks,
@@ -33,15 +35,26 @@ const pickAgain =
     return null;
   };
 
-/** A snapshot of a file stops reading once the file is edited, as when a manifest is corrected. */
-export const refreshFilePick =
+/** A snapshot of a folder shows no new file, so it serves for an hour from its pick or `lastUsed`. */
+const isOld = ({ kind, ref: { pickedAt } }: JobPick, lastUsed?: number) =>
+  kind === 'folder' && pickedAt !== undefined && !isRecent(lastUsed ?? pickedAt, Date.now());
+
+/** Renews a draft's snapshot: an old one of a folder, or that of a file which was edited since. */
+export const refreshPick =
   (pick: JobPick): Step<FileRef> =>
   async (dispatch, _, { storage }) => {
     const { kind, ref } = pick;
-    if (kind === 'folder' || ref.pickedAt === undefined || (await isReachable(storage, ref)))
-      return ref;
-    return dispatch(pickAgain(pick, true, true));
+    const edited =
+      kind !== 'folder' && ref.pickedAt !== undefined && !(await isReachable(storage, ref));
+    return edited || isOld(pick) ? dispatch(pickAgain(pick, true, true)) : ref;
   };
+
+function isStale(pick: JobPick, job: Job, afresh: boolean): boolean {
+  const { kind, ref } = pick;
+  if (kind !== 'folder' || ref.pickedAt === undefined) return false;
+  const outdated = job.failure?.kind === 'pickOutdated' && job.failure.name === ref.displayName;
+  return afresh || outdated || isOld(pick, isResumable(job) ? job.updatedAt : undefined);
+}
 
 /** Another copy has the same names, sizes and times, and would inherit the job's hashes unread. */
 const confirmFolder =
@@ -68,7 +81,7 @@ export const restorePicks =
         continue;
       }
       const reachable = await isReachable(storage, old);
-      const stale = reachable && afresh && kind === 'folder' && old.pickedAt !== undefined;
+      const stale = reachable && isStale(pick, job, afresh);
       const ref = reachable && !stale ? old : await dispatch(pickAgain(pick, stale, afresh));
       if (!ref) return null;
       refs.push(ref);

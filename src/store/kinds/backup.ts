@@ -3,7 +3,7 @@ import type { BackupJob, BackupRequest, Filters, FolderRef, HashJob, HostNotice 
 import { fileNameFor } from '../actions/fileNames';
 import { pickOfKind } from '../actions/picks';
 import { ask, userAction } from '../actions/prompts';
-import { refreshFilePick, restorePicks } from '../actions/restorePicks';
+import { refreshPick, restorePicks } from '../actions/restorePicks';
 import { filtersFor, filtersOf } from '../actions/start';
 import { submitJob } from '../actions/submit';
 import type { AppThunk, Step } from '../actions/thunk';
@@ -98,7 +98,7 @@ export const startBackupCheck = () =>
   userAction(async (dispatch, getState) => {
     const { original: draft, backups } = getState().drafts.backup;
     const { kind, [kind]: picked } = draft;
-    const ref = picked && (await dispatch(refreshFilePick({ kind, ref: picked })));
+    const ref = picked && (await dispatch(refreshPick({ kind, ref: picked })));
     if (!ref) return null;
     const picks = { original: { kind, ref }, backups, ...filtersFor(getState(), 'backup') };
     const id = await dispatch(submitCheck(dispatch(newCheck(picks))));
@@ -110,9 +110,9 @@ export const startBackupCheck = () =>
   });
 
 /** Reads the original and every backup again. */
-export const checkAgain = (job: BackupJob) =>
+export const checkAgain = (job: BackupJob, withoutSystemFiles = false) =>
   userAction(async (dispatch, getState) => {
-    const { ignoreSystem } = getState().settings;
+    const ignoreSystem = withoutSystemFiles || getState().settings.ignoreSystem;
     const again = dispatch(newCheck({ ...job, ignoreSystem }, { label: job.label }));
     const restored = await dispatch(restorePicks(again, true));
     return restored && dispatch(submitCheck(restored));

@@ -18,7 +18,7 @@ import type {
   UpdateJob
 } from '@/types';
 import { showProblem, userAction } from '../actions/prompts';
-import { refreshFilePick } from '../actions/restorePicks';
+import { refreshPick } from '../actions/restorePicks';
 import { filtersFor, filtersOf, followUp } from '../actions/start';
 import { submitJob } from '../actions/submit';
 import type { Step } from '../actions/thunk';
@@ -37,7 +37,7 @@ const sideFromDraft =
   (side: SideName): Step<Side> =>
   async (dispatch, getState) => {
     const { kind, [kind]: picked } = getState().drafts.compare[side];
-    const ref = picked && (await dispatch(refreshFilePick({ kind, ref: picked, side })));
+    const ref = picked && (await dispatch(refreshPick({ kind, ref: picked, side })));
     if (ref && ref !== picked) dispatch(sideChanged({ side, [kind]: ref }));
     return ref && { kind, ref };
   };

@@ -2,7 +2,7 @@ import { newJob } from '@/engine';
 import type { HashJob } from '@/types';
 import { createManifestFor } from '../actions/picks';
 import { userAction } from '../actions/prompts';
-import { refreshFilePick } from '../actions/restorePicks';
+import { refreshPick } from '../actions/restorePicks';
 import { filtersFor, followUp } from '../actions/start';
 import { submitJob } from '../actions/submit';
 import { hashDraftChanged } from '../state/drafts';
@@ -10,9 +10,10 @@ import { hashDraftChanged } from '../state/drafts';
 export const startHash = () =>
   userAction(async (dispatch, getState, { platform }) => {
     const state = getState();
-    const { source, output, base: picked } = state.drafts.hash;
+    const { source: folder, output, base: picked } = state.drafts.hash;
+    const source = folder && (await dispatch(refreshPick({ kind: 'folder', ref: folder })));
     if (!source || !output) return null;
-    const base = picked && (await dispatch(refreshFilePick({ kind: 'manifest', ref: picked })));
+    const base = picked && (await dispatch(refreshPick({ kind: 'manifest', ref: picked })));
     if (picked && !base) return null;
     const { lineEnding } = state.settings;
     const request = {

@@ -9,6 +9,7 @@ import { NO_SIDE } from '../../sides/open';
 import { recallOriginal, restartOf } from './basis';
 import { CopyLog, keptCopies, rememberedCopies } from './copyLog';
 import { openBackup, refuseOverlaps } from './folders';
+import { likelyCause } from './likelyCause';
 import { listOriginal, type Original } from './original';
 import { backupNotices, backupVerdictOf, MAX_BACKUPS } from './outcome';
 import { BackupSearches, searchIn, type BackupSearch } from './searches';
@@ -22,7 +23,12 @@ const prepare: Steps<BackupJob>['prepare'] = async (job, host, control, amend) =
   if (job.backups.length > MAX_BACKUPS) throw new JobError({ kind: 'tooManyBackups' });
   const { basis } = job;
   if (!basis) return setUp(job, await listOriginal(job, host, control), host, control);
-  const restart = async () => amend(await restartOf(job, basis, host));
+  const restart = async () => {
+    const restarted = await amend(await restartOf(job, basis, host));
+    const { pickedAt, displayName: name } = job.original.ref;
+    if (pickedAt !== undefined) throw new JobError({ kind: 'pickOutdated', name });
+    return restarted;
+  };
   const original = await recallOriginal(job, basis, host, control);
   if (!original) return prepare(await restart(), host, control, amend);
   const hasChanged = async () => (await original.hasChanged()) && restart().then(() => true);
@@ -98,10 +104,8 @@ async function setUp(
         readings: (basis ?? pass.snapshot(true).progress).readings,
         ...(basis && { manifests: basis.manifests })
       };
-      return {
-        ...findings,
-        notices: backupNotices({ ...job, ...findings })
-      };
+      const done = { ...job, ...findings };
+      return { ...findings, notices: [...backupNotices(done), ...likelyCause(done, log.pages)] };
     }
   };
 }

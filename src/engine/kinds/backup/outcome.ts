@@ -81,7 +81,9 @@ const ABOUT_BACKUPS: Notice['kind'][] = [
   'originalChanged',
   'onOriginalDrive',
   'sharedDrive',
-  'unreadInBackup'
+  'unreadInBackup',
+  'onlySystemFilesMissing',
+  'noChecksumMatches'
 ];
 
 /** A completed job's reading of its folder, for a check that need not read it again. */

@@ -1,8 +1,8 @@
-import type { FileJob, HashAlgorithm, Listed } from '@/types';
+import type { FileJob, HashAlgorithm, Listed, Stamp } from '@/types';
 import { algorithmOf } from '../../core/algorithms';
 import type { JobControl } from '../../core/control';
 import { JobError } from '../../core/errors';
-import type { Host, Stamp } from '../../core/ports';
+import type { Host } from '../../core/ports';
 import { describePick, toJobError } from '../../files/reach';
 import { isUnchanged, sameStamp } from '../../files/times';
 import { hashOneFile } from '../../hashing/oneFile';
