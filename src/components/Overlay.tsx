@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/usePalette';
@@ -29,6 +29,10 @@ function Overlay({
 }: OverlayProps & { shape: 'dialog' | 'sheet'; buttons: ReactNode }) {
   const { scrim, screen, hairline } = usePalette();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const [room, setRoom] = useState(Infinity);
+  const [needed, setNeeded] = useState(0);
+  // A line above the buttons shows that the text goes on below them.
+  const cut = needed > room + 1 && { borderTopWidth: 1, borderColor: hairline };
   return (
     <Modal
       transparent
@@ -55,6 +59,9 @@ function Overlay({
         >
           <ScrollView
             tabIndex={0}
+            persistentScrollbar
+            onLayout={event => setRoom(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setNeeded(height)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[layout.stack, styles.content]}
           >
@@ -63,7 +70,7 @@ function Overlay({
             </Text>
             {children}
           </ScrollView>
-          <View style={styles.buttons}>{buttons}</View>
+          <View style={[styles.buttons, cut]}>{buttons}</View>
         </View>
         <Pressable
           aria-hidden

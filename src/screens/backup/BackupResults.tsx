@@ -6,8 +6,10 @@ import { Chips } from '@/components/Chips';
 import { DetailPage, type ScrollProps } from '@/components/DetailPage';
 import { layout } from '@/components/layout';
 import { isFinished } from '@/engine';
+import { useJobStarter } from '@/hooks/useJobStarter';
 import { useWords } from '@/hooks/useWords';
-import type { BackupJob } from '@/types';
+import { checkAgain } from '@/store';
+import type { BackupJob, Notice } from '@/types';
 import { FileList } from '../fileList/FileList';
 import { dotted } from '../fileList/ListRow';
 import { Footnotes } from '../jobParts/Footnotes';
@@ -26,18 +28,28 @@ const SEEN_AT_A_GLANCE = 3;
 
 function Overview({ job }: { job: BackupJob }) {
   const t = useWords();
-  const { original, summary } = job;
+  const start = useJobStarter('replace');
+  const { original, summary, manifests } = job;
+  const algorithms = manifests.left?.algorithms ?? [];
+  const remedyFor = ({ kind }: Notice) =>
+    kind === 'onlySystemFilesMissing'
+      ? { label: t.common.ignoreSystem, onPress: () => start(checkAgain(job, true)) }
+      : undefined;
   return (
     <>
       <JobHero
         job={job}
-        subtitle={dotted(original.ref.location, summary && originalAmount(summary, t))}
+        subtitle={dotted(
+          original.ref.location,
+          summary && originalAmount(summary, t),
+          ...algorithms
+        )}
       />
       {!isFinished(job) && <JobProgress job={job} />}
       {awaitsBackup(job) && <Banner kind="info" text={t.backupCheck.originalRead} />}
       <BackupLines job={job} />
       <Notices job={job} />
-      <Conclusions job={job} />
+      <Conclusions job={job} remedyFor={remedyFor} />
     </>
   );
 }
@@ -109,7 +121,7 @@ export function BackupResults({ job }: { job: BackupJob }) {
     <DetailPage
       title={t.name(job)}
       verdict={t.headline(job)}
-      action={completed && <ShareReportButton job={job} />}
+      action={(completed || job.state === 'cancelled') && <ShareReportButton job={job} />}
       footer={<BackupActions job={job} />}
     >
       {troubles.length > 0 ? (

@@ -17,8 +17,10 @@ import { LabelDialog } from './LabelDialog';
 /** What a job that stopped early has left behind. */
 function Aftermath({ job }: { job: Job }) {
   const { job: text } = useWords();
-  const { state, outputState } = job;
+  const { state, outputState, failure } = job;
   if (state !== 'cancelled' && state !== 'failed') return null;
+  // Its own advice says that no manifest was written.
+  if (failure?.kind === 'nothingToHash') return null;
   if (!outputOf(job))
     return state === 'cancelled' && <Banner kind="warning" text={text.cancelled} />;
   const sound = outputState === 'untouched' || outputState === 'whole';

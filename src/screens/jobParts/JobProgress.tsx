@@ -58,7 +58,7 @@ export function JobProgress({ job }: { job: Job }) {
       <Card>
         <Facts
           facts={[
-            [progress.files, pace.files],
+            [job.type === 'backup' ? progress.originalFiles : progress.files, pace.files],
             [progress.read, pace.read],
             [progress.speed, pace.speed ?? NO_VALUE],
             [progress.elapsed, format.duration(job.elapsedMs)]

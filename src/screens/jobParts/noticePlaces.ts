@@ -18,6 +18,7 @@ const PLACES: Partial<Record<Notice['kind'], Place>> = {
   leadingFolder: 'conclusion',
   deeperFolder: 'conclusion',
   onlySystemFilesDiffer: 'conclusion',
+  onlySystemFilesMissing: 'conclusion',
   discardedFilesDiffer: 'conclusion',
   maybeSameSource: 'conclusion',
   hiddenLeftOut: 'footnote',

@@ -31,7 +31,7 @@ function Actions({ job }: { job: UpdateJob }) {
 
   if (!isFinished(job)) return <JobControls job={job} />;
   if (state !== 'completed') {
-    if (!sorted) return <StartAgain at="/compare" />;
+    if (!sorted) return <StartAgain at="/jobs" />;
     return <Button label={text.toChanges} onPress={() => router.replace(`/job/${sorted.id}`)} />;
   }
   if (output) {
