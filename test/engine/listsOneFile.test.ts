@@ -91,6 +91,14 @@ describe('one file in a list', () => {
     expect(await search.withHash(digestOf('XXH64', 'clip'))).toBeNull();
   });
 
+  test.each([`${HASH},FAILED`, `${sha256('other')},`])(
+    'nor is that of a row that goes on %j',
+    async rest => {
+      const search = await find(`File,SHA256,Expected SHA256,Status\na,${HASH},${rest}\n`, 'b');
+      expect(await search.withHash(HASH)).toBeNull();
+    }
+  );
+
   test.each([`${HASH}\n`, utf16(`${HASH}\r\n`), `# a note\nSHA256: ${HASH}`, `${HASH}  -\n`])(
     'a file that holds only a checksum speaks for any name %#',
     async list => {

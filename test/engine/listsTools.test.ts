@@ -43,6 +43,8 @@ for (const line of [
   'hashdeep -l',
   'hashdeep -l -c md5,sha1,tiger,whirlpool',
   'md5deep -lz',
+  'md5deep -lt',
+  'md5deep -ltzk',
   'rhash --md5',
   'rhash --sha256 --sfv',
   'rhash --crc32 --md5 --sha1',

@@ -93,6 +93,10 @@ export const LIST_FORMS = {
     'MD5',
     lines(file => `     ${file.size}  ${file.md5}  ${file.path}\n`)
   ],
+  'a time after the hash': [
+    'MD5',
+    lines(file => `${file.md5} 2026:05:01:10:00:00  ${file.path}\n`)
+  ],
   'the name first': ['SHA-1', lines(file => `${file.path}  0BADF00D  ${file.md5}  ${file.sha1}\n`)],
   '7z h': [
     'SHA-256',

@@ -65,6 +65,14 @@ export function algorithmNamed(label: string): string | undefined {
   return name || undefined;
 }
 
+// `B2`, `C4`, `SM3`, `Gost` or `Blake-3` is more likely a card, a place or a person.
+const UNMISTAKABLE =
+  /^(sha[-_]?\d|md\d|xxh|crc|blake\d|(shake|keccak)-?256|ripemd|whirlpool|ed2k)/i;
+
+/** The algorithm that a word in a file's name or a comment names, where it can mean nothing else. */
+export const algorithmHinted = (word = '') =>
+  UNMISTAKABLE.test(word) ? algorithmNamed(word) : undefined;
+
 // Only where tools put it: `Card B3.txt` and `blake3-sources.txt` name no algorithm.
 const IN_FILE_NAME = [
   /^(?:tag)?manifest-([\w-]+)\.txt$/i,
@@ -77,7 +85,9 @@ const IN_FILE_NAME = [
 export function algorithmOfFile(name: string): string | undefined {
   // xxhsum's lists have one name for every width, and only this one is as long as another.
   if (/\.xxh(ash)?$|^xxhsums?(\.txt)?$/i.test(name)) return 'XXH128';
-  return IN_FILE_NAME.map(form => algorithmNamed(form.exec(name)?.[1] ?? '')).find(Boolean);
+  const tool = /(?:^|\.)(b[23]sums?|B[23]SUMS?)(?:\.(?:txt|asc))?$/.exec(name);
+  if (tool) return algorithmNamed(tool[1].slice(0, 2));
+  return IN_FILE_NAME.map(form => algorithmHinted(form.exec(name)?.[1])).find(Boolean);
 }
 
 const FIXED_DIGITS: Record<string, number | undefined> = {
@@ -88,13 +98,15 @@ const FIXED_DIGITS: Record<string, number | undefined> = {
   XXH128: 32,
   MD2: 32,
   MD4: 32,
-  Tiger: 48,
+  ED2K: 32,
+  RIPEMD: 40,
   'SHA-224': 56,
+  'SHA-512/224': 56,
   'SHA-384': 96,
   Whirlpool: 128
 };
 
-/** Whether a hash can be of an algorithm that is only hinted at. `# Tiger` may be about the photos. */
+/** Whether a hash can be of an algorithm that is only hinted at. */
 export const canBe = (algorithm: string, hash: string) =>
   (FIXED_DIGITS[algorithm] ?? hash.length) === hash.length;
 

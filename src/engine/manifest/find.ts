@@ -5,7 +5,7 @@ import { JobError } from '../core/errors';
 import type { Storage } from '../core/ports';
 import { nameOf } from '../util/paths';
 import { inBlocks, type Pause } from '../util/sorting';
-import { algorithmOfFile, canBe, isChecked, STRONGEST_FIRST } from './checksum';
+import { algorithmNamed, algorithmOfFile, canBe, isChecked, STRONGEST_FIRST } from './checksum';
 import { ChecksumChooser, checksumsOf } from './choice';
 import { ChecksumList } from './list';
 import { normalisePaths, readList } from './parse';
@@ -28,12 +28,14 @@ export interface ListSearch {
   algorithms: HashAlgorithm[];
   /** Only those that concern the file's name, or the list's signature. */
   notices: Notice[];
-  /** The first file with this hash, under any name. */
+  /** The first file with this hash, under any name, whose line does not also contradict it. */
   withHash(hash: string): Promise<ListedFile | null>;
 }
 
 function loneChecksum(hash: string, name: string): ListSearch {
-  const algorithm = algorithmOfFile(nameOf(name));
+  // Such a file is named after the one that it checks, so even `.b3` can only be its algorithm.
+  const extension = name.slice(name.lastIndexOf('.') + 1);
+  const algorithm = algorithmOfFile(nameOf(name)) ?? algorithmNamed(extension);
   if (algorithm && !isChecked(algorithm) && canBe(algorithm, hash))
     throw new JobError({ kind: 'otherAlgorithm', name, algorithm });
   const file = { path: null, hash, cause: null, line: 1 };
@@ -95,7 +97,11 @@ export async function findInList(
     async withHash(hash) {
       let found: ListedFile | null = null;
       await eachRow(list, pause, row => {
-        if (!found && row.checksums.includes(hash) && checksumsOf(row).includes(hash))
+        if (found || !row.checksums.includes(hash)) return;
+        const rivals = checksumsOf(row).filter(
+          other => other.length === hash.length || other === 'failedInList'
+        );
+        if (rivals.length > 0 && rivals.every(other => other === hash))
           found = { path: row.path, hash, cause: null, line: row.line };
       });
       return found;

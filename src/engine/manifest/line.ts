@@ -2,7 +2,7 @@ import type { LineEnding, LineProblem, ManifestEntry } from '@/types';
 import { algorithmNamed } from './checksum';
 
 /** Starts the comment that ends a manifest which lacks files. `sha256sum -c` passes over it. */
-export const INCOMPLETE_MARK = '# incomplete:';
+const INCOMPLETE_MARK = '# incomplete:';
 
 export const incompleteLine = (reason: string) => `${INCOMPLETE_MARK} ${reason}`;
 
@@ -10,6 +10,13 @@ export const LINE_ENDS: Record<LineEnding, string> = { LF: '\n', CRLF: '\r\n' };
 
 /** Goes with a manifest that was hashed while Android could alter photos and videos. */
 export const UNPROVEN_MARK = '# unproven: hashed without access to photo locations';
+
+// A spreadsheet may have put the line in quotes.
+const MARKS = /(?:^|[\r\n\0])[\t \ufeff]*"?# (incomplete|unproven):/g;
+
+/** The marks that start lines of this text. */
+export const marksIn = (text: string) =>
+  text.includes('# ') ? Array.from(text.matchAll(MARKS), ([, mark]) => mark) : [];
 
 const NEEDS_ESCAPE = /[\\\n\r]/;
 const ESCAPES: Record<string, string> = { '\\': '\\\\', '\n': '\\n', '\r': '\\r' };

@@ -3,6 +3,7 @@ import { algorithmOf } from '../core/algorithms';
 import { JobError } from '../core/errors';
 import { MAX_LISTED } from '../core/limits';
 import { holdsHash, STRONGEST_FIRST, type Checksum } from './checksum';
+import { marksIn } from './line';
 import { ManifestTable } from './table';
 
 /** Whether a malformed line is worth listing. Its text is null where it could not be read. */
@@ -63,6 +64,7 @@ export class ChecksumList {
     for (let at = 1; at < sorted.length; at++) {
       const algorithm = algorithmOf(sorted[at]);
       if (algorithm) this.seen[algorithm] ??= 'beside';
+      else if (sorted[at] === 'failedInList') this.isRegular = false;
       if (algorithm && sorted[at].length === sorted[at - 1].length) this.isRegular = false;
     }
     const joined = sorted.length > 1 ? sorted.join() : first;
@@ -72,6 +74,14 @@ export class ChecksumList {
   addPlainLines(text: string, digits: number): void {
     this.noteFirst(text.slice(0, digits));
     this.line += this.table.addPlainLines(text, digits, this.line + 1);
+  }
+
+  /** Takes the text that a reader has just read, since a mark holds in any format. */
+  noteMarks(text: string): void {
+    const hasOnlyEntries = this.plain && this.table.size === this.line;
+    const marks = hasOnlyEntries ? [] : marksIn(text);
+    this.incomplete ||= marks.includes('incomplete');
+    this.unproven ||= marks.includes('unproven');
   }
 
   addBadLine(problem: LineProblem, text: string | null): void {

@@ -24,6 +24,7 @@ async function parse(file: TextFile, start: string, list: ChecksumList, control:
   try {
     for await (const block of file.blocks(reader.lineEnd)) {
       reader.read(block);
+      list.noteMarks(block ?? '');
       characters += block?.length ?? 0;
       if (table.size + list.badLineCount > MAX_ENTRIES)
         throw new JobError({ kind: 'tooManyEntries', name });
@@ -32,7 +33,7 @@ async function parse(file: TextFile, start: string, list: ChecksumList, control:
       if (reader.stopped) return;
       await control.proceed();
     }
-    reader.end?.();
+    await reader.end?.(() => control.proceed());
   } catch (error) {
     if (!(error instanceof LineTooLong)) throw error;
     if (table.size > 0 || !list.plain)
@@ -80,11 +81,7 @@ export function normalisePrefix(typed: string): string {
 /** GNU tools escape a backslash in a name, so a bare one with no `/` in sight comes from Windows. */
 async function isFromWindows({ table, keepsBackslashes }: ChecksumList, pause: Pause) {
   if (keepsBackslashes || !(await table.anyPathHas('\\', pause))) return false;
-  return inBlocks(table.size, pause, (start, end) => {
-    for (let row = start; row < end; row++)
-      if (withoutDots(table.pathOf(row)).includes('/')) return false;
-    return true;
-  });
+  return table.everyPath(path => !withoutDots(path).includes('/'), pause);
 }
 
 /** Gives every path the form that it is compared in. Returns how many began with `prefix`. */

@@ -127,6 +127,13 @@ export class ManifestTable {
     return false;
   }
 
+  everyPath(holds: (path: string) => boolean, pause: Pause): Promise<boolean> {
+    return inBlocks(this.size, pause, (start, end) => {
+      for (let row = start; row < end; row++) if (!holds(this.pathOf(row))) return false;
+      return true;
+    });
+  }
+
   pathOf(row: number): string {
     const { cells } = this;
     const at = row * ROW_WIDTH;
@@ -144,6 +151,18 @@ export class ManifestTable {
       block.paths = paths;
       await pause();
     }
+  }
+
+  async rewritePaths(rewrite: (path: string) => string, pause: Pause): Promise<void> {
+    const { size } = this;
+    const nextRow = this.rows();
+    this.release();
+    this.size = 0;
+    await inBlocks(size, pause, (start, end) => {
+      for (let at = start, row; at < end && (row = nextRow()); at++)
+        this.add(rewrite(row.path), row.checksums, row.line, row.size);
+    });
+    this.closeBlock();
   }
 
   async sort(pause: Pause): Promise<void> {

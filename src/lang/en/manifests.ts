@@ -83,7 +83,9 @@ export const manifests: Findings<ManifestNotice, ManifestFailure> = {
     duplicate: ({ side, path, lines }) =>
       `${MANIFEST[side]}: lines ${lines[0]} and ${lines[1]} are duplicates for ${path}. The last is used.`,
     conflict: ({ side, path, lines }) =>
-      `${MANIFEST[side]}: lines ${lines[0]} and ${lines[1]} are duplicates with conflicting checksums for ${path}. The last is used.`,
+      lines[0] === lines[1]
+        ? `${MANIFEST[side]}: line ${lines[0]} has conflicting checksums for ${path}. The last is used.`
+        : `${MANIFEST[side]}: lines ${lines[0]} and ${lines[1]} are duplicates with conflicting checksums for ${path}. The last is used.`,
     moreDuplicates: notice =>
       `${MANIFEST[notice.side]}: ${count(notice.count, 'more line is a duplicate', 'more lines are duplicates')}.`,
     moreConflicts: notice =>

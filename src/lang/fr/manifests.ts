@@ -87,7 +87,9 @@ export const manifests: Findings<ManifestNotice, ManifestFailure> = {
     duplicate: ({ side, path, lines }) =>
       `${MANIFEST[side]} les lignes ${lines[0]} et ${lines[1]} font doublon pour ${path}. La dernière est retenue.`,
     conflict: ({ side, path, lines }) =>
-      `${MANIFEST[side]} les lignes ${lines[0]} et ${lines[1]} se contredisent pour ${path}. La dernière est retenue.`,
+      lines[0] === lines[1]
+        ? `${MANIFEST[side]} la ligne ${lines[0]} donne des empreintes contradictoires pour ${path}. La dernière est retenue.`
+        : `${MANIFEST[side]} les lignes ${lines[0]} et ${lines[1]} se contredisent pour ${path}. La dernière est retenue.`,
     moreDuplicates: notice =>
       `${MANIFEST[notice.side]} ${count(notice.count, 'autre ligne fait doublon', 'autres lignes font doublon')}.`,
     moreConflicts: notice =>

@@ -1,8 +1,10 @@
-import { isChecksumLine, LineReader } from './checksumLines';
-import { lineByLine, type Format } from './reader';
+import { algorithmHinted, canBe, checksumOf } from '../checksum';
+import { parseLine } from '../line';
+import { checksumLines } from './checksumLines';
+import type { Format } from './reader';
 
-const MANIFEST_NAME = /^manifest-[\w-]+\.txt$/;
-const PAYLOAD_LINE = /^\w+\s+\*?(\.\/)?data[/\\]/;
+const MANIFEST_NAME = /^manifest-([\w-]+)\.txt$/;
+const PAYLOAD_PATH = /^\s*(\.\/)?data[/\\]/;
 
 // Any run of blanks may come before a path, and no other percent sign is an escape.
 function decodePath(written: string): string {
@@ -12,10 +14,23 @@ function decodePath(written: string): string {
 
 /** A bag's payload manifest, which speaks only for `data/`. */
 export const bagIt: Format = (opening, list) => {
-  if (!MANIFEST_NAME.test(opening.fileName)) return null;
-  const lines = opening.content.filter(isChecksumLine);
-  if (lines.length === 0 || !lines.every(line => PAYLOAD_LINE.test(line))) return null;
-  list.ignores = path => !path.startsWith('data/');
-  list.ifUnmatched = 'maybeNotTheBag';
-  return lineByLine(list, new LineReader(opening, list, decodePath).read);
+  const algorithm = algorithmHinted(MANIFEST_NAME.exec(opening.fileName)?.[1]);
+  if (!algorithm) return null;
+  const first = opening.content.map(parseLine).find(line => typeof line !== 'string');
+  if (!first || !canBe(algorithm, first.hash) || !checksumOf(first.hash, algorithm)) return null;
+  if (!PAYLOAD_PATH.test(first.path)) return null;
+  return {
+    ...checksumLines(opening, list),
+    // Up to its last line, it may prove to be the manifest of a folder that starts with `data/`.
+    async end(pause) {
+      const { table } = list;
+      table.closeBlock();
+      if (!(await table.everyPath(path => PAYLOAD_PATH.test(path), pause))) return;
+      list.plain = false;
+      list.ignores = path => !path.startsWith('data/');
+      list.ifUnmatched = 'maybeNotTheBag';
+      if (!(await table.everyPath(path => decodePath(path) === path, pause)))
+        await table.rewritePaths(decodePath, pause);
+    }
+  };
 };

@@ -2,6 +2,8 @@ import { algorithmNamed, checksumOf } from '../checksum';
 import { isRemark, lineByLine, type Format } from './reader';
 
 const HEADING = /^\s*(?:(\w+) hash of (.+):|Hachage (\w+) (?:de|du fichier) (.+?)\s?:)\s*$/;
+// In any language, a failure comes with its code.
+const DONE = /^CertUtil(?!.*0x).*-hashfile/;
 
 /** `certutil -hashfile`, in English or French: a heading, the hash, and a line that says it is done. */
 export const certutil: Format = ({ content }, list) => {
@@ -24,7 +26,7 @@ export const certutil: Format = ({ content }, list) => {
     const waiting = list.line === hashLine ? heading : null;
     heading = null;
     if (waiting) return readHash(line, waiting);
-    if (list.line === hashLine + 1 && line.startsWith('CertUtil')) return;
+    if (list.line === hashLine + 1 && DONE.test(line)) return;
     heading = HEADING.exec(line);
     if (heading) hashLine = list.line + 1;
     else if (!isRemark(line)) list.addBadLine('malformed', line);

@@ -1,7 +1,7 @@
 import type { LineProblem } from '@/types';
 import { algorithmOf } from '../../core/algorithms';
-import { algorithmNamed, algorithmOfFile, canBe, checksumOf, isChecked } from '../checksum';
-import { INCOMPLETE_MARK, parseLine, UNPROVEN_MARK } from '../line';
+import { algorithmHinted, algorithmOfFile, canBe, checksumOf, isChecked } from '../checksum';
+import { parseLine } from '../line';
 import type { ChecksumList } from '../list';
 import { isRemark, lineByLine, type Format, type ListReader, type Opening } from './reader';
 
@@ -15,6 +15,8 @@ const PLAIN_BLOCKS = new Map(
 const PLAIN_LINE = /^[0-9a-f]{64} [ *][^\r]+$/;
 
 const SECTION_HEADING = /^[#;][#;\s]*([\w/-]+?)(?: ?(?:checksums?|hash(?:es)?|sums?))?:?$/i;
+const NAMES_SHA256 = /\bsha-?256/i;
+const SIGNATURE_LINE = /^([\w+/=]+|[A-Z]\w+:.*)$/;
 
 // Each of these could also be part of a name, so they only explain a list that matches nothing.
 const EXTRA_COLUMNS = [
@@ -27,23 +29,21 @@ const mayHaveExtraColumn = (line: string) => EXTRA_COLUMNS.some(form => form.tes
 export const isChecksumLine = (line: string) => typeof parseLine(line) !== 'string';
 
 /** Reads GNU, BSD and OpenSSL lines, with the comments and the signature around them. */
-export class LineReader {
+class LineReader {
   /** An unchecked algorithm that the file's name or a heading gives to lines without a tag. */
   unchecked: string | undefined;
   private inSignature = false;
 
   constructor(
     { fileName }: Opening,
-    private readonly list: ChecksumList,
-    private readonly decodePath?: (written: string) => string
+    private readonly list: ChecksumList
   ) {
     this.declare(algorithmOfFile(fileName));
   }
 
   readonly read = (line: string): void => {
-    const { list, unchecked, decodePath } = this;
-    if (!unchecked && !decodePath && PLAIN_LINE.test(line))
-      return list.add(line.slice(66), [line.slice(0, 64)]);
+    const { list, unchecked } = this;
+    if (!unchecked && PLAIN_LINE.test(line)) return list.add(line.slice(66), [line.slice(0, 64)]);
     const parsed = parseLine(line);
     if (typeof parsed === 'string') return this.readOther(line, parsed);
     const { hash, path } = parsed;
@@ -52,7 +52,7 @@ export class LineReader {
     const checksum = !algorithm && algorithmOf(hash) ? hash : checksumOf(hash, algorithm);
     if (checksum === null) return list.addBadLine(algorithm ? 'badChecksum' : 'malformed', line);
     if (line[0] !== hash[0] && line.trimStart()[0] === '\\') list.keepsBackslashes = true;
-    list.add(decodePath ? decodePath(path) : path, [checksum]);
+    list.add(path, [checksum]);
   };
 
   private declare(algorithm: string | undefined): void {
@@ -62,26 +62,24 @@ export class LineReader {
 
   private readOther(line: string, problem: LineProblem): void {
     // With carriage returns alone, a leading comment would swallow the checksums after it.
-    if (problem === 'carriageReturns' || !this.takeAsRemark(line.trim()))
+    if (problem === 'carriageReturns' || !this.takeAsRemark(line))
       this.list.addBadLine(problem, line);
   }
 
-  private takeAsRemark(line: string): boolean {
+  private takeAsRemark(written: string): boolean {
     const { list } = this;
+    const line = written.trim();
     if (line === '-----BEGIN PGP SIGNED MESSAGE-----') {
       list.signed = true;
     } else if (list.signed && /^-----(BEGIN|END) PGP SIGNATURE-----$/.test(line)) {
       this.inSignature = line.includes('BEGIN');
-    } else if (line.startsWith(INCOMPLETE_MARK)) {
-      list.incomplete = true;
-    } else if (line === UNPROVEN_MARK) {
-      list.unproven = true;
-    } else if (isRemark(line)) {
+    } else if (isRemark(written)) {
       const heading = SECTION_HEADING.exec(line)?.[1];
-      // `# B2` is more likely a card than BLAKE2.
-      if (heading && heading.length > 2) this.declare(algorithmNamed(heading));
+      this.declare(NAMES_SHA256.test(line) ? 'SHA-256' : algorithmHinted(heading));
     } else {
-      return this.inSignature || (list.signed && line.startsWith('Hash: '));
+      return this.inSignature
+        ? SIGNATURE_LINE.test(line)
+        : list.signed && line.startsWith('Hash: ');
     }
     return true;
   }

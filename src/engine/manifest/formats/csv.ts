@@ -1,11 +1,19 @@
 import Papa from 'papaparse';
 import { MAX_LINE_BYTES } from '../../core/limits';
-import { checksumOf, holdsHash } from '../checksum';
+import { checksumOf } from '../checksum';
 import type { ChecksumList } from '../list';
 import type { TextBlock } from '../textBlocks';
 import { isChecksumLine } from './checksumLines';
 import { addRow, columnsOf, type Columns } from './columns';
-import { isRemark, linesOf, OPENING_LINES, type Format, type ListReader } from './reader';
+import {
+  hidesEntry,
+  isRemark,
+  linesOf,
+  OPENING_LINES,
+  tellsOfFile,
+  type Format,
+  type ListReader
+} from './reader';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** A quote that is still open after this many lines is a stray one. */
@@ -26,7 +34,8 @@ class CsvReader implements ListReader {
   constructor(
     private readonly list: ChecksumList,
     private readonly columns: Columns,
-    private readonly headerLine: number,
+    /** The header, and the lines above it. */
+    private readonly titles: string[],
     private readonly delimiter: string,
     readonly lineEnd: string
   ) {
@@ -37,16 +46,19 @@ class CsvReader implements ListReader {
     const { list } = this;
     if (block === null) {
       this.end();
-      if (++list.line > this.headerLine) list.addBadLine('encoding', null);
+      const title: string | undefined = this.titles[list.line++];
+      if (title === undefined || tellsOfFile(title)) list.addBadLine('encoding', null);
       return;
     }
     const lines = this.open.concat(linesOf(block, this.lineEnd));
-    for (const title of lines.splice(0, this.headerLine - list.line)) {
+    for (const title of lines.splice(0, this.titles.length - list.line)) {
       list.line++;
-      if (holdsHash(title)) list.addBadLine('badRow', title);
+      if (tellsOfFile(title)) list.addBadLine('badRow', title);
     }
-    const { data, errors } = parse(lines.join('\n'), this.delimiter);
-    if (errors.length > 0 || data.length !== lines.length) return this.readRowByRow(lines, false);
+    const text = lines.join('\n');
+    const { data, errors } = parse(text, this.delimiter);
+    if (errors.length > 0 || data.length !== lines.length || text.includes('\r'))
+      return this.readRowByRow(lines, false);
     this.open = [];
     data.forEach(cells => this.add(cells));
   }
@@ -65,7 +77,7 @@ class CsvReader implements ListReader {
       const fits = end - start < MAX_ROW_LINES && text.length <= MAX_LINE_BYTES;
       const hasMore = end < lines.length || !isLast;
       if (errors[0]?.code === 'MissingQuotes' && fits && hasMore) continue;
-      if (errors.length === 0 && fits) {
+      if (errors.length === 0 && fits && !data[0]?.some(hidesEntry) && data.length < 2) {
         this.add(data[0] ?? []);
         list.line += end - start - 1;
       } else {
@@ -110,8 +122,15 @@ export const csv: Format = (opening, list) => {
       const fits = (row: string[]) =>
         columns.checksums.some(({ at }) => checksumOf(row[at]?.trim() ?? ''));
       // A manifest's comment can read like a header.
-      if (isRemark(line) && !rows.some(fits)) continue;
-      return new CsvReader(list, withFolder(columns, rows), at + 1, delimiter, lineEnd);
+      const isManifest = columns.headings.length === 2 && opening.content.some(isChecksumLine);
+      if (isRemark(line) && (isManifest || !rows.some(fits))) continue;
+      return new CsvReader(
+        list,
+        withFolder(columns, rows),
+        lines.slice(0, at + 1),
+        delimiter,
+        lineEnd
+      );
     }
   }
   return null;

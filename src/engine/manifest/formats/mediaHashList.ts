@@ -19,6 +19,8 @@ const ALGORITHMS = new Map([
   )
 ]);
 
+const NOT_FILES = ['directoryhash', 'roothash', 'hashlistreference', 'creatorinfo'];
+
 const ESCAPES = new Map(Object.entries({ amp: '&', lt: '<', gt: '>', quot: '"', apos: "'" }));
 
 /** Null for any entity but XML's own. saxen's decoder would garble characters past U+FFFF. */
@@ -59,6 +61,7 @@ class MediaHashListReader implements ListReader {
   /** How far into the block `list.line` has counted. */
   private counted = 0;
   private sinceLastTag = 0;
+  private hasBegun = false;
 
   constructor(private readonly list: ChecksumList) {
     list.line = 1;
@@ -70,8 +73,8 @@ class MediaHashListReader implements ListReader {
       })
       .on('cdata', text => this.addText(text))
       .on('error', () => this.stop('brokenXml'))
-      // Outside the root, saxen also warns of the end of a valid DOCTYPE.
-      .on('warn', () => this.elements.length > 0 && this.stop('brokenXml'));
+      // Before the root, saxen also warns of the end of a valid DOCTYPE.
+      .on('warn', () => this.hasBegun && this.stop('brokenXml'));
   }
 
   read(block: TextBlock): void {
@@ -105,12 +108,14 @@ class MediaHashListReader implements ListReader {
     const depth = elements.push(name);
     this.text = '';
     this.sinceLastTag = 0;
+    this.hasBegun = true;
     if (depth > MAX_DEPTH) return this.stop('brokenXml');
     if (file) {
+      if (name === 'hash') file.problem = 'malformed';
       if (depth !== file.depth + 1) return;
       if (name === 'path') file.size = sizeOf(attributes().size);
       else if (this.mayHaveFailure && isFailure(attributes().action)) file.failed = true;
-    } else if (name === 'hash' && (depth === 2 || (depth === 3 && elements[1] === 'hashes'))) {
+    } else if (name === 'hash') {
       this.file = { depth, path: '', size: null, checksums: [], failed: false, problem: null };
     } else if (name === 'hashlistreference') {
       this.list.nested = true;
@@ -133,6 +138,9 @@ class MediaHashListReader implements ListReader {
       const isPattern = name === 'pattern' && elements[depth - 2] === 'ignore';
       if (isPattern && text.length <= LONGEST_PATTERN && this.patterns.length < MAX_PATTERNS)
         this.patterns.push(text);
+      // A checksum in an element that is not known may be a file's.
+      if (ALGORITHMS.has(name) && !elements.some(element => NOT_FILES.includes(element)))
+        list.addBadLine('malformed', null);
     } else if (depth === file.depth + 1) {
       readField(file, name, text);
       if (file.checksums.length > ALGORITHMS.size) this.stop('brokenXml');

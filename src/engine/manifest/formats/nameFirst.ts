@@ -7,10 +7,12 @@ import {
   type Checksum
 } from '../checksum';
 import { isChecksumLine } from './checksumLines';
-import { isRemark, lineByLine, mostMatch, type Format } from './reader';
+import { isRemark, isSpacedRemark, lineByLine, mostMatch, type Format } from './reader';
 
 const ENDS_IN_HEX = /[ \t][0-9a-f]{8,128}\s*$/i;
 const MOST_COLUMNS = 8;
+/** An SFV file opens with the size, time and name of each file. */
+const SFV_DETAILS = /^;\s+\d+\s+\d\d:\d\d/;
 
 /** Takes up to `most` checksums off the end of a line. What is left is the name. */
 function split(line: string, most: number): { name: string; checksums: Checksum[] } {
@@ -44,10 +46,12 @@ export const nameFirst: Format = ({ content, fileName }, list) => {
   const named = algorithmOfFile(fileName);
   list.ifUnmatched = 'maybeExtraColumn';
   return lineByLine(list, line => {
-    if (line.startsWith('; ')) return;
     const { name, checksums } = split(line, columns.length);
+    if (/^\s*;/.test(line) && isRemark(line)) {
+      if (checksums[0]?.length !== columns[0].length || SFV_DETAILS.test(line)) return;
+    }
     if (checksums.length < columns.length) {
-      if (!isRemark(line)) list.addBadLine('malformed', line);
+      if (line.trim() && !isSpacedRemark(line.trim())) list.addBadLine('malformed', line);
     } else {
       list.add(
         name,

@@ -1,3 +1,5 @@
+import type { Pause } from '../../util/sorting';
+import { holdsHash } from '../checksum';
 import type { ChecksumList } from '../list';
 import type { TextBlock } from '../textBlocks';
 
@@ -21,13 +23,26 @@ export interface ListReader {
   /** Set once the rest of the file is of no use. */
   stopped?: boolean;
   read(block: TextBlock): void;
-  end?(): void;
+  end?(pause: Pause): void | Promise<void>;
 }
 
 /** Gives a reader if the file is in this format. */
 export type Format = (opening: Opening, list: ChecksumList) => ListReader | null;
 
-export const isRemark = (line: string) => /^\s*([#;]|$)/.test(line);
+/** Whether a comment or a cell runs on, past a lone CR or a stray quote, over another entry. */
+export const hidesEntry = (text: string) => /[\r\n]/.test(text) && holdsHash(text);
+
+// After as many blanks as a hash has digits, `#` starts the name of a file that has none.
+export const isRemark = (line: string) => /^(\s{0,31}[#;]|\s*$)/.test(line) && !hidesEntry(line);
+
+/** Where a line starts with a name, `#1.jpg` is a file. */
+export const isSpacedRemark = (line: string) => /^#+(\s|$)/.test(line) && isRemark(line);
+
+const COMPLAINT =
+  /\b((warning|error|erreur|Get-FileHash) ?:|cannot |denied|output error|no such file)/i;
+
+/** Whether a line above a table's header is no mere title, but tells of a file that the table lacks. */
+export const tellsOfFile = (line: string) => holdsHash(line) || COMPLAINT.test(line);
 
 /** A number of bytes, only where nothing about it is in doubt. */
 export const sizeOf = (text = '') => (/^\d{1,15}$/.test(text) ? Number(text) : null);
