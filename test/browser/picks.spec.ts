@@ -115,7 +115,7 @@ test('an empty folder has nothing to hash', async ({ app, disk, page }) => {
   mkdirSync(disk.folder('Unmounted', {}));
   await app.hash(disk.folder('Unmounted', {}));
   await expect(app.status).toContainText('Nothing to hash');
-  await expect(app.text('The output file is not a whole manifest.')).toBeVisible();
+  await expect(app.text('no manifest was written')).toBeVisible();
   await app.tap('Start again');
   await expect(app.button('Compute hashes')).toBeVisible();
   expect(downloads).toEqual([]);
