@@ -70,6 +70,20 @@ test('missing files come with their reasons, and Recheck finds them once they ar
   await expect(app.jobRow('Card')).toHaveCount(1);
 });
 
+test('system files can be ignored when nothing else is missing', async ({ app, disk, t }) => {
+  const picks = [
+    disk.folder('Card', { ...CARD, '.DS_Store': 'finder' }),
+    disk.folder('Shoots', RENAMED)
+  ];
+  await check(app, t, ...picks);
+  await app.tap(SEPARATE);
+  await expect(app.status).toContainText('1 file is missing');
+  await app.tap('Ignore system files');
+  for (const folder of picks) await app.pickAgain(folder);
+  await app.tap(SEPARATE);
+  await expect(app.status).toContainText('Backed up, 1 item left out');
+});
+
 test('with one port, the card comes alone and each backup after a reload', async ({
   app,
   disk,
