@@ -28,6 +28,14 @@ interface StoredPage {
 const STATUSES: Status[] = ['match', 'leftOnly', 'rightOnly', 'differ', 'error'];
 const DIGITS = Object.fromEntries(STATUSES.map((status, digit) => [status, String(digit)]));
 
+/** `flatMap` would take longer than all the rest of encoding a page. */
+function stampsOf(results: Result[]): Figure[] {
+  const stamps: Figure[] = [];
+  for (const { leftSize, rightSize, leftModified, rightModified } of results)
+    stamps.push(leftSize, rightSize, leftModified, rightModified);
+  return stamps;
+}
+
 export function encodePage(results: Result[]): string {
   const notes: StoredPage['notes'] = {};
   let marks: StoredPage['marks'];
@@ -46,14 +54,7 @@ export function encodePage(results: Result[]): string {
     rightHashes: results
       .map(({ leftHash, rightHash }) => (rightHash === leftHash ? '=' : rightHash))
       .join(),
-    stamps: stamped
-      ? results.flatMap(result => [
-          result.leftSize,
-          result.rightSize,
-          result.leftModified,
-          result.rightModified
-        ])
-      : [],
+    stamps: stamped ? stampsOf(results) : [],
     notes,
     marks
   };
