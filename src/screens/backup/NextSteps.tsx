@@ -16,11 +16,12 @@ import {
   canAddBackup,
   canSaveManifest,
   checkAgain,
+  isLasting,
   saveCheckManifest,
   selectJob,
   shareOutput
 } from '@/store';
-import type { BackupJob, FileRef } from '@/types';
+import type { BackupJob } from '@/types';
 import { ButtonPair, JobControls, StartAgain } from '../jobParts/JobControls';
 import { ExportButtons } from '../jobParts/Reports';
 
@@ -94,12 +95,10 @@ export function NextStepsButton({ job }: { job: BackupJob }) {
   );
 }
 
-/** A snapshot is left out, since it would not show what has changed. */
 function redraft({ original: { kind, ref }, backups }: BackupJob) {
-  const lasts = ({ pickedAt }: FileRef) => pickedAt === undefined;
   return backupDraftChanged({
-    original: { kind, folder: null, manifest: null, [kind]: lasts(ref) ? ref : null },
-    backups: backups.filter(lasts)
+    original: { kind, folder: null, manifest: null, [kind]: isLasting(ref) ? ref : null },
+    backups: backups.filter(isLasting)
   });
 }
 

@@ -1,5 +1,5 @@
 import { basisFrom, borrowingFrom, describePick, MAX_BACKUPS, newJob } from '@/engine';
-import type { BackupJob, BackupRequest, Filters, FolderRef, HashJob, HostNotice } from '@/types';
+import type { BackupJob, BackupRequest, Filters, HashJob, HostNotice } from '@/types';
 import { fileNameFor } from '../actions/fileNames';
 import { pickOfKind } from '../actions/picks';
 import { ask, userAction } from '../actions/prompts';
@@ -7,7 +7,7 @@ import { refreshPick, restorePicks } from '../actions/restorePicks';
 import { filtersFor, filtersOf } from '../actions/start';
 import { submitJob } from '../actions/submit';
 import type { AppThunk, Step } from '../actions/thunk';
-import { backupDraftChanged } from '../state/drafts';
+import { backupDraftChanged, isLasting } from '../state/drafts';
 
 // Each action that starts a check resolves with the new job's id, or with null if none was started.
 
@@ -103,9 +103,14 @@ export const startBackupCheck = () =>
     const picks = { original: { kind, ref }, backups, ...filtersFor(getState(), 'backup') };
     const id = await dispatch(submitCheck(dispatch(newCheck(picks))));
     if (id === null) return null;
-    const lasts = (folder: FolderRef | null) => folder?.pickedAt === undefined;
-    const original = { ...draft, [kind]: ref, folder: lasts(draft.folder) ? draft.folder : null };
-    dispatch(backupDraftChanged({ original, backups: backups.filter(lasts), includeHidden: null }));
+    const original = {
+      ...draft,
+      [kind]: ref,
+      folder: isLasting(draft.folder) ? draft.folder : null
+    };
+    dispatch(
+      backupDraftChanged({ original, backups: backups.filter(isLasting), includeHidden: null })
+    );
     return id;
   });
 

@@ -22,7 +22,7 @@ import { refreshPick } from '../actions/restorePicks';
 import { filtersFor, filtersOf, followUp } from '../actions/start';
 import { submitJob } from '../actions/submit';
 import type { Step } from '../actions/thunk';
-import { includeHiddenChanged, sideChanged } from '../state/drafts';
+import { includeHiddenChanged, isLasting, sideChanged } from '../state/drafts';
 
 // Each of these resolves with the new job's id, or with null if no job was started.
 
@@ -52,7 +52,7 @@ export const startCompare = () =>
     if (id === null) return null;
     dispatch(includeHiddenChanged({ tab: 'compare', value: null }));
     for (const side of SIDES) {
-      if (getState().drafts.compare[side].folder?.pickedAt !== undefined)
+      if (!isLasting(getState().drafts.compare[side].folder))
         dispatch(sideChanged({ side, folder: null }));
     }
     return id;

@@ -5,7 +5,7 @@ import { userAction } from '../actions/prompts';
 import { refreshPick } from '../actions/restorePicks';
 import { filtersFor, followUp } from '../actions/start';
 import { submitJob } from '../actions/submit';
-import { hashDraftChanged } from '../state/drafts';
+import { hashDraftChanged, isLasting } from '../state/drafts';
 
 export const startHash = () =>
   userAction(async (dispatch, getState, { platform }) => {
@@ -29,7 +29,7 @@ export const startHash = () =>
     );
     if (id === null) return null;
     // Forgetting the output means that a second tap cannot overwrite this manifest.
-    const kept = source.pickedAt === undefined ? source : null;
+    const kept = isLasting(source) ? source : null;
     dispatch(hashDraftChanged({ source: kept, output: null, base: null, includeHidden: null }));
     return id;
   });
@@ -55,4 +55,4 @@ export const addNewFiles = (job: HashJob) =>
 
 /** Puts a job's picks back in the draft, so that starting again keeps the manifest that it extended. */
 export const redraftHash = ({ source, base }: HashJob) =>
-  hashDraftChanged({ source: source.pickedAt === undefined ? source : null, base });
+  hashDraftChanged({ source: isLasting(source) ? source : null, base });

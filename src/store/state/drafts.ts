@@ -100,3 +100,6 @@ export const picksInDrafts = ({ expected, hash, backup, compare: { left, right }
   ...[hash.source, hash.output, hash.base],
   ...[left.folder, left.manifest, right.folder, right.manifest]
 ];
+
+/** A draft keeps no snapshot for the next job, since it would not show what has changed. */
+export const isLasting = (ref: FileRef | null) => ref?.pickedAt === undefined;
