@@ -1,4 +1,3 @@
-import { hasNotice } from '@/engine';
 import { runInTerminal } from './host';
 import {
   filtersFrom,
@@ -11,6 +10,7 @@ import { fileDestination, refuseUnlessWhole } from './outputs';
 import { folderAt, sideAt } from './paths';
 import { printReport, statusOf } from './report';
 import type { Subcommand } from './subcommand';
+import { suggestOption } from './suggest';
 import { warn } from './terminal';
 
 interface Options extends FilterOptions, ReportOptions {
@@ -51,8 +51,7 @@ export const checkBackupCommand: Subcommand<Options> = {
     if (destination) refuseUnlessWhole(job, destination);
     const wouldPass = statusOf({ ...job, acceptSameDrive: true }) !== statusOf(job);
     if (wouldPass && !options.json) warn('--same-drive accepts a copy on the original’s drive.');
-    if (hasNotice(job.notices, 'onlySystemFilesMissing') && !options.json)
-      warn('--ignore-system leaves those files out.');
+    if (!options.json) job.notices.forEach(suggestOption);
     return statusOf(job);
   }
 };

@@ -1,5 +1,4 @@
 import { hasProblems, normalisePrefix } from '@/engine';
-import type { Notice } from '@/types';
 import { runInTerminal } from './host';
 import {
   filtersFrom,
@@ -11,21 +10,12 @@ import {
 import { sideAt } from './paths';
 import { printReport, statusOf } from './report';
 import type { Subcommand } from './subcommand';
-import { EXIT, Refusal, warn } from './terminal';
+import { suggestOption } from './suggest';
+import { EXIT, Refusal } from './terminal';
 
 interface Options extends FilterOptions, ReportOptions {
   moved?: boolean;
   stripPrefix?: string[];
-}
-
-const shellQuoted = (text: string) => `'${text.replace(/'/g, `'\\''`)}'`;
-
-function suggestOption(notice: Notice): void {
-  if (notice.kind === 'onlySystemFilesDiffer' || notice.kind === 'discardedFilesDiffer')
-    warn('--ignore-system leaves those files out.');
-  if (notice.kind !== 'leadingFolder') return;
-  const prefixes = [notice.prefixes.left, notice.prefixes.right].filter(Boolean);
-  warn(`try ${prefixes.map(prefix => `--strip-prefix=${shellQuoted(prefix)}`).join(' ')}`);
 }
 
 export const compareCommand: Subcommand<Options> = {

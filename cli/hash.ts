@@ -2,7 +2,7 @@ import { hashCounts, hasNotice, isGone, JobError, wholeLog } from '@/engine';
 import { words } from '@/lang';
 import type { HashJob } from '@/types';
 import { pages, runInTerminal } from './host';
-import { filtersFrom, withFilterOptions, type FilterOptions } from './options';
+import { CRLF_OPTION, filtersFrom, withFilterOptions, type FilterOptions } from './options';
 import { fileDestination, refuseUnlessWhole, STANDARD_DESTINATION } from './outputs';
 import { folderAt, inspect, manifestAt } from './paths';
 import type { Subcommand } from './subcommand';
@@ -38,7 +38,7 @@ export const hashCommand: Subcommand<Options> = {
       .description('Write a SHA-256 manifest of a folder')
       .option('-o, --output <file>', 'Write to a file instead of standard output')
       .option('--force', 'Replace that file if it exists')
-      .option('--crlf', 'End lines with CRLF, which some tools reject')
+      .option(...CRLF_OPTION)
       .option('--extend <manifest>', 'Carry over its lines, and hash only the files that it lacks'),
 
   async run([path], options, threads) {

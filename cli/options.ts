@@ -30,3 +30,5 @@ export const withReportOptions = (command: Command) =>
   withCachedOption(command)
     .option('--json', 'Print JSON instead of the text report')
     .option('--label <text>', 'Name the job in its report');
+
+export const CRLF_OPTION = ['--crlf', 'End lines with CRLF, which some tools reject'] as const;

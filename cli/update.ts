@@ -2,6 +2,7 @@ import { CHANGE_KINDS, DEFAULT_ACCEPTANCE, hasProblems, JobError } from '@/engin
 import type { Acceptance } from '@/types';
 import { runInTerminal } from './host';
 import {
+  CRLF_OPTION,
   filtersFrom,
   withFilterOptions,
   withReportOptions,
@@ -46,7 +47,7 @@ export const updateCommand: Subcommand<Options> = {
         DEFAULT_ACCEPTANCE.groups.join(',')
       )
       .option('--force', 'Replace the new manifest if it exists')
-      .option('--crlf', 'End lines with CRLF, which some tools reject'),
+      .option(...CRLF_OPTION),
 
   async run([manifestPath, folderPath], options, threads) {
     const groups = options.accept
