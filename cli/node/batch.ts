@@ -26,7 +26,7 @@ export class Batch {
     return this.next === this.files.length;
   }
 
-  advance(ms: number): HashStep {
+  async advance(ms: number): Promise<HashStep> {
     const end = performance.now() + ms;
     const digests: Digest[] = [];
     let bytes = 0;
@@ -37,7 +37,8 @@ export class Batch {
       }
       const file = this.files[this.next];
       bytes -= file.bytes;
-      file.step();
+      const waiting = file.step();
+      if (waiting) await waiting;
       bytes += file.bytes;
       if (file.digest) {
         digests.push(file.digest);

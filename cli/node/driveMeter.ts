@@ -1,9 +1,11 @@
 import { fstatSync, readSync } from 'node:fs';
 import { syncFile } from './faults';
-import type { Kernel } from './kernel';
+import { PAGE_BYTES, type Kernel } from './kernel';
 
 /** The bits of a device number that are zero for tmpfs and other volumes with no disk. */
 const MAJOR_BITS = 0xfff00;
+
+const fetchedByProcess = () => process.resourceUsage().fsRead * 512;
 
 /**
  * Reads an open file past the system's cache, and measures whether that worked. The calls succeed
@@ -12,6 +14,7 @@ const MAJOR_BITS = 0xfff00;
 export class DriveMeter {
   /** What the drive has been asked for, of this file. */
   fetched = 0;
+  private processMark: number | null = null;
 
   constructor(
     private readonly kernel: Kernel,
@@ -41,8 +44,29 @@ export class DriveMeter {
     return read;
   }
 
+  /** Whether the drive is asked for a block that has just been read, which any cache would have. */
+  isBypassingCache(buffer: Uint8Array): boolean {
+    const readBlock = () => {
+      readSync(this.descriptor, buffer, 0, PAGE_BYTES, 0);
+      return this.kernel.fetchedBytes();
+    };
+    try {
+      const afterFirst = readBlock();
+      return readBlock() - afterFirst === PAGE_BYTES;
+    } catch {
+      // The drive has larger blocks, or the ordinary read fails too and says why.
+      return false;
+    }
+  }
+
+  /** For reads on Node's thread pool. Other files add to that count, so `isBypassingCache` must hold. */
+  countAllThreads(all: boolean): void {
+    this.processMark = all ? fetchedByProcess() : null;
+  }
+
   /** Whether the drive gave all of a file of this size. Its holes are on no drive. */
   confirms(size: number): boolean {
+    if (this.processMark !== null) this.fetched = fetchedByProcess() - this.processMark;
     if (this.fetched >= size) return size > 0;
     if (this.fetched < this.kernel.storedBytes(this.descriptor)) return false;
     return this.fetched > 0 || (fstatSync(this.descriptor).dev & MAJOR_BITS) !== 0;

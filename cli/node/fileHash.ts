@@ -3,7 +3,8 @@ import { CHUNK_BYTES, HEAD_BYTES, type Digest, type FileToHash } from '@/engine'
 import { SHA256, type Digester, type RunningDigest } from './digests';
 import { reasonOf } from './faults';
 import { loadKernel, type Kernel } from './kernel';
-import { OpenFile, UncachedFile } from './openFile';
+import { OpenFile } from './openFile';
+import { UncachedFile } from './uncachedFile';
 
 /** The hashing of one file, a chunk at a time. With a `kernel`, it reads past the cache. */
 export class FileHash {
@@ -34,9 +35,13 @@ export class FileHash {
     }
   }
 
-  step(): void {
+  /** Gives a promise only where it has to wait, since small files would spend their time on them. */
+  step(): Promise<void> | void {
     try {
-      this.readChunk();
+      const file = (this.file ??= this.open());
+      const arrival = file instanceof UncachedFile && file.fetch(this.position);
+      if (arrival) return arrival.then(() => this.step());
+      this.readChunk(file);
     } catch (error) {
       this.digest = { fault: reasonOf(error) };
     }
@@ -49,17 +54,16 @@ export class FileHash {
   }
 
   private open(): OpenFile {
-    const { uri, head } = this.wanted;
+    const { uri, size, head } = this.wanted;
     if (head !== 'only')
-      return this.kernel ? new UncachedFile(uri, this.kernel) : new OpenFile(uri);
+      return this.kernel ? new UncachedFile(uri, size ?? 0, this.kernel) : new OpenFile(uri);
     const file = new OpenFile(uri);
     loadKernel()?.advise(file.descriptor, 'random');
     return file;
   }
 
-  private readChunk(): void {
+  private readChunk(file: OpenFile): void {
     const { size, head } = this.wanted;
-    const file = (this.file ??= this.open());
     const start = this.position;
     // A device may have no end, and a pipe that has been read once would pass for an empty file.
     if (size === null && start === 0 && !fstatSync(file.descriptor).isFile())

@@ -9,6 +9,8 @@ let lastId = 0;
 
 /** `node:crypto` and hash-wasm on worker threads. Unless `cached`, it reads past the system's cache. */
 export function nodeHasher(threads: Threads, cached: boolean): AcceleratedHasher {
+  if (!cached) threads.loadKernel();
+
   function start(files: FileToHash[], algorithm: HashAlgorithm = 'SHA-256'): HashBatch {
     const id = ++lastId;
     const thread = threads.forBatch();

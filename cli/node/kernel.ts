@@ -8,7 +8,9 @@ const F_SETFL = 4;
 const RUSAGE_THREAD = 1;
 /** `struct rusage` is 18 longs, and `ru_inblock` counts in units of 512 bytes. */
 const RUSAGE = { longs: 18, inblock: 11, unit: 512 };
-const PAGE_BYTES = 4096;
+const [MADV_HUGEPAGE, MADV_COLLAPSE] = [14, 25];
+const HUGE_PAGE_BYTES = 2 * 1024 * 1024;
+export const PAGE_BYTES = 4096;
 
 /** The calls to Linux that Node lacks. */
 export interface Kernel {
@@ -24,6 +26,8 @@ export interface Kernel {
   setDirect(descriptor: number, direct: boolean): boolean;
   /** Memory that starts on a page, as `O_DIRECT` demands. */
   alignedBuffer(length: number): Uint8Array;
+  /** The same, in huge pages. Null where the system gives none, or cannot tell, as before Linux 6.1. */
+  hugeBuffer(length: number): Uint8Array | null;
 }
 
 function bind(): Kernel {
@@ -33,7 +37,15 @@ function bind(): Kernel {
   const getrusage = libc.func('getrusage', 'int', ['int', 'void *']);
   const lseek = libc.func('lseek', 'long', ['int', 'long', 'int']);
   const fcntl = libc.func('fcntl', 'int', ['int', 'int', '...']);
+  const madvise = libc.func('madvise', 'int', ['void *', 'size_t', 'int']);
   const usage = new (koffi.sizeof('long') === 8 ? BigUint64Array : Uint32Array)(RUSAGE.longs);
+
+  function alignedTo(unit: number, length: number): Uint8Array {
+    const roomy = new Uint8Array(length + unit);
+    const start = unit - Number(koffi.address(roomy) % BigInt(unit));
+    return roomy.subarray(start, start + length);
+  }
+
   return {
     maxOpenFiles: libc.func('getdtablesize', 'int', [])() as number,
     advise: (descriptor, advice, length = 0) => fadvise(descriptor, 0, length, ADVICE[advice]),
@@ -52,10 +64,12 @@ function bind(): Kernel {
     },
     setDirect: (descriptor, direct) =>
       fcntl(descriptor, F_SETFL, 'int', direct ? constants.O_DIRECT : 0) === 0,
-    alignedBuffer(length) {
-      const roomy = new Uint8Array(length + PAGE_BYTES);
-      const start = PAGE_BYTES - Number(koffi.address(roomy) % BigInt(PAGE_BYTES));
-      return roomy.subarray(start, start + length);
+    alignedBuffer: length => alignedTo(PAGE_BYTES, length),
+    hugeBuffer(length) {
+      const buffer = alignedTo(HUGE_PAGE_BYTES, length);
+      madvise(buffer, length, MADV_HUGEPAGE);
+      for (let at = 0; at < length; at += HUGE_PAGE_BYTES) buffer[at] = 1;
+      return madvise(buffer, length, MADV_COLLAPSE) === 0 ? buffer : null;
     }
   };
 }

@@ -19,6 +19,8 @@ export const tasks = {
   stamps: (folder: string, names: string, hashing: boolean) =>
     stampsOf(folder, names.split(SEPARATOR), hashing),
 
+  loadKernel: () => void loadKernel(),
+
   /** The first call for a batch brings its files. */
   async advance(id: number, ms: number, request: BatchRequest | null) {
     if (request) {
@@ -28,7 +30,7 @@ export const tasks = {
     }
     const batch = batches.get(id);
     if (!batch) throw new Error('The batch is closed');
-    const { bytes, digests } = batch.advance(ms);
+    const { bytes, digests } = await batch.advance(ms);
     if (batch.finished) batches.delete(id);
     return { bytes, ...packDigests(digests) };
   },

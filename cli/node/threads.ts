@@ -64,6 +64,11 @@ export class Threads {
     return this.least(({ batches }) => batches);
   }
 
+  /** While the job is still listing, and not one after the other as their first reads come. */
+  loadKernel(): void {
+    for (const thread of this.all) thread.call('loadKernel').catch(() => {});
+  }
+
   async stop(): Promise<void> {
     await Promise.all(this.all.map(thread => thread.stop()));
   }

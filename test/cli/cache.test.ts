@@ -130,6 +130,74 @@ describeOn('ext4', 'a verdict is about the drive', () => {
   });
 });
 
+describeOn('ext4', 'a large file, whose chunks are read ahead', () => {
+  const CLIP = noise(11 * CHUNK_BYTES + 5);
+  const at = chunks => CLIP.subarray(chunks * CHUNK_BYTES, chunks * CHUNK_BYTES + 512);
+
+  /** A batch that has hashed the file's first chunk. */
+  async function begun(root, name) {
+    const batch = hasher.start(filesIn(root, [name]));
+    await batch.advance(0);
+    return batch;
+  }
+
+  async function finish(batch) {
+    const { digests } = await batch.advance(Infinity);
+    batch.close();
+    return digests[0];
+  }
+
+  test.each([1, 2, 4, 5])('has the right hash around a size of %i chunks', async chunks => {
+    const files = Object.fromEntries(
+      [-1, 0, 1, 4096].map(extra => [`by${extra}`, CLIP.subarray(0, chunks * CHUNK_BYTES + extra)])
+    );
+    const { root } = loopDrive('ext4', files);
+    for (const name in files) expect(await confirmed(root, [name])).toEqual([name]);
+  });
+
+  // With a full journal, ext4 takes `O_DIRECT` or not, and reads through its cache either way.
+  test.each(['data=ordered', 'data=journal'])('shows damage at its end, with %s', options => {
+    const [card, copy] = [realFolder({ clip: CLIP }), loopDrive('ext4', { clip: CLIP }, options)];
+    copy.damage(at(10));
+    expect(compareJson(card, copy.root, '--cached').verdict).toBe('identical');
+    expect(compareJson(card, copy.root)).toMatchObject({
+      verdict: 'different',
+      right: { read: { fromDrive: true } }
+    });
+  });
+
+  test('is unreadable when its drive fails in the middle of a chunk', async () => {
+    const drive = loopDrive('ext4', { clip: CLIP });
+    const batch = await begun(drive.root, 'clip');
+    drive.failFrom(at(8.5));
+    expect(await finish(batch)).toEqual({ fault: 'unreadable' });
+  });
+
+  test.each([
+    ['grows', path => appendFileSync(path, noise(2 * CHUNK_BYTES))],
+    ['shrinks', path => truncateSync(path, 6 * CHUNK_BYTES + 7)]
+  ])('is read to its new end when it %s, which shows the change', async (_, change) => {
+    const { root } = loopDrive('ext4', { clip: CLIP });
+    const batch = await begun(root, 'clip');
+    change(join(root, 'clip'));
+    const now = readFileSync(join(root, 'clip'));
+    expect(await finish(batch)).toMatchObject({ hash: sha256(now), bytes: now.length });
+  });
+
+  test('is not mixed with files that its thread has open or has given up', async () => {
+    const files = { a: CLIP, b: CLIP.subarray(1) };
+    const { root } = loopDrive('ext4', files);
+    const names = Array.from({ length: 40 }, (_, turn) => (turn % 3 ? 'a' : 'b'));
+    const batches = [];
+    for (const name of names) {
+      (await begun(root, 'b')).close();
+      batches.push(await begun(root, name));
+    }
+    const digests = await Promise.all(batches.map(finish));
+    expect(digests.map(({ hash }) => hash)).toEqual(names.map(name => sha256(files[name])));
+  });
+});
+
 describeOn('exfat-fuse', 'a cache that cannot be dropped', () => {
   test('is read, and not confirmed', async () => {
     const { root } = loopDrive('exfat-fuse', PHOTOS);

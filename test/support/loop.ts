@@ -52,7 +52,7 @@ export function memoryDrive(files = {}, size = '16m') {
 }
 
 /** A mounted `ext4` or `exfat-fuse` drive that holds `{ path: content }`, synced and still cached. */
-export function loopDrive(type, files = {}) {
+export function loopDrive(type, files = {}, options = 'rw') {
   const image = join(scratch(), 'image');
   writeFileSync(image, '');
   truncateSync(image, IMAGE_BYTES);
@@ -60,20 +60,32 @@ export function loopDrive(type, files = {}) {
   else run('mkfs.exfat', image);
   const device = run('losetup', '--find', '--show', image);
   undo.push(() => run('losetup', '--detach', device));
-  const root = mount(type === 'ext4' ? 'mount' : 'mount.exfat-fuse', device);
+  const root = mount(type === 'ext4' ? 'mount' : 'mount.exfat-fuse', '-o', options, device);
   rmSync(join(root, 'lost+found'), { recursive: true, force: true });
   run('cp', '-r', `${realFolder(files)}/.`, root);
   run('sync', '--file-system', root);
   run('sync', device);
+
+  /** A journal may hold them too. */
+  function positionsOf(bytes) {
+    const stored = readFileSync(image);
+    if (!stored.includes(bytes)) throw new Error('The drive does not hold these bytes');
+    return [stored.indexOf(bytes), stored.lastIndexOf(bytes)];
+  }
+
   return {
     root,
     /** Zeroes these bytes where the drive holds them. */
     damage(bytes) {
-      const position = readFileSync(image).indexOf(bytes);
-      if (position < 0) throw new Error('The drive does not hold these bytes');
       const descriptor = openSync(image, 'r+');
-      writeSync(descriptor, Buffer.alloc(bytes.length), 0, bytes.length, position);
+      for (const position of positionsOf(bytes))
+        writeSync(descriptor, Buffer.alloc(bytes.length), 0, bytes.length, position);
       closeSync(descriptor);
+    },
+    /** From these bytes on, the drive answers every read with an error. */
+    failFrom(bytes) {
+      truncateSync(image, positionsOf(bytes)[0]);
+      run('losetup', '--set-capacity', device);
     }
   };
 }
