@@ -54,6 +54,25 @@ test('any table that a spreadsheet saves gives back its names and checksums', ()
   );
 });
 
+test.each([',', ';', '\t', '|'])(
+  'quoted cells keep a %j of their own, wherever it stands',
+  async mark => {
+    const names = [mark, mark + mark, `${mark}a`, `a${mark}`];
+    for (const name of names) {
+      for (const turn of [0, 1, 2, 3]) {
+        const row = cells => [...cells.slice(turn), ...cells.slice(0, turn)].map(quoted).join(mark);
+        const rows = [
+          ['Notes', 'Path', 'Hash', 'By'],
+          ['', name, HASH, mark],
+          [mark, 'z', HASH, '']
+        ];
+        const list = await openList(rows.map(row).join('\r\n'));
+        expect([pathsOf(list).sort(), list.notices]).toEqual([[name, 'z'].sort(), []]);
+      }
+    }
+  }
+);
+
 test.each([
   ['a folder column', `Folder,Name,Hash\nD:\\Card,a.jpg,${HASH}`, 'D:/Card/a.jpg'],
   ['a folder headed Path', `Name,Path,Hash\na.jpg,DCIM,${HASH}`, 'DCIM/a.jpg'],

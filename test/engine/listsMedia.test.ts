@@ -1,4 +1,7 @@
+import fc from 'fast-check';
 import { verdictOf } from '@/engine';
+import { RecordLayout } from '@/engine/manifest/formats/mediaHashList/layout';
+import { SEEDED } from '../support/arbitraries';
 import { manyFiles } from '../support/bytes';
 import { counts, statusesOf } from '../support/jobs';
 import { ascHash, ascList, classicList, each, TREE } from '../support/listForms';
@@ -81,4 +84,103 @@ test.each([
   ['nesting', '<a>'.repeat(1e5), { problem: 'brokenXml' }]
 ])('%s without end is refused', async (_, content, failure) => {
   expect(await openList(classicList(content))).toMatchObject({ failure });
+});
+
+describe('records that repeat a layout', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  const XXH = '0123456789abcdef';
+  const mostly = (usual, ...odd) =>
+    fc.oneof({ arbitrary: fc.constant(usual), weight: 8 }, fc.constantFrom(...odd));
+  const values = fc.record({
+    name: mostly(
+      'a',
+      'é>',
+      '&amp;',
+      '&#10;',
+      '&own;',
+      '&',
+      ' ',
+      '\n',
+      '<![CDATA[<]]>',
+      '<b/>',
+      '\0'
+    ),
+    size: mostly('12', '', ' 1', '1e3', '&#49;', '1'.repeat(16)),
+    hash: mostly(
+      XXH,
+      XXH.toUpperCase(),
+      ` ${XXH}`,
+      `${XXH}0`,
+      XXH + XXH,
+      '',
+      'g'.repeat(16),
+      '0'.repeat(16)
+    ),
+    action: mostly(
+      'original',
+      'verified',
+      'failed',
+      'FAILED',
+      '&#102;ailed',
+      '',
+      'new" action="failed'
+    ),
+    date: mostly('2026', '', '&own;', '"', '>', '<', '" action="failed'),
+    around: mostly(
+      ['', ''],
+      ['<!--', '-->'],
+      ['<![CDATA[', ']]>'],
+      ['<?a ', '?>'],
+      ['<!--', ''],
+      ['', '-->'],
+      ['<hash>', ''],
+      ['<hash/>', ''],
+      ["<a b='", ''],
+      ['\n', '']
+    ),
+    end: mostly('</hash>', '</hash >', '')
+  });
+  const LAYOUTS = [
+    ({ name, size, hash, date }) =>
+      `\r\n <file>${name}</file>\r\n <size>${size}</size><xxhash64be>${hash}</xxhash64be><hashdate>${date}</hashdate>\r\n`,
+    ({ name, hash }) =>
+      `<xxhash64>${hash}</xxhash64>${MD5}<c4>c4${hash}</c4>\n<file>${name}</file>`,
+    ({ name, size, hash, action, date }) =>
+      `\n<path size="${size}" date="${date}">${name}</path>\n<xxh64 action="${action}" hashdate="${date}">${hash}</xxh64>`
+  ];
+
+  test('give what the XML parser alone gives', () =>
+    fc.assert(
+      fc.asyncProperty(
+        fc.constantFrom(...LAYOUTS),
+        fc.array(values, { minLength: 5 }),
+        async (layout, records) => {
+          const written = records.map((record, at) =>
+            record.around.join(
+              `<hash>${layout({ ...record, name: (at % 7) + record.name })}${record.end}`
+            )
+          );
+          const list = classicList(written.join('\n'));
+          const quickly = await openList(list);
+          const learning = jest.spyOn(RecordLayout, 'of').mockReturnValue(null);
+          const parsed = await openList(list);
+          learning.mockRestore();
+          expect(quickly).toEqual(parsed);
+        }
+      ),
+      { ...SEEDED, numRuns: 1500 }
+    ));
+
+  test('are nearly all of a list as a tool writes it', async () => {
+    const added = jest.spyOn(RecordLayout.prototype, 'add');
+    await openList(ascList(each(manyFiles(2000), ascHash)));
+    expect(added.mock.calls.length).toBeGreaterThan(1980);
+  });
+
+  test('are not read inside a comment', async () => {
+    const hidden = `${hashOf('c').replace('</hash>', '</hash >')}<!--${hashOf('d')}${hashOf('e')}-->`;
+    const { entries } = await openList(classicList(hashOf('a') + hashOf('b') + hidden));
+    expect(entries.map(({ path }) => path)).toEqual(['a', 'b', 'c']);
+  });
 });

@@ -1,15 +1,15 @@
 import type { HashAlgorithm } from '@/types';
 
-const BY_DIGITS: Record<number, HashAlgorithm | undefined> = {
-  16: 'XXH64',
-  32: 'MD5',
-  40: 'SHA-1',
-  64: 'SHA-256',
-  128: 'SHA-512'
-};
+const BY_DIGITS = new Map<number, HashAlgorithm>([
+  [16, 'XXH64'],
+  [32, 'MD5'],
+  [40, 'SHA-1'],
+  [64, 'SHA-256'],
+  [128, 'SHA-512']
+]);
 
 /** No two of the algorithms have one length, so a hash is stored without its algorithm. */
-export const algorithmOf = (hash: string) => BY_DIGITS[hash.length];
+export const algorithmOf = (hash: string) => BY_DIGITS.get(hash.length);
 
 export const EMPTY_HASHES: Record<HashAlgorithm, string> = {
   'SHA-512':

@@ -1,5 +1,5 @@
 import type { HashAlgorithm } from '@/types';
-import { algorithmOf } from '../core/algorithms';
+import { algorithmOf, EMPTY_HASHES } from '../core/algorithms';
 
 /**
  * What a list says of a file's content: a hash in lower-case hex, or else a word that is shorter
@@ -116,15 +116,22 @@ const UNCHECKED_BY_DIGITS: Record<number, string | undefined> = {
   56: 'SHA-224',
   96: 'SHA-384'
 };
-const HEX = /^[0-9a-f]+$/;
+// Put the other way round, since a match costs Hermes twice what a miss does.
+const NOT_HEX = /^(?![0-9a-f]+$)/;
 
 export const isChecked = (algorithm: string) => CHECKED.has(algorithm);
+
+/** A pattern for the checksums that `checksumOf` would leave as they are. Null if it leaves none. */
+export function plainFormOf(name: string): string | null {
+  const algorithm = STRONGEST_FIRST.find(checked => checked === name);
+  return algorithm ? `[0-9a-f]{${EMPTY_HASHES[algorithm].length}}` : null;
+}
 
 /** Null if the text is no checksum of that algorithm or, with none named, of any. */
 export function checksumOf(text: string, algorithm?: string): Checksum | null {
   if (algorithm !== undefined && !CHECKED.has(algorithm)) return algorithm;
-  let hash = text;
-  if (!HEX.test(hash) && !HEX.test((hash = text.toLowerCase()))) return null;
+  const hash = text.toLowerCase();
+  if (NOT_HEX.test(hash)) return null;
   const found = algorithmOf(hash);
   if (algorithm === undefined) return found ? hash : (UNCHECKED_BY_DIGITS[hash.length] ?? null);
   if (algorithm === XXH64_REVERSED && found === 'XXH64')

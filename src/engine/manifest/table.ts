@@ -8,7 +8,6 @@ import {
   type Cursor,
   type Pause
 } from '../util/sorting';
-import { compact } from './textBlocks';
 
 export interface Row {
   key: string;
@@ -45,6 +44,9 @@ const MOST_ROWS_UNDEALT = 130_000;
 const ROWS_PER_PART = 4000;
 
 const CARRIAGE_RETURN = 13;
+
+/** Hermes keeps decoded text at two bytes a character. `replace` rebuilds ASCII at one. */
+export const compact = (text: string) => ` ${text}`.replace(' ', '');
 
 /** Lets go of each cursor once it has ended. */
 function chain(cursors: Cursor<Row>[]): Cursor<Row> {
@@ -89,7 +91,8 @@ export class ManifestTable {
    * Takes ASCII lines that are each a hash of `digits`, two characters, a path and a line end.
    * The text itself becomes the block, so no line is cut out of it. Returns the number of lines.
    */
-  addPlainLines(text: string, digits: number, firstLine: number): number {
+  addPlainLines(lines: string, digits: number, firstLine: number): number {
+    const text = compact(lines);
     this.closeBlock();
     const block = this.blocks.push({ paths: text, checksums: text, plain: true }) - 1;
     const cells = this.makeRoom(Math.ceil(text.length / digits));

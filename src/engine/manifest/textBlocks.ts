@@ -6,9 +6,6 @@ export type TextBlock = string | null;
 
 export class LineTooLong extends Error {}
 
-/** Hermes keeps decoded text at two bytes a character. `replace` rebuilds ASCII at one. */
-export const compact = (text: string) => ` ${text}`.replace(' ', '');
-
 /** The offset after the last line end that starts at or before `from`, or 0. */
 function afterLastEnd(bytes: Uint8Array, lineEnd: number[], from: number): number {
   const width = lineEnd.length;
@@ -42,7 +39,7 @@ export class TextFile {
     const decoder = new TextDecoder(this.encoding, { fatal: true, ignoreBOM: true });
     const decode = (bytes: Uint8Array) => {
       try {
-        return compact(decoder.decode(bytes));
+        return decoder.decode(bytes);
       } catch {
         return null;
       }

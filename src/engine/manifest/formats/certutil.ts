@@ -10,6 +10,7 @@ export const certutil: Format = ({ content }, list) => {
   if (!HEADING.test(content.find(line => !line.startsWith('CertUtil')) ?? '')) return null;
   let heading: RegExpExecArray | null = null;
   let hashLine = -1;
+  let doneLine: string | undefined;
 
   function readHash(line: string, [text, ...parts]: RegExpExecArray): void {
     const digits = line.trim();
@@ -26,7 +27,8 @@ export const certutil: Format = ({ content }, list) => {
     const waiting = list.line === hashLine ? heading : null;
     heading = null;
     if (waiting) return readHash(line, waiting);
-    if (list.line === hashLine + 1 && DONE.test(line)) return;
+    if (list.line === hashLine + 1 && (line === doneLine || DONE.test(line)))
+      return void (doneLine = line);
     heading = HEADING.exec(line);
     if (heading) hashLine = list.line + 1;
     else if (!isRemark(line)) list.addBadLine('malformed', line);

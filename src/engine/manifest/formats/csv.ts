@@ -23,6 +23,15 @@ const MANIFEST_LINE = /^\\?([0-9a-f]{16,} +[^\s,;|]|[\w-]+ ?\(.*\) ?= ?[0-9a-f]{
 const parse = (text: string, delimiter: string) =>
   Papa.parse<string[]>(text, { delimiter, newline: '\n' });
 
+/** Quotes triple the parser's time on Hermes, so they go first where they only stand around every cell. */
+function parseBlock(text: string, delimiter: string) {
+  const cell = `"[^"\n${Papa.UNIT_SEP}]*"`;
+  if (!new RegExp(`^${cell}(?:[${delimiter}\n]${cell})*$`).test(text))
+    return parse(text, delimiter);
+  const rows = text.slice(1, -1).split('"\n"');
+  return parse(rows.join('\n').split(`"${delimiter}"`).join(Papa.UNIT_SEP), Papa.UNIT_SEP);
+}
+
 const unpadded = (cell: string) => cell.trim().replace(/^"([^"]*)"$/, '$1');
 
 class CsvReader implements ListReader {
@@ -56,7 +65,7 @@ class CsvReader implements ListReader {
       if (tellsOfFile(title)) list.addBadLine('badRow', title);
     }
     const text = lines.join('\n');
-    const { data, errors } = parse(text, this.delimiter);
+    const { data, errors } = parseBlock(text, this.delimiter);
     if (errors.length > 0 || data.length !== lines.length || text.includes('\r'))
       return this.readRowByRow(lines, false);
     this.open = [];

@@ -1,15 +1,30 @@
-import { algorithmNamed, checksumOf } from '../checksum';
-import { isRemark, lineByLine, sizeOf, type Format } from './reader';
+import { algorithmNamed, checksumOf, plainFormOf, type Checksum } from '../checksum';
+import { isRemark, lineByLine, SIZE_FORM, sizeOf, type Format } from './reader';
 
 const SIGNATURE = '%%%% HASHDEEP-1.0';
 const COLUMNS = /^%%%% (.+),filename$/;
+const MOST_COLUMNS = 10;
 // With `-p`, a line has the hash of one piece of a file.
 const PIECE = / offset \d+-\d+$/;
+
+/** Matches a line as hashdeep writes it, whose cells then need no look of their own. */
+function plainLineOf([first, ...algorithms]: string[]): RegExp | null {
+  const forms = algorithms.map(plainFormOf);
+  return first === 'size' && !forms.includes(null)
+    ? new RegExp(`^(${[SIZE_FORM, ...forms].join('),(')}),`)
+    : null;
+}
 
 /** hashdeep's lists. Nothing is quoted: the name comes last, and may hold commas. */
 export const hashdeep: Format = ({ content }, list) => {
   if (!content[0]?.startsWith(SIGNATURE)) return null;
   let columns: string[] = [];
+  let plainLine: RegExp | null = null;
+
+  function add(line: string, start: number, checksums: Checksum[], size: number | null): void {
+    if (line.includes(' offset ', start) && PIECE.test(line)) list.addBadLine('piece', line);
+    else list.add(line.slice(start), checksums, size);
+  }
 
   function readEntry(line: string): void {
     const checksums = [];
@@ -26,15 +41,20 @@ export const hashdeep: Format = ({ content }, list) => {
       start = end + 1;
     }
     if (start === 0) list.addBadLine('malformed', line);
-    else if (line.includes(' offset ') && PIECE.test(line)) list.addBadLine('piece', line);
-    else list.add(line.slice(start), checksums, size);
+    else add(line, start, checksums, size);
   }
 
   return lineByLine(list, line => {
+    const cells = plainLine?.exec(line);
+    if (cells) return add(line, cells[0].length, cells.slice(2), Number(cells[1]));
     if (/^\w/.test(line)) return readEntry(line);
     if (line.includes('\r')) return list.addBadLine('carriageReturns', line);
     const names = COLUMNS.exec(line.trim())?.[1].split(',');
-    if (names) columns = names.map(name => algorithmNamed(name) ?? name.slice(0, 15));
-    else if (line.trim() !== SIGNATURE && !isRemark(line)) list.addBadLine('malformed', line);
+    if (names) {
+      columns = names.map(name => algorithmNamed(name) ?? name.slice(0, 15));
+      plainLine = columns.length > MOST_COLUMNS ? null : plainLineOf(columns);
+    } else if (line.trim() !== SIGNATURE && !isRemark(line)) {
+      list.addBadLine('malformed', line);
+    }
   });
 };

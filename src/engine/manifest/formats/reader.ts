@@ -44,8 +44,11 @@ const COMPLAINT =
 /** Whether a line above a table's header is no mere title, but tells of a file that the table lacks. */
 export const tellsOfFile = (line: string) => holdsHash(line) || COMPLAINT.test(line);
 
+export const SIZE_FORM = '\\d{1,15}';
+const SIZE = new RegExp(`^${SIZE_FORM}$`);
+
 /** A number of bytes, only where nothing about it is in doubt. */
-export const sizeOf = (text = '') => (/^\d{1,15}$/.test(text) ? Number(text) : null);
+export const sizeOf = (text = '') => (SIZE.test(text) ? Number(text) : null);
 
 function withoutReturns(line: string): string {
   let end = line.length;

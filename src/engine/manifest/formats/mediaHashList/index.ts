@@ -1,49 +1,27 @@
 import ignore from 'ignore';
 import { Parser, type Attributes } from 'saxen';
 import type { LineProblem } from '@/types';
-import { MAX_DEPTH, MAX_LINE_BYTES } from '../../core/limits';
-import { algorithmNamed, checksumOf, XXH64_REVERSED, type Checksum } from '../checksum';
-import type { ChecksumList } from '../list';
-import { LineTooLong, type TextBlock } from '../textBlocks';
-import { sizeOf, type Format, type ListReader } from './reader';
+import { MAX_DEPTH, MAX_LINE_BYTES } from '../../../core/limits';
+import type { ChecksumList } from '../../list';
+import { LineTooLong, type TextBlock } from '../../textBlocks';
+import { sizeOf, type Format, type ListReader } from '../reader';
+import { RecordLayout } from './layout';
+import {
+  addRecord,
+  ALGORITHMS,
+  holdsPath,
+  newRecord,
+  readField,
+  unescapeXml,
+  type FileRecord
+} from './record';
 
 // Each becomes a regular expression. A pattern past these leaves nothing out, which hides nothing.
 const MAX_PATTERNS = 1000;
 const LONGEST_PATTERN = 1000;
 
-const ALGORITHMS = new Map([
-  ['xxhash', 'XXH32'],
-  ['xxhash64', XXH64_REVERSED],
-  ...['xxhash64be', 'xxh64', 'xxh3', 'xxh128', 'md5', 'sha1', 'sha256', 'sha512', 'c4'].map(
-    element => [element, algorithmNamed(element)] as const
-  )
-]);
-
 const NOT_FILES = ['directoryhash', 'roothash', 'hashlistreference', 'creatorinfo'];
-
-const ESCAPES = new Map(Object.entries({ amp: '&', lt: '<', gt: '>', quot: '"', apos: "'" }));
-
-/** Null for any entity but XML's own. saxen's decoder would garble characters past U+FFFF. */
-function unescapeXml(text: string): string | null {
-  let valid = true;
-  const plain = text.replace(/&(#?\w+);/g, (_, name: string) => {
-    const code = name[0] === '#' ? Number(name.replace('#', '0')) : NaN;
-    const character = code <= 0x10ffff ? String.fromCodePoint(code) : ESCAPES.get(name);
-    valid &&= character !== undefined;
-    return character ?? '';
-  });
-  return valid ? plain : null;
-}
-
-/** What one `<hash>` element has said so far. */
-interface FileRecord {
-  depth: number;
-  path: string;
-  size: number | null;
-  checksums: Checksum[];
-  failed: boolean;
-  problem: LineProblem | null;
-}
+const RECORD_END = /<\/hash\s*>/g;
 
 class MediaHashListReader implements ListReader {
   /** A whole list may be on one line. */
@@ -55,13 +33,16 @@ class MediaHashListReader implements ListReader {
   private file: FileRecord | null = null;
   /** The text since the last opening tag; null once a tag has closed. */
   private text: string | null = null;
-  /** Attributes are slow to read, and most blocks have no failed action. */
+  /** Attributes are slow to read, and most records have no failed action. */
   private mayHaveFailure = false;
-  private block = '';
-  /** How far into the block `list.line` has counted. */
+  /** What the parser is reading. */
+  private part = '';
+  /** How far into the part `list.line` has counted. */
   private counted = 0;
   private sinceLastTag = 0;
   private hasBegun = false;
+  private endedRecord = false;
+  private layout: RecordLayout | null = null;
 
   constructor(private readonly list: ChecksumList) {
     list.line = 1;
@@ -69,7 +50,7 @@ class MediaHashListReader implements ListReader {
       .on('openTag', (name, attributes) => this.open(name, attributes))
       .on('closeTag', name => this.close(name))
       .on('text', text => {
-        if (this.text !== null) this.addText(text.includes('&') ? unescapeXml(text) : text);
+        if (this.text !== null) this.addText(unescapeXml(text));
       })
       .on('cdata', text => this.addText(text))
       .on('error', () => this.stop('brokenXml'))
@@ -79,17 +60,36 @@ class MediaHashListReader implements ListReader {
 
   read(block: TextBlock): void {
     if (block === null) return this.stop('encoding');
-    if (this.sinceLastTag > 2 * MAX_LINE_BYTES) throw new LineTooLong();
-    this.sinceLastTag += block.length;
-    this.block = block;
-    this.counted = 0;
-    this.mayHaveFailure = ['ail', 'AIL', '&'].some(sign => block.includes(sign));
-    this.parser.write(block);
-    this.countLinesTo(block.length);
+    let mayLearn = true;
+    for (let start = 0; start < block.length && !this.stopped;) {
+      RECORD_END.lastIndex = start;
+      const part = block.slice(start, RECORD_END.test(block) ? RECORD_END.lastIndex : undefined);
+      const isWhole = start > 0;
+      start += part.length;
+      if (!this.parse(part)) continue;
+      if (mayLearn && isWhole) {
+        this.layout = RecordLayout.of(part) ?? this.layout;
+        mayLearn = false;
+      }
+      start = this.layout?.read(block, start, this.list) ?? start;
+    }
   }
 
   end(): void {
     this.parser.end();
+  }
+
+  /** Says whether the part ends with a sound record's closing tag, and not with one in a comment. */
+  private parse(part: string): boolean {
+    if (this.sinceLastTag > 2 * MAX_LINE_BYTES) throw new LineTooLong();
+    this.sinceLastTag += part.length;
+    this.part = part;
+    this.counted = 0;
+    this.endedRecord = false;
+    this.mayHaveFailure = isFailure(part);
+    this.parser.write(part);
+    this.countLinesTo(part.length);
+    return this.endedRecord && !this.stopped;
   }
 
   private stop(problem: LineProblem): void {
@@ -113,10 +113,10 @@ class MediaHashListReader implements ListReader {
     if (file) {
       if (name === 'hash') file.problem = 'malformed';
       if (depth !== file.depth + 1) return;
-      if (name === 'path') file.size = sizeOf(attributes().size);
+      if (name === 'path') file.size = sizeOf(attributes().size) ?? file.size;
       else if (this.mayHaveFailure && isFailure(attributes().action)) file.failed = true;
     } else if (name === 'hash') {
-      this.file = { depth, path: '', size: null, checksums: [], failed: false, problem: null };
+      this.file = newRecord(depth);
     } else if (name === 'hashlistreference') {
       this.list.nested = true;
     } else if (name === 'hashes' && depth === 2) {
@@ -130,8 +130,8 @@ class MediaHashListReader implements ListReader {
     this.text = null;
     const depth = elements.length;
     elements.pop();
-    if (name === 'path' || name === 'file') {
-      this.countLinesTo(this.block.indexOf(`</${name}`, this.counted) + 1);
+    if (holdsPath(name)) {
+      this.countLinesTo(this.part.indexOf(`</${name}`, this.counted) + 1);
       if (text.length > MAX_LINE_BYTES) throw new LineTooLong();
     }
     if (!file) {
@@ -146,34 +146,21 @@ class MediaHashListReader implements ListReader {
       if (file.checksums.length > ALGORITHMS.size) this.stop('brokenXml');
     } else if (depth === file.depth) {
       this.file = null;
-      if (file.problem) list.addBadLine(file.problem, file.path);
-      else list.add(file.path, file.failed ? ['failedInList'] : file.checksums, file.size);
+      this.endedRecord ||= file.path !== '' && !file.problem;
+      addRecord(list, file);
     }
   }
 
-  // saxen counts lines afresh each time that it is asked, and only within a block.
+  // saxen counts lines afresh each time that it is asked, and only within a part.
   private countLinesTo(end: number): void {
-    const { block, list } = this;
-    for (let at = this.counted; (at = block.indexOf('\n', at) + 1) > 0 && at <= end;) list.line++;
+    const { part, list } = this;
+    for (let at = this.counted; (at = part.indexOf('\n', at) + 1) > 0 && at <= end;) list.line++;
     this.counted = Math.max(this.counted, end);
   }
 }
 
 /** A failed action holds the hash of the damaged file. */
 const isFailure = (action = '') => /fail|&/i.test(action);
-
-function readField(file: FileRecord, name: string, text: string): void {
-  if (name === 'path' || name === 'file') {
-    if (file.path !== '') file.problem = 'malformed';
-    file.path = text;
-  } else if (name === 'size') {
-    file.size = sizeOf(text);
-  } else if (ALGORITHMS.has(name) && text !== '') {
-    const checksum = checksumOf(text.trim(), ALGORITHMS.get(name));
-    if (checksum === null) file.problem ??= 'badChecksum';
-    else file.checksums.push(checksum);
-  }
-}
 
 /** The patterns follow the rules of `.gitignore`. */
 function matcherOf(patterns: string[]): (path: string) => boolean {
