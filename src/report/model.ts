@@ -22,6 +22,7 @@ const CAUTIONS: Notice['kind'][] = [
   'moreDuplicates',
   'discardedFilesDiffer',
   'onOriginalDrive',
+  'listedDriveUnknown',
   'sharedDrive',
   'unreadInBackup'
 ];

@@ -10,12 +10,13 @@ export type HostNotice = {
     | 'saidSameFolder'
     | 'saidSeparateDrives'
     | 'saidOffOriginalDrive'
+    | 'saidOffListedDrive'
     | 'saidSameDrive';
 };
 
 export type BackupNotice =
   | { kind: 'originalChanged'; dropped: string[] }
-  | { kind: 'onOriginalDrive' | 'noChecksumMatches'; name: string }
+  | { kind: 'onOriginalDrive' | 'listedDriveUnknown' | 'noChecksumMatches'; name: string }
   | { kind: 'onlySystemFilesMissing' }
   | { kind: 'sharedDrive'; names: [string, string] }
   | { kind: 'unreadInBackup'; name: string; count: number };

@@ -13,6 +13,7 @@ const CARD = {
 const RENAMED = { 'Day 3/a.cr3': PHOTO, 'Day 3/b.cr3': LOST, 'Day 3/c.mp4': CLIP, other: 'x' };
 const CLASH = { 'Imports/IMG_0412.CR3': PHOTO, 'Imports/MVI_2206.MP4': 'an older clip' };
 const SEPARATE = 'Yes, separate drives';
+const ELSEWHERE = 'Yes, on another drive';
 
 async function pickAll(app, t, original, ...backups) {
   await app.openTab(t.tabs.compare);
@@ -172,6 +173,7 @@ test('a manifest’s malformed line withholds the verdict, and opens no empty li
 }) => {
   const manifest = disk.file('Card.sha256', `${manifestOf(CARD)}cut short\n`);
   await check(app, t, manifest, disk.folder('Shoots', RENAMED));
+  await app.tap(ELSEWHERE);
   await expect(app.status).toContainText('Not proven');
   await expect(app.text('is not a checksum line')).toBeVisible();
   await expect(app.role('radio', 'Unread')).toBeHidden();
@@ -199,7 +201,9 @@ test('cancelling Add a backup leads back to the earlier result', async ({ app, d
 test('a manifest or a hash job can be the original', async ({ app, disk, t }) => {
   const shoots = disk.folder('Shoots', RENAMED);
   await check(app, t, disk.file('Card.sha256', manifestOf(CARD)), shoots);
+  await app.tap(ELSEWHERE);
   await expect(app.status).toHaveText(/Backed up$/);
+  await expect(app.text('You said that no backup is on the drive')).toBeVisible();
 
   await app.hash(disk.folder('Card', CARD));
   await app.pick(/^Check a backup/, shoots);
@@ -229,6 +233,7 @@ test('a long list is drawn as it scrolls, can be searched, and keeps its actions
     disk.file('Card.sha256', manifestOf(manyFiles(3000))),
     disk.folder('Shoots', RENAMED)
   );
+  await app.tap(ELSEWHERE);
   await expect(app.status).toContainText('3,000 files are missing');
   await app.button(/^IMG_000000/).hover();
   await expect(async () => {

@@ -27,6 +27,12 @@ test('finds every file under any name, from a folder or a manifest', () => {
   );
 });
 
+test('says that it cannot tell a manifest’s own drive from a backup', () => {
+  expect(reportOf(realFile(manifestOf(CARD)), card)).toMatch(
+    /does not say which drive it describes/
+  );
+});
+
 test('names what each backup lacks, and why', () => {
   const flipped = Buffer.concat([C.subarray(0, -1), Buffer.of(C.at(-1) ^ 1)]);
   const backups = [realFolder(LIBRARY), realFolder({ a: A, 'C.MP4': flipped })];

@@ -228,3 +228,32 @@ test('pages stay under 512 KB with four backups in deep folders', async () => {
     Math.max(...[...phone.history.rows.values()].map(row => Buffer.byteLength(row)))
   ).toBeLessThan(512_000);
 });
+
+describe('a manifest does not say which drive it describes, so the user is asked', () => {
+  function start(answer) {
+    const manifest = storage.file('phone/card.sha256', manifestOf(CARD));
+    const original = { kind: 'manifest', folder: null, manifest };
+    phone.store.dispatch(app.backupDraftChanged({ original, backups: [card] }));
+    return phone.act(app.startBackupCheck(), answer);
+  }
+
+  test.each([
+    ['yes', 'Backed up', 'saidOffListedDrive'],
+    ['anyway', 'Copied, on the same drive', 'saidSameDrive']
+  ])('%s gives “%s”, also after a Recheck', async (answer, verdict, kind) => {
+    const job = await phone.ended(start(answer));
+    const again = await phone.ended(phone.act(app.recheckBackup(job, 0)));
+    expect([job, again].map(headline)).toEqual([verdict, verdict]);
+    expect(again.hostNotices).toEqual([{ kind }]);
+    expect(phone.prompts).toEqual([
+      { kind: 'offListedDrive', name: 'card.sha256', backups: ['card'] }
+    ]);
+  });
+
+  test('no job starts without an answer, and an added backup needs a new one', async () => {
+    expect(await start('no')).toBeNull();
+    const job = await phone.ended(start('yes'));
+    await withPick(storage.folder('ssd/lib', CARD), app.addBackup(job));
+    expect(phone.prompts.at(-1)).toMatchObject({ backups: ['card', 'lib'] });
+  });
+});

@@ -54,6 +54,8 @@ export const backupFindings: Findings<BackupNotice, BackupFailure> = {
       (dropped.length > 0 ? ` Out of reach, and to be added again: ${dropped.join(', ')}.` : ''),
     onOriginalDrive: ({ name }) =>
       `“${name}” is on the original’s drive, and would be formatted with it.`,
+    listedDriveUnknown: ({ name }) =>
+      `“${name}” does not say which drive it describes. Before you format that drive, make sure that no backup named here is on it.`,
     sharedDrive: ({ names }) =>
       `“${names[0]}” and “${names[1]}” are on one drive, so they count as one backup.`,
     onlySystemFilesMissing: () =>

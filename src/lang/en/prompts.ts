@@ -68,6 +68,12 @@ export const prompts: Questions = {
     yes: 'Yes, its own drive',
     anyway: 'No, a backup is on it'
   }),
+  offListedDrive: ({ name, backups }) => ({
+    title: 'Is every backup on another drive?',
+    body: `“${name}” does not say which card or drive it describes. Make sure that this is not where you picked ${formats.en.list(backups.map(backup => `“${backup}”`))}, since a card would pass for its own backup.`,
+    yes: 'Yes, on another drive',
+    anyway: 'No, on that same drive'
+  }),
   deleteUnmarked: ({ name }) => ({
     title: 'Its manifest may be cut short',
     body: `“${name}” was being written when this job stopped, and may look whole although it lacks files. Resume or cancel the job to put that right. If you delete the job, delete that file too.`,

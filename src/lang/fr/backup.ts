@@ -56,6 +56,8 @@ export const backupFindings: Findings<BackupNotice, BackupFailure> = {
         : ''),
     onOriginalDrive: ({ name }) =>
       `${cite(name)} est sur le disque de l’original, et serait formaté avec lui.`,
+    listedDriveUnknown: ({ name }) =>
+      `${cite(name)} ne dit pas quel disque il décrit. Avant de formater ce disque, vérifiez qu’aucune sauvegarde citée ici ne s’y trouve.`,
     sharedDrive: ({ names }) =>
       `${cite(names[0])} et ${cite(names[1])} sont sur un même disque et comptent pour une seule sauvegarde.`,
     onlySystemFilesMissing: () =>

@@ -69,6 +69,12 @@ export const prompts: Questions = {
     yes: 'Oui, son propre disque',
     anyway: 'Non, une sauvegarde y est'
   }),
+  offListedDrive: ({ name, backups }) => ({
+    title: 'Chaque sauvegarde est-elle sur un autre disque\u00a0?',
+    body: `${cite(name)} ne dit pas quelle carte ou quel disque il décrit. Vérifiez que ce n’est pas là que vous avez choisi ${formats.fr.list(backups.map(cite))}, car une carte passerait pour sa propre sauvegarde.`,
+    yes: 'Oui, sur un autre disque',
+    anyway: 'Non, sur ce même disque'
+  }),
   deleteUnmarked: ({ name }) => ({
     title: 'Son manifeste est peut-être tronqué',
     body: `${cite(name)} était en cours d’écriture quand cette tâche s’est arrêtée, et peut sembler entier alors qu’il lui manque des fichiers. Reprenez ou annulez la tâche pour y remédier. Si vous la supprimez, supprimez aussi ce fichier.`,

@@ -32,6 +32,7 @@ const PLACES: Partial<Record<Notice['kind'], Place>> = {
   saidSameFolder: 'footnote',
   saidSeparateDrives: 'footnote',
   saidOffOriginalDrive: 'footnote',
+  saidOffListedDrive: 'footnote',
   saidSameDrive: 'footnote',
   browserLimits: 'footnote'
 };

@@ -1,13 +1,14 @@
-import { basisFrom, borrowingFrom, describePick, MAX_BACKUPS, newJob } from '@/engine';
-import type { BackupJob, BackupRequest, Filters, HashJob, HostNotice } from '@/types';
+import { basisFrom, borrowingFrom, MAX_BACKUPS, newJob } from '@/engine';
+import type { BackupJob, BackupRequest, Filters, HashJob } from '@/types';
 import { fileNameFor } from '../actions/fileNames';
 import { pickOfKind } from '../actions/picks';
-import { ask, userAction } from '../actions/prompts';
+import { userAction } from '../actions/prompts';
 import { refreshPick, restorePicks } from '../actions/restorePicks';
 import { filtersFor, filtersOf } from '../actions/start';
 import { submitJob } from '../actions/submit';
 import type { AppThunk, Step } from '../actions/thunk';
 import { backupDraftChanged, isLasting } from '../state/drafts';
+import { askAboutDrives } from './backupDrives';
 
 // Each action that starts a check resolves with the new job's id, or with null if none was started.
 
@@ -24,47 +25,6 @@ export const pickBackup = () =>
     const others = getState().drafts.backup.backups.filter(({ uri }) => uri !== ref?.uri);
     if (ref) dispatch(backupDraftChanged({ backups: [...others, ref].slice(0, MAX_BACKUPS) }));
   });
-
-const DRIVE_ANSWERS: HostNotice['kind'][] = [
-  'saidSeparateDrives',
-  'saidOffOriginalDrive',
-  'saidSameDrive'
-];
-
-/** Asks which picks share a drive, unless the host knows. */
-const askAboutDrives =
-  (job: BackupJob): Step<BackupJob> =>
-  async (dispatch, _, { storage }) => {
-    const { original, backups, basis } = job;
-    const hostNotices = job.hostNotices.filter(({ kind }) => !DRIVE_ANSWERS.includes(kind));
-    const folders = [
-      ...(original.kind === 'folder' ? [{ ref: original.ref, known: basis?.readings.left }] : []),
-      ...backups.map((ref, at) => ({ ref, known: basis?.kept[at] }))
-    ];
-    const places = await Promise.all(
-      folders.map(({ ref, known }) => known ?? describePick(storage, ref))
-    );
-    if (folders.length < 2 || places.every(({ device }) => device !== undefined))
-      return { ...job, hostNotices };
-
-    const separate = await dispatch(
-      ask({ kind: 'separateDrives', names: folders.map(({ ref }) => ref.displayName) })
-    );
-    const mayBeOff = separate === 'anyway' && backups.length > 1;
-    const off =
-      mayBeOff &&
-      (original.kind === 'manifest'
-        ? 'yes'
-        : await dispatch(ask({ kind: 'offOriginalDrive', name: original.ref.displayName })));
-    if (separate === 'no' || off === 'no') return null;
-    const kind =
-      separate === 'yes'
-        ? 'saidSeparateDrives'
-        : off === 'yes'
-          ? 'saidOffOriginalDrive'
-          : 'saidSameDrive';
-    return { ...job, hostNotices: [...hostNotices, { kind }] };
-  };
 
 type Picks = Pick<BackupRequest, 'original' | 'backups'> & Filters;
 

@@ -1,4 +1,12 @@
-import type { BackupJob, BackupVerdict, Basis, Job, Notice, Whereabouts } from '@/types';
+import type {
+  BackupJob,
+  BackupVerdict,
+  Basis,
+  HostNotice,
+  Job,
+  Notice,
+  Whereabouts
+} from '@/types';
 import { hasNotice, hasProblems } from '../../job/notices';
 import { isRecent } from '../../job/readings';
 import { onOneDevice } from '../../search/places';
@@ -7,8 +15,8 @@ export const MAX_BACKUPS = 4;
 
 /** Where the host cannot tell, the user's word decides, and without it the worst is assumed. */
 function isOnOriginalDrive(job: BackupJob, backup: Whereabouts): boolean {
-  // A manifest says nothing of the drive that its files were on.
-  if (job.original.kind === 'manifest') return false;
+  // A manifest says nothing of its files' drive, so the app asks, and the command trusts its arguments.
+  if (job.original.kind === 'manifest') return hasNotice(job.hostNotices, 'saidSameDrive');
   const saidOff =
     hasNotice(job.hostNotices, 'saidSeparateDrives') ||
     hasNotice(job.hostNotices, 'saidOffOriginalDrive');
@@ -59,11 +67,19 @@ export function backedUpAsOf({ readings, summary, updatedAt }: BackupJob): numbe
   return old.length > 0 ? Math.min(...old) : null;
 }
 
+const restsOnUnknownDrive = (job: BackupJob) =>
+  job.original.kind === 'manifest' &&
+  job.summary?.missing.files === 0 &&
+  countedBackups(job) > 0 &&
+  !hasNotice(job.hostNotices, 'saidOffListedDrive');
+
 export function backupNotices(job: BackupJob): Notice[] {
   const names = job.backups.map(ref => ref.displayName);
   const first: Notice[] = job.restart
     ? [{ kind: 'originalChanged', dropped: job.restart.dropped }]
     : [];
+  if (restsOnUnknownDrive(job))
+    first.push({ kind: 'listedDriveUnknown', name: job.original.ref.displayName });
   const others = driveSharing(job).flatMap(({ onOriginalDrive, sharesWith }, at) => {
     const notices: Notice[] = [];
     const { found = 0, missing, unreadable: count = 0 } = job.summary?.backups[at] ?? {};
@@ -80,6 +96,7 @@ export function backupNotices(job: BackupJob): Notice[] {
 const ABOUT_BACKUPS: Notice['kind'][] = [
   'originalChanged',
   'onOriginalDrive',
+  'listedDriveUnknown',
   'sharedDrive',
   'unreadInBackup',
   'onlySystemFilesMissing',
