@@ -19,6 +19,17 @@ interface Options extends FilterOptions, ReportOptions {
   sameDrive?: boolean;
 }
 
+/** What a check needs of the heap: to begin with, for each file, and for each copy of one. */
+const HEAP_BYTES = { fixed: 150e6, file: 1200, copy: 600 };
+
+async function originalsThatFit(backups: number): Promise<number> {
+  // Loaded here, since it would add to the start of every command.
+  const { getHeapStatistics } = await import('node:v8');
+  const room = getHeapStatistics().heap_size_limit - HEAP_BYTES.fixed;
+  const thousands = room / (HEAP_BYTES.file + HEAP_BYTES.copy * backups) / 1000;
+  return Math.max(1, Math.floor(thousands)) * 1000;
+}
+
 export const checkBackupCommand: Subcommand<Options> = {
   takes: 'an original and at least one backup',
 
@@ -45,7 +56,7 @@ export const checkBackupCommand: Subcommand<Options> = {
         ...filtersFrom(options)
       },
       threads,
-      { ...options, destination }
+      { ...options, destination, maxOriginals: await originalsThatFit(backups.length) }
     );
     await printReport(job, options);
     if (destination) refuseUnlessWhole(job, destination);

@@ -24,6 +24,7 @@ export type BackupNotice =
 export type BackupFailure =
   | { kind: 'backupsOverlap'; names: [string, string] }
   | { kind: 'backupIsOriginal' | 'cannotSaveList' | 'pickOutdated'; name: string }
+  | { kind: 'tooManyOriginals'; name: string; limit: number }
   | { kind: 'tooManyBackups' };
 
 /** Something that a job found which belongs to no single result. `lang` has the words. */

@@ -1,7 +1,7 @@
 import { cpSync, linkSync, readFileSync, symlinkSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { manifestOf, noise } from '../support/bytes';
-import { realFile, realFolder, samesum, samesumJson } from '../support/disk';
+import { manifestOf, manyFiles, noise } from '../support/bytes';
+import { inShell, realFile, realFolder, samesum, samesumJson } from '../support/disk';
 import { bindMount, describeOn, loopDrive } from '../support/loop';
 
 const [A, B, C] = ['a', 'b', 'c'].map(seed => noise(100_000, seed));
@@ -31,6 +31,12 @@ test('says that it cannot tell a manifest’s own drive from a backup', () => {
   expect(reportOf(realFile(manifestOf(CARD)), card)).toMatch(
     /does not say which drive it describes/
   );
+});
+
+test('refuses an original that would not fit in Node’s heap', () => {
+  const list = realFile(manifestOf(manyFiles(30_000)));
+  const line = `NODE_OPTIONS=--max-old-space-size=100 samesum check-backup ${list} ${card}`;
+  expect(inShell(line)).toMatchObject({ status: 2, stderr: expect.stringMatching(/memory for/) });
 });
 
 test('names what each backup lacks, and why', () => {

@@ -237,3 +237,15 @@ test('two backups on one drive share its lanes', async () => {
   await check({ 'hdd/one': CARD, 'hdd/two': CARD });
   expect(most).toBe(1);
 });
+
+test('an original with more files than memory holds is refused before any is read', async () => {
+  const engine = memoryEngine();
+  engine.host.maxOriginals = 600;
+  const checkOf = files =>
+    engine.run(backupJob(engine.storage.folder('sd/big', manyFiles(files)), []));
+  expect((await checkOf(600)).state).toBe('completed');
+  engine.storage.calls = [];
+  const { failure } = await checkOf(601);
+  expect(words.en.failure(failure)).toMatch(/“big” has more than the 600 files/);
+  expect(engine.storage.urisOf('read')).toEqual([]);
+});

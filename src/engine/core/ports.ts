@@ -147,4 +147,6 @@ export interface Host {
   storage: Storage;
   hasher: Hasher;
   pages: PageStore;
+  /** How many entries a backup check's original may have. It holds them all in memory. */
+  maxOriginals?: number;
 }

@@ -21,6 +21,7 @@ const RESUMES: Record<Failure['kind'], boolean> = {
   backupsOverlap: false,
   backupIsOriginal: false,
   cannotSaveList: false,
+  tooManyOriginals: false,
   tooManyBackups: false,
   outputIsBase: false,
   baseMisaligned: false,

@@ -70,6 +70,7 @@ export const backupFindings: Findings<BackupNotice, BackupFailure> = {
     backupIsOriginal: 'The backup is the original',
     cannotSaveList: 'No manifest can be saved from this list',
     pickOutdated: 'The original has changed',
+    tooManyOriginals: 'Too many files for one check',
     tooManyBackups: 'Too many backups'
   },
   advice: {
@@ -80,6 +81,8 @@ export const backupFindings: Findings<BackupNotice, BackupFailure> = {
     cannotSaveList: ({ name }) => `Samesum writes only SHA-256, and “${name}” has other checksums.`,
     pickOutdated: ({ name }) =>
       `A browser sees “${name}” only as it was when you picked it. Resume, and pick it again for a new check.`,
+    tooManyOriginals: ({ name, limit }) =>
+      `“${name}” has more than the ${number(limit)} files that a backup check has memory for here. Check its folders one at a time.`,
     tooManyBackups: () => `A check takes up to ${MAX_BACKUPS} backups.`
   }
 };

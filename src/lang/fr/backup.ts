@@ -72,6 +72,7 @@ export const backupFindings: Findings<BackupNotice, BackupFailure> = {
     backupIsOriginal: 'La sauvegarde est l’original',
     cannotSaveList: 'Cette liste ne peut pas donner de manifeste',
     pickOutdated: 'L’original a changé',
+    tooManyOriginals: 'Trop de fichiers pour un contrôle',
     tooManyBackups: 'Trop de sauvegardes'
   },
   advice: {
@@ -83,6 +84,8 @@ export const backupFindings: Findings<BackupNotice, BackupFailure> = {
       `Samesum n’écrit que du SHA-256, et ${cite(name)} contient d’autres empreintes.`,
     pickOutdated: ({ name }) =>
       `Un navigateur ne voit ${cite(name)} que tel qu’il était quand vous l’avez choisi. Reprenez, et choisissez-le à nouveau pour un nouveau contrôle.`,
+    tooManyOriginals: ({ name, limit }) =>
+      `${cite(name)} a trop de fichiers pour la mémoire d’un contrôle, dont la limite est ici de ${number(limit)}. Contrôlez ses dossiers un par un.`,
     tooManyBackups: () => `Un contrôle porte sur ${MAX_BACKUPS} sauvegardes au plus.`
   }
 };

@@ -111,7 +111,7 @@ export async function recallOriginal(
   async function* recalled(): Entries {
     for (let page; (page = results.shift());) yield page.map(result => entryOf(result, look));
   }
-  const entries = await collectOriginals(recalled(), files, control);
+  const entries = await collectOriginals(recalled(), files, job, host, control);
   const source = { ...NO_SIDE.source, size: count, entries, notices: () => basis.notices };
   return {
     side: { root: null, source },

@@ -1,5 +1,6 @@
 import type { BackupJob } from '@/types';
 import type { JobControl } from '../../core/control';
+import { JobError } from '../../core/errors';
 import type { Host } from '../../core/ports';
 import { FolderReader } from '../../search/folderReader';
 import { Originals } from '../../search/originals';
@@ -17,10 +18,15 @@ export interface Original {
 export async function collectOriginals(
   batches: AsyncIterable<Entry[]>,
   files: Originals,
+  { original }: BackupJob,
+  { maxOriginals: limit = Infinity }: Host,
   control: JobControl
 ) {
   const listed: Entry[][] = [];
+  let count = 0;
   for await (const entries of batches) {
+    if ((count += entries.length) > limit)
+      throw new JobError({ kind: 'tooManyOriginals', name: original.ref.displayName, limit });
     for (const entry of entries) files.add(entry);
     listed.push(entries);
     await control.proceed();
@@ -53,7 +59,7 @@ export async function listOriginal(
     root && { root, reader: new FolderReader(root, host.hasher, control) },
     control
   );
-  const entries = await collectOriginals(source.entries(), files, control);
+  const entries = await collectOriginals(source.entries(), files, job, host, control);
   source.release();
   const listed: Source = {
     ...source,
