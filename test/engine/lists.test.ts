@@ -108,10 +108,16 @@ describe('BagIt', () => {
     expect(job.counts).toEqual(counts({ match: 4, rightOnly: 1 }));
   });
 
-  test('compared with its payload folder, it says so, and without data/ it misses nothing', async () => {
+  test('leaves nothing out of a folder that is no bag', async () => {
+    const job = await compareList(manifest(), { ...payload, 'added/a.CR3': '' }, { name });
+    expect(job.counts).toEqual(counts({ match: 4, rightOnly: 1 }));
+  });
+
+  test('compared with another folder, it says so, and without data/ it misses nothing', async () => {
     const list = written('md5sum', { 'data/a': '1' });
     const files = { a: '1', extra: '2' };
-    expect((await compareList(list, files, { name })).message).toMatch(/BagIt/);
+    expect((await compareList(list, { other: '' }, { name })).message).toMatch(/BagIt/);
+    expect((await compareList(list, files, { name })).message).toMatch(/starts with “data\/”/);
     const job = await compareList(list, files, { name, stripPrefix: { left: 'data/', right: '' } });
     expect(job.counts).toEqual(counts({ match: 1, rightOnly: 1 }));
   });

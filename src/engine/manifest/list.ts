@@ -32,6 +32,8 @@ export class ChecksumList {
   keepsBackslashes = false;
   /** Whether a path, as the list would write it, lies outside what the list speaks for. */
   ignores: ((path: string) => boolean) | undefined;
+  /** A file that must be at the top of a folder for `ignores` to hold there. */
+  marker: string | undefined;
   /** The likely cause, should none of its paths be found. */
   ifUnmatched: 'maybeExtraColumn' | 'maybeNotTheBag' | undefined;
   /** `beside`: so far only in entries that have a stronger hash too. */

@@ -50,6 +50,8 @@ export interface Source {
   algorithms?: HashAlgorithm[];
   /** For a manifest that speaks for only part of a folder: whether a path lies outside that part. */
   ignores?(path: string): boolean;
+  /** A file that must be at the top of the folder for `ignores` to hold. */
+  marker?: string;
   /** For a folder: how many entries its first walk gave, less those left out. */
   walked?: number;
   notices(): Notice[];

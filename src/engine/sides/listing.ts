@@ -96,6 +96,7 @@ export async function listFolder(
   const { root, own } = rules;
   const children = await root.storage.list(uri);
   if (children.length === 0) return null;
+  if (folder.path === '') own.noteTop(children);
   const listing = new Listing(folder, rules);
   for (let start = 0; start < children.length; start += BLOCK_SIZE) {
     if (start > 0) await yieldToUi();

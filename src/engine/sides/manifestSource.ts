@@ -52,6 +52,7 @@ class ManifestSource implements Source {
   algorithms: HashAlgorithm[];
   readonly badLines: number;
   readonly ignores: Source['ignores'];
+  readonly marker: Source['marker'];
   /** The list that this one is compared with, where their algorithms must be matched by path. */
   partner: ChecksumList | undefined;
   /** From the first stream, which is the one that is logged. */
@@ -67,6 +68,7 @@ class ManifestSource implements Source {
     this.size = list.table.size;
     this.algorithms = list.leadingAlgorithms;
     this.badLines = list.badLineCount;
+    this.marker = list.marker;
     this.ignores = ignores && (path => ignores(stripped > 0 ? rules.prefix + path : path));
   }
 

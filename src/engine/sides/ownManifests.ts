@@ -21,6 +21,7 @@ const mayBe = (child: Child, file: KnownFile) =>
 /** Tells a job's own manifests from the files of the folder that they lie in. */
 export class OwnManifests {
   private readonly judged = new Map<string, Promise<LeftOut | null>>();
+  private lacksMarker = false;
   private olderNames: Promise<Set<string>> | undefined;
 
   private constructor(
@@ -50,8 +51,14 @@ export class OwnManifests {
     );
   }
 
+  /** Takes the top of the folder, before any call below. */
+  noteTop(children: Child[]): void {
+    const marker = this.listed?.source.marker;
+    this.lacksMarker = marker !== undefined && !children.some(({ name }) => name === marker);
+  }
+
   isOutside(path: string): boolean {
-    return this.listed?.source.ignores?.(path) ?? false;
+    return !this.lacksMarker && (this.listed?.source.ignores?.(path) ?? false);
   }
 
   /** A quick test, which `judge` and `older` settle. */

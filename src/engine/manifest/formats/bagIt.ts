@@ -28,6 +28,7 @@ export const bagIt: Format = (opening, list) => {
       if (!(await table.everyPath(path => PAYLOAD_PATH.test(path), pause))) return;
       list.plain = false;
       list.ignores = path => !path.startsWith('data/');
+      list.marker = 'bagit.txt';
       list.ifUnmatched = 'maybeNotTheBag';
       if (!(await table.everyPath(path => decodePath(path) === path, pause)))
         await table.rewritePaths(decodePath, pause);
