@@ -18,7 +18,7 @@ const ELSEWHERE = 'Yes, on another drive';
 async function pickAll(app, t, original, ...backups) {
   await app.openTab(t.tabs.compare);
   await app.tap(new RegExp(`^${t.compare.backup.label}`));
-  if (original.endsWith('.sha256')) await app.choose('Original: Manifest');
+  if (original.endsWith('.sha256')) await app.choose(/^Original\s?: Manifest/);
   await app.pick(t.backupCheck.pickOriginal, original);
   for (const backup of backups) await app.pick(t.backupCheck.add, backup);
 }
@@ -280,6 +280,17 @@ for (const [device, options] of Object.entries(DEVICES)) {
       await app.tap(separate);
       await expect(app.status).toContainText(t.backup.backedUp(2, null));
       await app.expectFits('backup whole');
+    });
+
+    test('a card is no backup of its own manifest', async ({ app, disk, t }) => {
+      await pickAll(app, t, disk.file('Card.sha256', manifestOf(CARD)), disk.folder('Card', CARD));
+      await app.tap(t.backupCheck.start);
+      const { anyway } = t.prompt({ kind: 'offListedDrive', name: '', backups: [] });
+      await expect(app.button(anyway)).toBeVisible();
+      await app.expectFits('backup question');
+      await app.tap(anyway);
+      await expect(app.status).toContainText(t.backup.sameDrive);
+      await app.expectFits('backup same drive');
     });
   });
 }

@@ -70,7 +70,7 @@ export const prompts: Questions = {
   }),
   offListedDrive: ({ name, backups }) => ({
     title: 'Is every backup on another drive?',
-    body: `“${name}” does not say which card or drive it describes. Make sure that this is not where you picked ${formats.en.list(backups.map(backup => `“${backup}”`))}, since a card would pass for its own backup.`,
+    body: `Samesum cannot tell which card or drive “${name}” was made from, so a card would pass for its own backup. You picked ${formats.en.list(backups.map(backup => `“${backup}”`))}.`,
     yes: 'Yes, on another drive',
     anyway: 'No, on that same drive'
   }),

@@ -70,8 +70,8 @@ export const prompts: Questions = {
     anyway: 'Non, une sauvegarde y est'
   }),
   offListedDrive: ({ name, backups }) => ({
-    title: 'Chaque sauvegarde est-elle sur un autre disque\u00a0?',
-    body: `${cite(name)} ne dit pas quelle carte ou quel disque il décrit. Vérifiez que ce n’est pas là que vous avez choisi ${formats.fr.list(backups.map(cite))}, car une carte passerait pour sa propre sauvegarde.`,
+    title: 'Sauvegardes sur un autre disque\u00a0?',
+    body: `Samesum ne sait pas de quelle carte ou de quel disque vient ${cite(name)}. Une carte passerait donc pour sa propre sauvegarde. Vous avez choisi ${formats.fr.list(backups.map(cite))}.`,
     yes: 'Oui, sur un autre disque',
     anyway: 'Non, sur ce même disque'
   }),
