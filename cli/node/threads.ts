@@ -16,7 +16,8 @@ export class Thread {
   private failure: Error | null = null;
 
   constructor(script: string) {
-    this.worker = new Worker(script, { trackUnmanagedFds: false })
+    // It prints nothing, and would start later for having its output piped.
+    this.worker = new Worker(script, { trackUnmanagedFds: false, stdout: true, stderr: true })
       .on('message', (answer: unknown) => this.calls.shift()?.resolve(answer as never))
       .on('error', error => {
         this.failure = error;
