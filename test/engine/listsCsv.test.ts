@@ -73,6 +73,12 @@ test.each([',', ';', '\t', '|'])(
   }
 );
 
+test.each([quoted, text => text])('a name keeps a byte order mark, in any row %#', async cell => {
+  const names = ['\ufeffa', '\ufeffb'];
+  const rows = [['path', 'hash'], ...names.map(name => [name, HASH])];
+  expect(pathsOf(await openList(rows.map(row => row.map(cell).join()).join('\n')))).toEqual(names);
+});
+
 test.each([
   ['a folder column', `Folder,Name,Hash\nD:\\Card,a.jpg,${HASH}`, 'D:/Card/a.jpg'],
   ['a folder headed Path', `Name,Path,Hash\na.jpg,DCIM,${HASH}`, 'DCIM/a.jpg'],

@@ -178,6 +178,18 @@ describe('records that repeat a layout', () => {
     expect(added.mock.calls.length).toBeGreaterThan(1980);
   });
 
+  test('never have two paths', async () => {
+    const files = ['', '', 'lost'].map((file, at) => hashOf(file, `<path>${at}</path>${MD5}`));
+    const { notices } = await openList(classicList(files.join('')));
+    expect(notices).toMatchObject([{ problem: 'malformed' }]);
+  });
+
+  test('do not cut a comment into many parts', async () => {
+    const comment = `<!--${hashOf('b').repeat(2200)}-->`;
+    const list = await openList(classicList(hashOf('a') + comment + hashOf('c')));
+    expect(list).toMatchObject({ entries: [{ path: 'a' }, { path: 'c' }], notices: [] });
+  });
+
   test('are not read inside a comment', async () => {
     const hidden = `${hashOf('c').replace('</hash>', '</hash >')}<!--${hashOf('d')}${hashOf('e')}-->`;
     const { entries } = await openList(classicList(hashOf('a') + hashOf('b') + hidden));

@@ -20,8 +20,9 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_ROW_LINES = 20;
 const MANIFEST_LINE = /^\\?([0-9a-f]{16,} +[^\s,;|]|[\w-]+ ?\(.*\) ?= ?[0-9a-f]{16,}$)/i;
 
+// Papa drops one byte order mark from the start of its input, which here may be that of a name.
 const parse = (text: string, delimiter: string) =>
-  Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  Papa.parse<string[]>(text.replace(/^\ufeff/, '$&$&'), { delimiter, newline: '\n' });
 
 /** Quotes triple the parser's time on Hermes, so they go first where they only stand around every cell. */
 function parseBlock(text: string, delimiter: string) {

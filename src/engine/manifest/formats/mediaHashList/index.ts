@@ -60,13 +60,16 @@ class MediaHashListReader implements ListReader {
 
   read(block: TextBlock): void {
     if (block === null) return this.stop('encoding');
+    if (this.sinceLastTag > 2 * MAX_LINE_BYTES) throw new LineTooLong();
+    this.sinceLastTag += block.length;
     let mayLearn = true;
-    for (let start = 0; start < block.length && !this.stopped;) {
+    for (let start = 0; start < block.length;) {
       RECORD_END.lastIndex = start;
       const part = block.slice(start, RECORD_END.test(block) ? RECORD_END.lastIndex : undefined);
       const isWhole = start > 0;
       start += part.length;
-      if (!this.parse(part)) continue;
+      // In many parts, an open comment would be read again from its start for each.
+      if (!this.parse(part)) return void (this.stopped || this.parse(block.slice(start)));
       if (mayLearn && isWhole) {
         this.layout = RecordLayout.of(part) ?? this.layout;
         mayLearn = false;
@@ -81,8 +84,6 @@ class MediaHashListReader implements ListReader {
 
   /** Says whether the part ends with a sound record's closing tag, and not with one in a comment. */
   private parse(part: string): boolean {
-    if (this.sinceLastTag > 2 * MAX_LINE_BYTES) throw new LineTooLong();
-    this.sinceLastTag += part.length;
     this.part = part;
     this.counted = 0;
     this.endedRecord = false;

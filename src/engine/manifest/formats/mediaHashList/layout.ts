@@ -6,6 +6,7 @@ import { ALGORITHMS, holdsPath, unescapeXml } from './record';
 const LONGEST_SAMPLE = 4000;
 const FLAT_RECORD = /^\s*<hash>(\s*<(\w+)( \w+="[^"<>\n]*")*>[^<\n]*<\/\2>)+\s*<\/hash>$/;
 const FIELD = /<(\w+)([^>]*)>([^<]*)<\/\1>/g;
+const PATH_FIELD = /<(path|file)[ >]/g;
 const ATTRIBUTE = /(\w+)="[^"]*"/g;
 
 const linesIn = (text: string) => text.split('\n').length - 1;
@@ -24,10 +25,10 @@ export class RecordLayout {
   /** Without an algorithm, a group holds its checksum as it is to be kept. */
   private readonly checksums: { group: number; algorithm: string | null }[] = [];
 
-  /** `sample` runs from the end of the record before. Null unless it has plain fields alone. */
+  /** `sample` runs from the end of the record before. Null unless it has one path and plain fields. */
   static of(sample: string): RecordLayout | null {
     const isFlat = sample.length <= LONGEST_SAMPLE && FLAT_RECORD.test(sample);
-    return isFlat ? new RecordLayout(sample) : null;
+    return isFlat && sample.match(PATH_FIELD)?.length === 1 ? new RecordLayout(sample) : null;
   }
 
   private constructor(sample: string) {
