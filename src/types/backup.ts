@@ -50,6 +50,8 @@ export interface BackupRequest extends Filters {
   backups: FolderRef[];
   /** A backup on the original's own drive counts. */
   acceptSameDrive: boolean;
+  /** By backup, for a manifest: whether the user said that it is on the drive which that describes. */
+  onListedDrive?: boolean[];
   /** Where to write the original's manifest too. */
   output: FileRef | null;
   lineEnding: LineEnding;

@@ -10,7 +10,7 @@ export type HostNotice = {
     | 'saidSameFolder'
     | 'saidSeparateDrives'
     | 'saidOffOriginalDrive'
-    | 'saidOffListedDrive'
+    | 'saidListedDrive'
     | 'saidSameDrive';
 };
 

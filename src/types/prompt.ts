@@ -29,8 +29,8 @@ export type Prompt =
   | { kind: 'separateDrives'; names: string[] }
   /** Follows a no to that: whether the backups at least avoid the original's drive. */
   | { kind: 'offOriginalDrive'; name: string }
-  /** Whether the backups avoid the drive that a manifest describes. `anyway` is no. */
-  | { kind: 'offListedDrive'; name: string; backups: string[] }
+  /** Whether a backup avoids the drive that a manifest describes. `anyway` is no. */
+  | { kind: 'offListedDrive'; name: string; backup: string }
   /** Whether to delete a job whose output may be cut short with nothing to show it. */
   | { kind: 'deleteUnmarked'; name: string }
   /** Only informs: the new pick is not `name`. */

@@ -203,7 +203,7 @@ test('a manifest or a hash job can be the original', async ({ app, disk, t }) =>
   await check(app, t, disk.file('Card.sha256', manifestOf(CARD)), shoots);
   await app.tap(ELSEWHERE);
   await expect(app.status).toHaveText(/Backed up$/);
-  await expect(app.text('You said that no backup is on the drive')).toBeVisible();
+  await expect(app.text('You said whether each backup is on the drive')).toBeVisible();
 
   await app.hash(disk.folder('Card', CARD));
   await app.pick(/^Check a backup/, shoots);
@@ -285,7 +285,7 @@ for (const [device, options] of Object.entries(DEVICES)) {
     test('a card is no backup of its own manifest', async ({ app, disk, t }) => {
       await pickAll(app, t, disk.file('Card.sha256', manifestOf(CARD)), disk.folder('Card', CARD));
       await app.tap(t.backupCheck.start);
-      const { anyway } = t.prompt({ kind: 'offListedDrive', name: '', backups: [] });
+      const { anyway } = t.prompt({ kind: 'offListedDrive', name: '', backup: '' });
       await expect(app.button(anyway)).toBeVisible();
       await app.expectFits('backup question');
       await app.tap(anyway);

@@ -238,22 +238,32 @@ describe('a manifest does not say which drive it describes, so the user is asked
   }
 
   test.each([
-    ['yes', 'Backed up', 'saidOffListedDrive'],
-    ['anyway', 'Copied, on the same drive', 'saidSameDrive']
-  ])('%s gives “%s”, also after a Recheck', async (answer, verdict, kind) => {
+    ['yes', 'Backed up'],
+    ['anyway', 'Copied, on the same drive']
+  ])('%s gives “%s”, also after a Recheck', async (answer, verdict) => {
     const job = await phone.ended(start(answer));
     const again = await phone.ended(phone.act(app.recheckBackup(job, 0)));
     expect([job, again].map(headline)).toEqual([verdict, verdict]);
-    expect(again.hostNotices).toEqual([{ kind }]);
+    expect(again.hostNotices).toEqual([{ kind: 'saidListedDrive' }]);
     expect(phone.prompts).toEqual([
-      { kind: 'offListedDrive', name: 'card.sha256', backups: ['card'] }
+      { kind: 'offListedDrive', name: 'card.sha256', backup: 'card' }
     ]);
   });
 
-  test('no job starts without an answer, and an added backup needs a new one', async () => {
+  test('no job starts without an answer', async () => {
     expect(await start('no')).toBeNull();
-    const job = await phone.ended(start('yes'));
-    await withPick(storage.folder('ssd/lib', CARD), app.addBackup(job));
-    expect(phone.prompts.at(-1)).toMatchObject({ backups: ['card', 'lib'] });
+  });
+
+  test('each backup keeps its own answer, also when another is dropped', async () => {
+    const alone = await phone.ended(start('anyway'));
+    const both = await withPick(storage.folder('ssd/card', CARD), app.addBackup(alone));
+    expect([headline(both), phone.prompts.length]).toEqual(['Backed up', 2]);
+    expect(both.notices).toEqual([{ kind: 'onOriginalDrive', name: 'card' }]);
+
+    jest.setSystemTime(Date.now() + 60_000);
+    storage.file('phone/card.sha256', manifestOf({ [FIRST]: CARD[FIRST] }));
+    storage.unplugged.add('sd');
+    const afresh = await phone.ended(phone.act(app.recheckBackup(both, 1)));
+    expect([headline(afresh), afresh.onListedDrive]).toEqual(['Backed up', [false]]);
   });
 });

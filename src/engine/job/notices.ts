@@ -12,7 +12,7 @@ const BLOCKS: Record<Notice['kind'], boolean> = {
   saidSameFolder: false,
   saidSeparateDrives: false,
   saidOffOriginalDrive: false,
-  saidOffListedDrive: false,
+  saidListedDrive: false,
   saidSameDrive: false,
   originalChanged: false,
   onOriginalDrive: false,

@@ -65,7 +65,7 @@ export const jobScreens = {
       saidSameFolder: 'You picked a folder again to resume, and said that it is the very same one.',
       saidSeparateDrives: 'You said that each folder is on a separate drive.',
       saidOffOriginalDrive: 'You said that backups share a drive, but not the original’s.',
-      saidOffListedDrive: 'You said that no backup is on the drive that the manifest describes.',
+      saidListedDrive: 'You said whether each backup is on the drive that the manifest describes.',
       saidSameDrive: 'You said that a backup is on the original’s drive.'
     }
   },

@@ -68,8 +68,8 @@ export const sentences: Sentences = {
       'Samesum could not tell the drives apart. The user said that each folder is on a separate drive.',
     saidOffOriginalDrive: () =>
       'Samesum could not tell the drives apart. The user said that backups share a drive, but not the original’s.',
-    saidOffListedDrive: () =>
-      'A manifest does not say which drive it describes. The user said that no backup is on that drive.',
+    saidListedDrive: () =>
+      'A manifest does not say which drive it describes. The user said whether each backup is on that drive.',
     saidSameDrive: () =>
       'Samesum could not tell the drives apart. The user said that a backup is on the original’s drive.',
     saidSameFolder: () =>

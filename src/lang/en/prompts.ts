@@ -68,9 +68,9 @@ export const prompts: Questions = {
     yes: 'Yes, its own drive',
     anyway: 'No, a backup is on it'
   }),
-  offListedDrive: ({ name, backups }) => ({
-    title: 'Is every backup on another drive?',
-    body: `Samesum cannot tell which card or drive “${name}” was made from, so a card would pass for its own backup. You picked ${formats.en.list(backups.map(backup => `“${backup}”`))}.`,
+  offListedDrive: ({ name, backup }) => ({
+    title: 'Is this backup on another drive?',
+    body: `If “${backup}” is on the card or drive that “${name}” was made from, it would be formatted with it. A manifest does not say which drive that is.`,
     yes: 'Yes, on another drive',
     anyway: 'No, on that same drive'
   }),

@@ -71,8 +71,8 @@ export const jobScreens: typeof english = {
       saidSeparateDrives: 'Vous avez indiqué que chaque dossier est sur un disque distinct.',
       saidOffOriginalDrive:
         'Vous avez indiqué que des sauvegardes partagent un disque, autre que celui de l’original.',
-      saidOffListedDrive:
-        'Vous avez indiqué qu’aucune sauvegarde n’est sur le disque que décrit le manifeste.',
+      saidListedDrive:
+        'Vous avez indiqué si chaque sauvegarde est sur le disque que décrit le manifeste.',
       saidSameDrive: 'Vous avez indiqué qu’une sauvegarde est sur le disque de l’original.'
     }
   },

@@ -73,8 +73,8 @@ export const sentences: Sentences = {
       'Samesum n’a pas pu distinguer les disques. L’utilisateur a indiqué que chaque dossier est sur un disque distinct.',
     saidOffOriginalDrive: () =>
       'Samesum n’a pas pu distinguer les disques. L’utilisateur a indiqué que des sauvegardes partagent un disque, mais pas celui de l’original.',
-    saidOffListedDrive: () =>
-      'Un manifeste ne dit pas quel disque il décrit. L’utilisateur a indiqué qu’aucune sauvegarde n’est sur ce disque.',
+    saidListedDrive: () =>
+      'Un manifeste ne dit pas quel disque il décrit. L’utilisateur a indiqué si chaque sauvegarde est sur ce disque.',
     saidSameDrive: () =>
       'Samesum n’a pas pu distinguer les disques. L’utilisateur a indiqué qu’une sauvegarde est sur le disque de l’original.',
     saidSameFolder: () =>

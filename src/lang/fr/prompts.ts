@@ -69,9 +69,9 @@ export const prompts: Questions = {
     yes: 'Oui, son propre disque',
     anyway: 'Non, une sauvegarde y est'
   }),
-  offListedDrive: ({ name, backups }) => ({
-    title: 'Sauvegardes sur un autre disque\u00a0?',
-    body: `Samesum ne sait pas de quelle carte ou de quel disque vient ${cite(name)}. Une carte passerait donc pour sa propre sauvegarde. Vous avez choisi ${formats.fr.list(backups.map(cite))}.`,
+  offListedDrive: ({ name, backup }) => ({
+    title: 'Sauvegarde sur un autre disque\u00a0?',
+    body: `Si ${cite(backup)} est sur la carte ou le disque d’où vient ${cite(name)}, le formatage l’effacerait aussi. Un manifeste ne dit pas de quel disque il vient.`,
     yes: 'Oui, sur un autre disque',
     anyway: 'Non, sur ce même disque'
   }),

@@ -32,7 +32,7 @@ const PLACES: Partial<Record<Notice['kind'], Place>> = {
   saidSameFolder: 'footnote',
   saidSeparateDrives: 'footnote',
   saidOffOriginalDrive: 'footnote',
-  saidOffListedDrive: 'footnote',
+  saidListedDrive: 'footnote',
   saidSameDrive: 'footnote',
   browserLimits: 'footnote'
 };

@@ -47,6 +47,7 @@ const REQUESTS = {
     type: v.literal('backup'),
     original: side,
     backups: v.array(ref),
+    onListedDrive: v.optional(v.array(v.boolean())),
     output: v.nullable(ref),
     basis: v.nullish(
       v.looseObject({ log, notices: v.array(kinded), kept: v.array(v.nullable(findings)) })

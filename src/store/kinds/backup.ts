@@ -87,13 +87,13 @@ export const checkAgain = (job: BackupJob, withoutSystemFiles = false) =>
 const continuing =
   (job: BackupJob, changes: Partial<BackupJob>, reread?: number): AppThunk<BackupJob> =>
   dispatch => {
-    const { id, label, hostNotices, summary, output } = job;
+    const { id, label, hostNotices, onListedDrive, summary, output } = job;
     const basis = basisFrom(job, {
       supersedes: id,
       outputs: (job.basis?.outputs ?? []).concat(output ?? []),
       kept: summary?.backups.map((findings, at) => (at === reread ? null : findings)) ?? []
     });
-    return dispatch(newCheck(job, { label, hostNotices, basis, ...changes }));
+    return dispatch(newCheck(job, { label, hostNotices, onListedDrive, basis, ...changes }));
   };
 
 export const canAddBackup = ({ state, backups }: BackupJob) =>

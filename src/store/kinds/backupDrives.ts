@@ -10,18 +10,30 @@ type Answers = HostNotice['kind'][];
 const DRIVE_ANSWERS: Answers = [
   'saidSeparateDrives',
   'saidOffOriginalDrive',
-  'saidOffListedDrive',
+  'saidListedDrive',
   'saidSameDrive'
 ];
 
-/** The card itself would pass for a backup of its own manifest. */
+/** The card itself would pass for a backup of its own manifest. Earlier answers hold for kept backups. */
 const askAboutManifest =
-  ({ original, backups }: BackupJob): Step<Answers> =>
+  (job: BackupJob): Step<BackupJob> =>
   async dispatch => {
-    if (original.kind !== 'manifest' || backups.length === 0) return [];
-    const names = { name: original.ref.displayName, backups: backups.map(ref => ref.displayName) };
-    const off = await dispatch(ask({ kind: 'offListedDrive', ...names }));
-    return off === 'no' ? null : [off === 'yes' ? 'saidOffListedDrive' : 'saidSameDrive'];
+    const { original, backups, basis } = job;
+    if (original.kind !== 'manifest' || backups.length === 0) return job;
+    const name = original.ref.displayName;
+    const onListedDrive = [];
+    for (const [at, { displayName: backup }] of backups.entries()) {
+      const earlier = basis?.kept[at] ? job.onListedDrive?.[at] : undefined;
+      const off =
+        earlier === undefined && (await dispatch(ask({ kind: 'offListedDrive', name, backup })));
+      if (off === 'no') return null;
+      onListedDrive.push(earlier ?? off === 'anyway');
+    }
+    return {
+      ...job,
+      onListedDrive,
+      hostNotices: [...job.hostNotices, { kind: 'saidListedDrive' }]
+    };
   };
 
 const askAboutFolders =
@@ -49,10 +61,9 @@ const askAboutFolders =
 export const askAboutDrives =
   (job: BackupJob): Step<BackupJob> =>
   async dispatch => {
-    const first = await dispatch(askAboutManifest(job));
-    if (!first) return null;
-    const second = first.includes('saidSameDrive') ? [] : await dispatch(askAboutFolders(job));
-    if (!second) return null;
-    const others = job.hostNotices.filter(({ kind }) => !DRIVE_ANSWERS.includes(kind));
-    return { ...job, hostNotices: [...others, ...[...first, ...second].map(kind => ({ kind }))] };
+    const hostNotices = job.hostNotices.filter(({ kind }) => !DRIVE_ANSWERS.includes(kind));
+    const asked = await dispatch(askAboutManifest({ ...job, hostNotices }));
+    const answers = asked && (await dispatch(askAboutFolders(job)));
+    if (!asked || !answers) return null;
+    return { ...asked, hostNotices: [...asked.hostNotices, ...answers.map(kind => ({ kind }))] };
   };

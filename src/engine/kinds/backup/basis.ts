@@ -73,6 +73,7 @@ export async function restartOf(
   return {
     basis: null,
     backups: job.backups.filter((_, at) => inReach[at]),
+    onListedDrive: job.onListedDrive?.filter((_, at) => inReach[at]),
     restart: { dropped, outputs: basis.outputs, afterLog: splitLogId(nextLog(job.log).id).attempt }
   };
 }

@@ -16,7 +16,10 @@ export const MAX_BACKUPS = 4;
 /** Where the host cannot tell, the user's word decides, and without it the worst is assumed. */
 function isOnOriginalDrive(job: BackupJob, backup: Whereabouts): boolean {
   // A manifest says nothing of its files' drive, so the app asks, and the command trusts its arguments.
-  if (job.original.kind === 'manifest') return hasNotice(job.hostNotices, 'saidSameDrive');
+  if (job.original.kind === 'manifest') {
+    const said = job.summary?.backups.filter((_, at) => job.onListedDrive?.[at]) ?? [];
+    return said.some(other => other === backup || onOneDevice(other, backup));
+  }
   const saidOff =
     hasNotice(job.hostNotices, 'saidSeparateDrives') ||
     hasNotice(job.hostNotices, 'saidOffOriginalDrive');
@@ -70,8 +73,8 @@ export function backedUpAsOf({ readings, summary, updatedAt }: BackupJob): numbe
 const restsOnUnknownDrive = (job: BackupJob) =>
   job.original.kind === 'manifest' &&
   job.summary?.missing.files === 0 &&
-  countedBackups(job) > 0 &&
-  !hasNotice(job.hostNotices, 'saidOffListedDrive');
+  job.backups.length > 0 &&
+  !job.onListedDrive;
 
 export function backupNotices(job: BackupJob): Notice[] {
   const names = job.backups.map(ref => ref.displayName);
