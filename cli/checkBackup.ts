@@ -19,15 +19,13 @@ interface Options extends FilterOptions, ReportOptions {
   sameDrive?: boolean;
 }
 
-/** What a check needs of the heap: to begin with, for each file, and for each copy of one. */
-const HEAP_BYTES = { fixed: 150e6, file: 1200, copy: 600 };
+/** For new objects, and for what does not grow with the original. */
+const RESERVED_HEAP_BYTES = 120e6;
 
-async function originalsThatFit(backups: number): Promise<number> {
+async function freeHeap(): Promise<number> {
   // Loaded here, since it would add to the start of every command.
   const { getHeapStatistics } = await import('node:v8');
-  const room = getHeapStatistics().heap_size_limit - HEAP_BYTES.fixed;
-  const thousands = room / (HEAP_BYTES.file + HEAP_BYTES.copy * backups) / 1000;
-  return Math.max(1, Math.floor(thousands)) * 1000;
+  return getHeapStatistics().heap_size_limit - RESERVED_HEAP_BYTES;
 }
 
 export const checkBackupCommand: Subcommand<Options> = {
@@ -56,8 +54,10 @@ export const checkBackupCommand: Subcommand<Options> = {
         ...filtersFrom(options)
       },
       threads,
-      { ...options, destination, maxOriginals: await originalsThatFit(backups.length) }
+      { ...options, destination, memoryBytes: await freeHeap() }
     );
+    if (job.failure?.kind === 'tooManyOriginals')
+      warn('NODE_OPTIONS=--max-old-space-size=<MB> gives a check more memory.');
     await printReport(job, options);
     if (destination) refuseUnlessWhole(job, destination);
     const wouldPass = statusOf({ ...job, acceptSameDrive: true }) !== statusOf(job);

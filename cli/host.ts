@@ -27,7 +27,7 @@ interface RunOptions {
   /** The job wants the SHA-256 of every file in its folder. */
   hashesAll?: boolean;
   label?: string;
-  maxOriginals?: number;
+  memoryBytes?: number;
   destination?: Destination;
 }
 
@@ -35,7 +35,7 @@ interface RunOptions {
 export async function runInTerminal<Type extends Job['type']>(
   request: JobRequest & { type: Type },
   threads: Threads,
-  { cached = false, hashesAll = false, label, maxOriginals, destination }: RunOptions
+  { cached = false, hashesAll = false, label, memoryBytes, destination }: RunOptions
 ): Promise<JobOf<Type>> {
   setNextTask(setImmediate);
   const job: Job = { ...newJob(randomUUID(), request), label: label?.trim() || null };
@@ -50,7 +50,7 @@ export async function runInTerminal<Type extends Job['type']>(
   const output = destination?.port(nodeStorage(threads, false), pages);
   const control = new JobControl();
   const { progress, ...ending } = await interruptible({ cancel: () => control.cancel() }, () =>
-    runJob(job, { storage, hasher, pages, maxOriginals }, control, {
+    runJob(job, { storage, hasher, pages, memoryBytes }, control, {
       observe: showProgress,
       output
     })

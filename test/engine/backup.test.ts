@@ -238,14 +238,15 @@ test('two backups on one drive share its lanes', async () => {
   expect(most).toBe(1);
 });
 
-test('an original with more files than memory holds is refused before any is read', async () => {
-  const engine = memoryEngine();
-  engine.host.maxOriginals = 600;
-  const checkOf = files =>
-    engine.run(backupJob(engine.storage.folder('sd/big', manyFiles(files)), []));
-  expect((await checkOf(600)).state).toBe('completed');
-  engine.storage.calls = [];
-  const { failure } = await checkOf(601);
-  expect(words.en.failure(failure)).toMatch(/“big” has more than the 600 files/);
-  expect(engine.storage.urisOf('read')).toEqual([]);
+test('an original that would not fit in memory is refused before any of it is read', async () => {
+  async function checkOf(files) {
+    const { host, storage, run } = memoryEngine();
+    host.memoryBytes = 1e6;
+    const job = await run(backupJob(storage.folder('sd/big', files), []));
+    return [job.failure && words.en.failure(job.failure), storage.urisOf('read').length];
+  }
+  const refusal = [expect.stringMatching(/“big” has more than the \d+ files/), 0];
+  expect(await checkOf(manyFiles(600))).toEqual([null, 600]);
+  expect(await checkOf(manyFiles(1000))).toEqual(refusal);
+  expect(await checkOf(under(`${'long'.repeat(50)}/`, manyFiles(600)))).toEqual(refusal);
 });

@@ -147,6 +147,6 @@ export interface Host {
   storage: Storage;
   hasher: Hasher;
   pages: PageStore;
-  /** How many entries a backup check's original may have. It holds them all in memory. */
-  maxOriginals?: number;
+  /** How much a backup check may hold, since it grows with its original. */
+  memoryBytes?: number;
 }

@@ -82,7 +82,7 @@ export const backupFindings: Findings<BackupNotice, BackupFailure> = {
     pickOutdated: ({ name }) =>
       `A browser sees “${name}” only as it was when you picked it. Resume, and pick it again for a new check.`,
     tooManyOriginals: ({ name, limit }) =>
-      `“${name}” has more than the ${number(limit)} files that a backup check has memory for here. Check its folders one at a time.`,
+      `“${name}” has more than the ${number(limit)} files that a backup check has memory for here. Check it in smaller parts.`,
     tooManyBackups: () => `A check takes up to ${MAX_BACKUPS} backups.`
   }
 };

@@ -85,7 +85,7 @@ export const backupFindings: Findings<BackupNotice, BackupFailure> = {
     pickOutdated: ({ name }) =>
       `Un navigateur ne voit ${cite(name)} que tel qu’il était quand vous l’avez choisi. Reprenez, et choisissez-le à nouveau pour un nouveau contrôle.`,
     tooManyOriginals: ({ name, limit }) =>
-      `${cite(name)} a trop de fichiers pour la mémoire d’un contrôle, dont la limite est ici de ${number(limit)}. Contrôlez ses dossiers un par un.`,
+      `${cite(name)} a trop de fichiers pour la mémoire d’un contrôle, dont la limite est ici de ${number(limit)}. Contrôlez-le en plusieurs parties.`,
     tooManyBackups: () => `Un contrôle porte sur ${MAX_BACKUPS} sauvegardes au plus.`
   }
 };

@@ -30,8 +30,8 @@ import { takeOver } from './takeOver';
 /** How long an output may take over one call, such as a sync, and how long once the user has cancelled. */
 const OUTPUT_LIMIT_MS = 60_000;
 const CANCEL_LIMIT_MS = 5000;
-/** So many take 760 MB on Hermes. With more, Android may end the app, and again at each Resume. */
-const MAX_ORIGINALS = 300_000;
+/** Garbage adds half as much again. With more, Android may end the app, and again at each Resume. */
+const MEMORY_BYTES = 540e6;
 
 interface Running {
   id: string;
@@ -130,7 +130,7 @@ export class JobQueue {
     const hasher = this.store.getState().settings.accelerated
       ? await chooseHasher(accelerated, storage)
       : portableHasher(storage);
-    return { storage, hasher, pages: this.pages, maxOriginals: MAX_ORIGINALS };
+    return { storage, hasher, pages: this.pages, memoryBytes: MEMORY_BYTES };
   }
 
   private async drain(): Promise<void> {

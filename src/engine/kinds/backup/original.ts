@@ -15,19 +15,27 @@ export interface Original {
   hasChanged(): Promise<boolean>;
 }
 
+/** What a check holds for one file and its copies, as measured on V8 and rounded up. */
+const memoryFor = ({ path }: Entry, backups: number) =>
+  1000 + 6 * path.length + backups * (500 + 4 * path.length);
+
 export async function collectOriginals(
   batches: AsyncIterable<Entry[]>,
   files: Originals,
-  { original }: BackupJob,
-  { maxOriginals: limit = Infinity }: Host,
+  { original, backups }: BackupJob,
+  { memoryBytes = Infinity }: Host,
   control: JobControl
 ) {
   const listed: Entry[][] = [];
-  let count = 0;
+  let [limit, bytes] = [0, 0];
   for await (const entries of batches) {
-    if ((count += entries.length) > limit)
-      throw new JobError({ kind: 'tooManyOriginals', name: original.ref.displayName, limit });
-    for (const entry of entries) files.add(entry);
+    for (const entry of entries) {
+      bytes += memoryFor(entry, backups.length);
+      if (bytes > memoryBytes)
+        throw new JobError({ kind: 'tooManyOriginals', name: original.ref.displayName, limit });
+      limit++;
+      files.add(entry);
+    }
     listed.push(entries);
     await control.proceed();
   }
