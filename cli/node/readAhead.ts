@@ -2,8 +2,9 @@ import { read } from 'node:fs';
 import { CHUNK_BYTES } from '@/engine';
 import type { Kernel } from './kernel';
 
-/** One chunk is hashed while the others are read. */
-const SLOTS = 4;
+const MAX_READS = 4;
+/** Reads often end together, and the next ones should start before those are hashed. */
+const SLOTS = 2 * MAX_READS;
 
 interface Chunk {
   position: number;
@@ -18,6 +19,7 @@ let hasHugePages = true;
 export class ReadAhead {
   private readonly chunks: Chunk[] = [];
   private requested = 0;
+  private reads = 0;
 
   private constructor(
     private readonly descriptor: number,
@@ -34,7 +36,8 @@ export class ReadAhead {
 
   /** Gives a promise while the chunk at a position is on its way. Overwrites the one taken last. */
   fetch(position: number): Promise<void> | undefined {
-    while (this.chunks.length < SLOTS && this.requested < this.size) this.requestChunk();
+    while (this.reads < MAX_READS && this.chunks.length < SLOTS && this.requested < this.size)
+      this.requestChunk();
     const [next] = this.chunks;
     return next?.position === position && !next.outcome ? next.arrival : undefined;
   }
@@ -61,11 +64,13 @@ export class ReadAhead {
       arrival: new Promise(resolve =>
         read(descriptor, slot, 0, CHUNK_BYTES, position, (error, length) => {
           chunk.outcome = error ?? slot.subarray(0, length);
+          this.reads--;
           resolve();
         })
       )
     };
     this.chunks.push(chunk);
+    this.reads++;
     this.requested += CHUNK_BYTES;
   }
 }
