@@ -9,7 +9,7 @@ const fetchedByProcess = () => process.resourceUsage().fsRead * 512;
 
 /**
  * Reads an open file past the system's cache, and measures whether that worked. The calls succeed
- * on FUSE and tmpfs too, where they change nothing, so only the thread's count of bytes is believed.
+ * on FUSE and tmpfs too, where they change nothing, so only the system's count of bytes is believed.
  */
 export class DriveMeter {
   /** What the drive has been asked for, of this file. */

@@ -6,8 +6,8 @@ import type { Kernel } from './kernel';
 import { chunk, OpenFile } from './openFile';
 import { ReadAhead } from './readAhead';
 
-/** Those that read all of a file directly or none of it. Btrfs and ZFS decide for each block. */
-const DIRECT_BY_FILE = { ext4: 0xef53, xfs: 0x58465342, fat: 0x4d44, exfat: 0x2011bab0 };
+/** Those known to read all of a file directly or none of it. Btrfs and ZFS decide for each block. */
+const DIRECT_BY_FILE = { ext4: 0xef53, xfs: 0x58465342 };
 
 let directChunk: Uint8Array | undefined;
 

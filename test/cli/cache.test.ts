@@ -11,6 +11,7 @@ import {
 import { join } from 'node:path';
 import { CHUNK_BYTES, HEAD_BYTES } from '@/engine';
 import { nodeHasher } from '../../cli/node/hasher';
+import { loadKernel } from '../../cli/node/kernel';
 import { nodeStorage } from '../../cli/node/storage';
 import { manifestOf, manyFiles, noise, sha256 } from '../support/bytes';
 import {
@@ -153,6 +154,16 @@ describeOn('ext4', 'a large file, whose chunks are read ahead', () => {
     );
     const { root } = loopDrive('ext4', files);
     for (const name in files) expect(await confirmed(root, [name])).toEqual([name]);
+  });
+
+  const withHugePages = loadKernel()?.hugeBuffer(2 * CHUNK_BYTES) ? test : test.skip;
+  withHugePages('leaves nothing in the cache', async () => {
+    const { root } = loopDrive('ext4', { clip: CLIP });
+    const cachedPages = () => Number(execFileSync('fincore', ['-no', 'PAGES', join(root, 'clip')]));
+    expect(cachedPages()).toBeGreaterThan(0);
+    const digests = await digestsOf(hasher, filesIn(root, ['clip']));
+    expect(digests).toMatchObject([{ hash: sha256(CLIP), fromDrive: true }]);
+    expect(cachedPages()).toBe(0);
   });
 
   // With a full journal, ext4 takes `O_DIRECT` or not, and reads through its cache either way.

@@ -1,12 +1,4 @@
-import type {
-  BackupJob,
-  BackupVerdict,
-  Basis,
-  HostNotice,
-  Job,
-  Notice,
-  Whereabouts
-} from '@/types';
+import type { BackupJob, BackupVerdict, Basis, Job, Notice, Whereabouts } from '@/types';
 import { hasNotice, hasProblems } from '../../job/notices';
 import { isRecent } from '../../job/readings';
 import { onOneDevice } from '../../search/places';
