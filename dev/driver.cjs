@@ -59,6 +59,9 @@ exports.drive = (page, t = ENGLISH) => {
       await page.waitForURL(url => url.href !== before);
     }
     await press(role('tab', name));
+    // Until the last screen has gone, a name that both have would find its control there.
+    await page.getByRole('tab', { name, exact: true, selected: true }).waitFor();
+    await page.locator('h1:visible').nth(1).waitFor({ state: 'hidden' });
   }
 
   async function pick(name, path) {
