@@ -27,6 +27,7 @@ export function Text({ variant = 'body', tone = 'text', centred, style, ...rest 
       {...rest}
       maxFontSizeMultiplier={most}
       style={[
+        styles.breakable,
         styles[variant],
         enlarged(variant, most),
         centred && styles.centred,
@@ -41,5 +42,7 @@ const styles = StyleSheet.create({
   ...typeScale,
   // Ligatures would draw `->` or `!=` in a file name as another sign. Android has no such switch.
   mono: { ...typeScale.mono, fontVariant: Platform.OS === 'web' ? ['no-contextual'] : undefined },
+  // In a row, a browser would keep text as wide as its longest word, which can be a whole file name.
+  breakable: { minWidth: 0 },
   centred: { textAlign: 'center' }
 });

@@ -283,7 +283,8 @@ for (const [device, options] of Object.entries(DEVICES)) {
     });
 
     test('a card is no backup of its own manifest', async ({ app, disk, t }) => {
-      await pickAll(app, t, disk.file('Card.sha256', manifestOf(CARD)), disk.folder('Card', CARD));
+      const name = '2024-06-15_Wedding_Card_A_Canon_R5_originals';
+      await pickAll(app, t, disk.file(`${name}.sha256`, manifestOf(CARD)), disk.folder(name, CARD));
       await app.tap(t.backupCheck.start);
       const { anyway } = t.prompt({ kind: 'offListedDrive', name: '', backup: '' });
       await expect(app.button(anyway)).toBeVisible();
