@@ -15,6 +15,9 @@ interface Chunk {
 const spareBuffers: Uint8Array[] = [];
 let hasHugePages = true;
 
+/** False once the system has refused huge pages, and none are spare. */
+export const mayReadAhead = () => hasHugePages || spareBuffers.length > 0;
+
 /** Reads a file's next chunks on Node's thread pool, since the system reads nothing ahead for `O_DIRECT`. */
 export class ReadAhead {
   private readonly chunks: Chunk[] = [];
@@ -29,7 +32,7 @@ export class ReadAhead {
 
   /** Null without huge pages: a drive can be four times slower at filling scattered memory. */
   static open(descriptor: number, size: number, kernel: Kernel): ReadAhead | null {
-    const buffer = spareBuffers.pop() ?? (hasHugePages && kernel.hugeBuffer(SLOTS * CHUNK_BYTES));
+    const buffer = spareBuffers.pop() ?? kernel.hugeBuffer(SLOTS * CHUNK_BYTES);
     if (!buffer) hasHugePages = false;
     return buffer ? new ReadAhead(descriptor, size, buffer) : null;
   }

@@ -4,7 +4,7 @@ import { DriveMeter } from './driveMeter';
 import { codeOf } from './faults';
 import type { Kernel } from './kernel';
 import { chunk, OpenFile } from './openFile';
-import { ReadAhead } from './readAhead';
+import { mayReadAhead, ReadAhead } from './readAhead';
 
 /** Those known to read all of a file directly or none of it. Btrfs and ZFS decide for each block. */
 const DIRECT_BY_FILE = { ext4: 0xef53, xfs: 0x58465342 };
@@ -99,7 +99,7 @@ export class UncachedFile extends OpenFile {
   /** The drive then fills our memory with no copy between, and pushes nothing out of the cache. */
   private startReadAhead(): boolean {
     const { descriptor, size, kernel, meter } = this;
-    if (this.direct || size <= CHUNK_BYTES) return false;
+    if (this.direct || size <= CHUNK_BYTES || !mayReadAhead()) return false;
     if (!Object.values(DIRECT_BY_FILE).includes(statfsSync(this.path).type)) return false;
     if (kernel.setDirect(descriptor, true) && meter.isBypassingCache(this.directChunk))
       this.ahead = ReadAhead.open(descriptor, size, kernel);
