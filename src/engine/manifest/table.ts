@@ -46,7 +46,7 @@ const ROWS_PER_PART = 4000;
 const CARRIAGE_RETURN = 13;
 
 /** Hermes keeps decoded text at two bytes a character. `replace` rebuilds ASCII at one. */
-export const compact = (text: string) => ` ${text}`.replace(' ', '');
+const compact = (text: string) => ` ${text}`.replace(' ', '');
 
 /** Lets go of each cursor once it has ended. */
 function chain(cursors: Cursor<Row>[]): Cursor<Row> {

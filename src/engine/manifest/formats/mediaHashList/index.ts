@@ -6,15 +6,7 @@ import type { ChecksumList } from '../../list';
 import { LineTooLong, type TextBlock } from '../../textBlocks';
 import { sizeOf, type Format, type ListReader } from '../reader';
 import { RecordLayout } from './layout';
-import {
-  addRecord,
-  ALGORITHMS,
-  holdsPath,
-  newRecord,
-  readField,
-  unescapeXml,
-  type FileRecord
-} from './record';
+import { ALGORITHMS, holdsPath, readField, unescapeXml, type FileRecord } from './record';
 
 // Each becomes a regular expression. A pattern past these leaves nothing out, which hides nothing.
 const MAX_PATTERNS = 1000;
@@ -33,7 +25,7 @@ class MediaHashListReader implements ListReader {
   private file: FileRecord | null = null;
   /** The text since the last opening tag; null once a tag has closed. */
   private text: string | null = null;
-  /** Attributes are slow to read, and most records have no failed action. */
+  /** Attributes are slow to read, and most blocks have no failed action. */
   private mayHaveFailure = false;
   /** What the parser is reading. */
   private part = '';
@@ -62,14 +54,18 @@ class MediaHashListReader implements ListReader {
     if (block === null) return this.stop('encoding');
     if (this.sinceLastTag > 2 * MAX_LINE_BYTES) throw new LineTooLong();
     this.sinceLastTag += block.length;
+    this.mayHaveFailure = ['ail', 'AIL', '&'].some(sign => block.includes(sign));
     let mayLearn = true;
     for (let start = 0; start < block.length;) {
       RECORD_END.lastIndex = start;
       const part = block.slice(start, RECORD_END.test(block) ? RECORD_END.lastIndex : undefined);
       const isWhole = start > 0;
       start += part.length;
-      // In many parts, an open comment would be read again from its start for each.
-      if (!this.parse(part)) return void (this.stopped || this.parse(block.slice(start)));
+      if (!this.parse(part)) {
+        // In many parts, an open comment would be read again from its start for each.
+        if (!this.stopped) this.parse(block.slice(start));
+        return;
+      }
       if (mayLearn && isWhole) {
         this.layout = RecordLayout.of(part) ?? this.layout;
         mayLearn = false;
@@ -87,7 +83,6 @@ class MediaHashListReader implements ListReader {
     this.part = part;
     this.counted = 0;
     this.endedRecord = false;
-    this.mayHaveFailure = isFailure(part);
     this.parser.write(part);
     this.countLinesTo(part.length);
     return this.endedRecord && !this.stopped;
@@ -117,7 +112,7 @@ class MediaHashListReader implements ListReader {
       if (name === 'path') file.size = sizeOf(attributes().size) ?? file.size;
       else if (this.mayHaveFailure && isFailure(attributes().action)) file.failed = true;
     } else if (name === 'hash') {
-      this.file = newRecord(depth);
+      this.file = { depth, path: '', size: null, checksums: [], failed: false, problem: null };
     } else if (name === 'hashlistreference') {
       this.list.nested = true;
     } else if (name === 'hashes' && depth === 2) {
@@ -148,7 +143,8 @@ class MediaHashListReader implements ListReader {
     } else if (depth === file.depth) {
       this.file = null;
       this.endedRecord ||= file.path !== '' && !file.problem;
-      addRecord(list, file);
+      if (file.problem) list.addBadLine(file.problem, file.path);
+      else list.add(file.path, file.failed ? ['failedInList'] : file.checksums, file.size);
     }
   }
 

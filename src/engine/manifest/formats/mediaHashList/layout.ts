@@ -13,7 +13,7 @@ const linesIn = (text: string) => text.split('\n').length - 1;
 
 /**
  * The markup of one record that the XML parser has accepted. A tool repeats it for every file, and
- * parsing it each time takes a phone three times as long as picking out the values does.
+ * parsing it each time takes Hermes three times as long as picking out the values does.
  */
 export class RecordLayout {
   private readonly pattern: RegExp;

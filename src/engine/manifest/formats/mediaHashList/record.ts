@@ -1,6 +1,5 @@
 import type { LineProblem } from '@/types';
 import { algorithmNamed, checksumOf, XXH64_REVERSED, type Checksum } from '../../checksum';
-import type { ChecksumList } from '../../list';
 import { sizeOf } from '../reader';
 
 /** By element. */
@@ -39,15 +38,6 @@ export interface FileRecord {
   problem: LineProblem | null;
 }
 
-export const newRecord = (depth: number): FileRecord => ({
-  depth,
-  path: '',
-  size: null,
-  checksums: [],
-  failed: false,
-  problem: null
-});
-
 export function readField(file: FileRecord, name: string, text: string): void {
   if (holdsPath(name)) {
     if (file.path !== '') file.problem = 'malformed';
@@ -59,9 +49,4 @@ export function readField(file: FileRecord, name: string, text: string): void {
     if (checksum === null) file.problem ??= 'badChecksum';
     else file.checksums.push(checksum);
   }
-}
-
-export function addRecord(list: ChecksumList, file: FileRecord): void {
-  if (file.problem) list.addBadLine(file.problem, file.path);
-  else list.add(file.path, file.failed ? ['failedInList'] : file.checksums, file.size);
 }
