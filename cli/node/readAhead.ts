@@ -2,9 +2,8 @@ import { read } from 'node:fs';
 import { CHUNK_BYTES } from '@/engine';
 import type { Kernel } from './kernel';
 
-const MAX_READS = 4;
-/** Reads often end together, and the next ones should start before those are hashed. */
-const SLOTS = 2 * MAX_READS;
+/** One fills while the other is hashed. More are slower, since they outgrow the processor's cache. */
+const SLOTS = 2;
 
 interface Chunk {
   position: number;
@@ -22,7 +21,6 @@ export const mayReadAhead = () => hasHugePages || spareBuffers.length > 0;
 export class ReadAhead {
   private readonly chunks: Chunk[] = [];
   private requested = 0;
-  private reads = 0;
 
   private constructor(
     private readonly descriptor: number,
@@ -39,8 +37,7 @@ export class ReadAhead {
 
   /** Gives a promise while the chunk at a position is on its way. Overwrites the one taken last. */
   fetch(position: number): Promise<void> | undefined {
-    while (this.reads < MAX_READS && this.chunks.length < SLOTS && this.requested < this.size)
-      this.requestChunk();
+    while (this.chunks.length < SLOTS && this.requested < this.size) this.requestChunk();
     const [next] = this.chunks;
     return next?.position === position && !next.outcome ? next.arrival : undefined;
   }
@@ -67,13 +64,11 @@ export class ReadAhead {
       arrival: new Promise(resolve =>
         read(descriptor, slot, 0, CHUNK_BYTES, position, (error, length) => {
           chunk.outcome = error ?? slot.subarray(0, length);
-          this.reads--;
           resolve();
         })
       )
     };
     this.chunks.push(chunk);
-    this.reads++;
     this.requested += CHUNK_BYTES;
   }
 }
