@@ -31,7 +31,7 @@ interface RunOptions {
   destination?: Destination;
 }
 
-/** Runs a job to its end, with a progress line. */
+/** Runs the command's one job to its end, with a progress line. */
 export async function runInTerminal<Type extends Job['type']>(
   request: JobRequest & { type: Type },
   threads: Threads,
@@ -55,6 +55,8 @@ export async function runInTerminal<Type extends Job['type']>(
       output
     })
   );
+  // They take as long to end as a short report takes to print.
+  void threads.stop();
   clearProgress();
   return { ...job, ...progress, ...ending, updatedAt: Date.now() } as JobOf<Type>;
 }

@@ -52,6 +52,7 @@ export class Threads {
   /** Each worker has its next calls at hand, since this thread may be too busy to answer at once. */
   readonly maxCalls = this.cores * 3;
   private readonly all: Thread[];
+  private stopped: Promise<unknown> | null = null;
 
   constructor(private readonly script: string) {
     this.all = Array.from({ length: this.cores }, () => new Thread(script));
@@ -71,7 +72,7 @@ export class Threads {
   }
 
   async stop(): Promise<void> {
-    await Promise.all(this.all.map(thread => thread.stop()));
+    await (this.stopped ??= Promise.all(this.all.map(thread => thread.stop())));
   }
 
   call<Name extends keyof Tasks>(name: Name, ...values: Parameters<Tasks[Name]>) {
