@@ -1,4 +1,9 @@
+import { execFileSync } from 'node:child_process';
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { build } from 'esbuild';
+
+const outdir = join(import.meta.dirname, '../dist/cli');
 
 /** Lets a worker have the engine's constants without its parsers. */
 const pureEngine = {
@@ -13,12 +18,9 @@ const pureEngine = {
 };
 
 // All is bundled but koffi, which is native. Without it these files still run, on bare Node.
-await build({
+const options = {
   absWorkingDir: import.meta.dirname,
-  entryPoints: { samesum: 'samesum.ts', program: 'program.ts', worker: 'node/worker.ts' },
-  external: ['./program'],
   supported: { 'dynamic-import': false },
-  outdir: '../dist/cli',
   bundle: true,
   // Names are kept, for profiles and stack traces.
   minifyWhitespace: true,
@@ -29,4 +31,19 @@ await build({
   plugins: [pureEngine],
   target: 'node20',
   logLevel: 'warning'
+};
+
+// V8 would run an older build's bytecode if the two programs had the same length.
+rmSync(outdir, { recursive: true, force: true });
+await build({
+  ...options,
+  entryPoints: { samesum: 'samesum.ts', program: 'program.ts', worker: 'node/worker.ts' },
+  outdir
 });
+
+const { outputFiles } = await build({
+  ...options,
+  entryPoints: ['storeBytecode.ts'],
+  write: false
+});
+execFileSync(process.execPath, ['-', join(outdir, 'program.js')], { input: outputFiles[0].text });
