@@ -214,6 +214,17 @@ test('Recheck asks about the drives again for a new pick', async () => {
   );
 });
 
+test('so does Resume, or a folder of that name on the card would pass for the backup', async () => {
+  Object.assign(storage, { knowsPlaces: false, same: async () => null });
+  const [lib, onCard] = ['ssd/lib', 'sd/lib'].map(uri => storage.folder(uri, CARD));
+  storage.before = operation => operation === 'read' && storage.unplugged.add('ssd');
+  const { id, state } = await check([lib]);
+  expect(state).toBe('failed');
+  phone.documents.picks.push(onCard);
+  await phone.act(app.resumeJob(id), 'yes', 'anyway');
+  expect(headline(await phone.ended(id))).toBe('Copied, on the same drive');
+});
+
 test('pages stay under 512 KB with four backups in deep folders', async () => {
   const files = manyFiles(500);
   card = storage.folder('sd/small', files);
@@ -230,18 +241,18 @@ test('pages stay under 512 KB with four backups in deep folders', async () => {
 });
 
 describe('a manifest does not say which drive it describes, so the user is asked', () => {
-  function start(answer) {
+  function start(answers, backups = [card]) {
     const manifest = storage.file('phone/card.sha256', manifestOf(CARD));
     const original = { kind: 'manifest', folder: null, manifest };
-    phone.store.dispatch(app.backupDraftChanged({ original, backups: [card] }));
-    return phone.act(app.startBackupCheck(), answer);
+    phone.store.dispatch(app.backupDraftChanged({ original, backups }));
+    return phone.act(app.startBackupCheck(), ...answers);
   }
 
   test.each([
     ['yes', 'Backed up'],
     ['anyway', 'Copied, on the same drive']
   ])('%s gives “%s”, also after a Recheck', async (answer, verdict) => {
-    const job = await phone.ended(start(answer));
+    const job = await phone.ended(start([answer]));
     const again = await phone.ended(phone.act(app.recheckBackup(job, 0)));
     expect([job, again].map(headline)).toEqual([verdict, verdict]);
     expect(again.hostNotices).toEqual([{ kind: 'saidListedDrive' }]);
@@ -251,11 +262,21 @@ describe('a manifest does not say which drive it describes, so the user is asked
   });
 
   test('no job starts without an answer', async () => {
-    expect(await start('no')).toBeNull();
+    expect(await start(['no'])).toBeNull();
+  });
+
+  test.each([
+    ['yes', 'saidOffOriginalDrive'],
+    ['anyway', 'saidSameDrive']
+  ])('after %s for each, backups that share a drive are recorded as %s', async (answer, kind) => {
+    storage.knowsPlaces = false;
+    const backups = [card, storage.folder('sd/again', CARD)];
+    const job = await phone.ended(start([answer, answer, 'anyway'], backups));
+    expect(job.hostNotices).toEqual([{ kind: 'saidListedDrive' }, { kind }]);
   });
 
   test('each backup keeps its own answer, also when another is dropped', async () => {
-    const alone = await phone.ended(start('anyway'));
+    const alone = await phone.ended(start(['anyway']));
     const both = await withPick(storage.folder('ssd/card', CARD), app.addBackup(alone));
     expect([headline(both), phone.prompts.length]).toEqual(['Backed up', 2]);
     expect(both.notices).toEqual([{ kind: 'onOriginalDrive', name: 'card' }]);

@@ -274,5 +274,20 @@ test('two providers that may show one folder need a second word where all times 
     'differentPlaces',
     'Not proven'
   ]);
-  expect(await headline(phone.act(app.confirmDifferentPlaces(first)))).toBe('Identical');
+  const confirmed = await phone.ended(phone.act(app.confirmDifferentPlaces(first)));
+  expect(words.en.headline(confirmed)).toBe('Identical');
+  expect(await headline(phone.act(app.runAgain(confirmed)))).toBe('Identical');
+});
+
+test('that word does not hold for a side that is picked again', async () => {
+  storage.same = async () => null;
+  const [left, right, again] = ['sd', 'usb', 'app'].map(at =>
+    storage.folder(`${at}/DCIM`, { a: '1' })
+  );
+  for (const node of storage.nodes.values()) node.modified = 1000;
+  const first = await phone.ended(phone.compare(left, right));
+  const confirmed = await phone.ended(phone.act(app.confirmDifferentPlaces(first)));
+  storage.unplugged.add('usb');
+  phone.documents.picks.push(again);
+  expect(await headline(phone.act(app.runAgain(confirmed)))).toBe('Not proven');
 });

@@ -3,6 +3,7 @@ import type { Job } from '@/types';
 import { jobChanged, jobSaved, jobsRemoved } from '../state/jobs';
 import { selectJob, selectJobs } from '../state/selectors';
 import { sessionChanged } from '../state/session';
+import { askAboutNewPicks } from './backupDrives';
 import { agrees, releaseUnusedPicks, userAction } from './prompts';
 import { restorePicks } from './restorePicks';
 import { submitJob } from './submit';
@@ -28,7 +29,10 @@ export const resumeJob = (id: string) =>
   userAction(async (dispatch, getState) => {
     const job = selectJob(getState(), id);
     const restored = job && isResumable(job) && (await dispatch(restorePicks(job, false)));
-    if (restored && selectJob(getState(), id)) await dispatch(submitJob(restored));
+    if (!restored) return;
+    const isBackup = job.type === 'backup' && restored.type === 'backup';
+    const answered = isBackup ? await dispatch(askAboutNewPicks(job, restored)) : restored;
+    if (answered && selectJob(getState(), id)) await dispatch(submitJob(answered));
   });
 
 /** Whether all of a job's picks resolve, so that Resume would need no picker. */

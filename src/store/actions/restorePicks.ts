@@ -8,7 +8,7 @@ import {
   withPicks,
   type JobPick
 } from '@/engine';
-import type { FileRef, HostNotice, Job } from '@/types';
+import type { FileRef, Job } from '@/types';
 import { pickOfKind } from './picks';
 import { agrees, ask } from './prompts';
 import type { Step } from './thunk';
@@ -68,6 +68,13 @@ const confirmFolder =
     return answer === 'yes' ? withHostNotices(job, [{ kind: 'saidSameFolder' }]) : fromScratch(job);
   };
 
+/** What the user said of the two sides was about the old picks. */
+const withPlacesUnknown = (job: Job): Job => ({
+  ...job,
+  ...(job.type === 'compare' && { confirmedApart: false }),
+  hostNotices: job.hostNotices.filter(({ kind }) => kind !== 'saidDifferentPlaces')
+});
+
 /** Gets every pick of a job back in reach. `afresh` refuses a listing taken for an older job. */
 export const restorePicks =
   <Kind extends Job>(job: Kind, afresh: boolean): Step<Kind> =>
@@ -86,11 +93,7 @@ export const restorePicks =
       if (!ref) return null;
       refs.push(ref);
       if (ref.uri === old.uri || kind === 'output') continue;
-      // That answer was about the old picks.
-      const hostNotices: HostNotice[] = restored.hostNotices.filter(
-        ({ kind }) => kind !== 'saidDifferentPlaces'
-      );
-      restored = { ...restored, hostNotices };
+      restored = withPlacesUnknown(restored);
       if (kind === 'folder') restored = await dispatch(confirmFolder(restored, old, ref));
       if (!restored) return null;
     }

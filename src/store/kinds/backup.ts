@@ -1,5 +1,6 @@
 import { basisFrom, borrowingFrom, MAX_BACKUPS, newJob } from '@/engine';
 import type { BackupJob, BackupRequest, Filters, HashJob } from '@/types';
+import { askAboutDrives, askAboutNewPicks } from '../actions/backupDrives';
 import { fileNameFor } from '../actions/fileNames';
 import { pickOfKind } from '../actions/picks';
 import { userAction } from '../actions/prompts';
@@ -8,7 +9,6 @@ import { filtersFor, filtersOf } from '../actions/start';
 import { submitJob } from '../actions/submit';
 import type { AppThunk, Step } from '../actions/thunk';
 import { backupDraftChanged, isLasting } from '../state/drafts';
-import { askAboutDrives } from './backupDrives';
 
 // Each action that starts a check resolves with the new job's id, or with null if none was started.
 
@@ -110,9 +110,8 @@ export const addBackup = (job: BackupJob) =>
 export const recheckBackup = (job: BackupJob, position: number) =>
   userAction(async dispatch => {
     const restored = await dispatch(restorePicks(dispatch(continuing(job, {}, position)), true));
-    // What the user said of the drives was about the old pick.
-    const samePick = restored?.backups[position].uri === job.backups[position].uri;
-    return restored && dispatch(samePick ? submitJob(restored) : submitCheck(restored));
+    const answered = restored && (await dispatch(askAboutNewPicks(job, restored)));
+    return answered && dispatch(submitJob(answered));
   });
 
 export const canSaveManifest = ({ state, original, summary }: BackupJob) =>

@@ -1,7 +1,7 @@
 import { describePick } from '@/engine';
 import type { BackupJob, HostNotice } from '@/types';
-import { ask } from '../actions/prompts';
-import type { Step } from '../actions/thunk';
+import { ask } from './prompts';
+import type { Step } from './thunk';
 
 // Each of these resolves with null if the user cancels.
 
@@ -37,7 +37,7 @@ const askAboutManifest =
   };
 
 const askAboutFolders =
-  ({ original, backups, basis }: BackupJob): Step<Answers> =>
+  ({ original, backups, basis, onListedDrive }: BackupJob): Step<Answers> =>
   async (dispatch, _, { storage }) => {
     const folders = [
       ...(original.kind === 'folder' ? [{ ref: original.ref, known: basis?.readings.left }] : []),
@@ -52,7 +52,8 @@ const askAboutFolders =
     const separate = await dispatch(ask({ kind: 'separateDrives', names }));
     if (separate !== 'anyway') return separate === 'yes' ? ['saidSeparateDrives'] : null;
     if (backups.length === 1) return ['saidSameDrive'];
-    if (original.kind === 'manifest') return ['saidOffOriginalDrive'];
+    if (original.kind === 'manifest')
+      return [onListedDrive?.includes(true) ? 'saidSameDrive' : 'saidOffOriginalDrive'];
     const off = await dispatch(ask({ kind: 'offOriginalDrive', name: original.ref.displayName }));
     return off === 'no' ? null : [off === 'yes' ? 'saidOffOriginalDrive' : 'saidSameDrive'];
   };
@@ -63,7 +64,20 @@ export const askAboutDrives =
   async dispatch => {
     const hostNotices = job.hostNotices.filter(({ kind }) => !DRIVE_ANSWERS.includes(kind));
     const asked = await dispatch(askAboutManifest({ ...job, hostNotices }));
-    const answers = asked && (await dispatch(askAboutFolders(job)));
+    const answers = asked && (await dispatch(askAboutFolders(asked)));
     if (!asked || !answers) return null;
     return { ...asked, hostNotices: [...asked.hostNotices, ...answers.map(kind => ({ kind }))] };
+  };
+
+const urisOf = ({ original, backups }: BackupJob) =>
+  [original.ref, ...backups].map(({ uri }) => uri);
+
+/** What the user said of the drives was about the old picks. A new one of the same name may be anywhere. */
+export const askAboutNewPicks =
+  (old: BackupJob, job: BackupJob): Step<BackupJob> =>
+  async dispatch => {
+    const oldUris = urisOf(old);
+    return urisOf(job).every((uri, at) => uri === oldUris[at])
+      ? job
+      : dispatch(askAboutDrives(job));
   };
