@@ -56,6 +56,8 @@ export type ManifestNotice =
   | { kind: 'nestedLists'; side: SideName }
   /** Every shared path differs. */
   | { kind: 'maybeOtherAlgorithm'; side: SideName }
+  /** The same, of only one path, which is more likely to have changed. */
+  | { kind: 'changedOrOtherAlgorithm' }
   /** No path is shared, and the list's form may be the reason. */
   | { kind: 'maybeExtraColumn' | 'maybeNotTheBag'; side: SideName }
   | { kind: 'prefixStripped'; side: SideName; prefix: string };

@@ -103,6 +103,9 @@ test('a cause that explains every missing file is named', async () => {
   card = storage.file('sd/card.sha256', manifestOf({ x: 'first', y: 'second' }));
   expect(await causes({ x: 'FIRST', y: 'SECOND' })).toEqual(['noChecksumMatches']);
   expect(await causes({ x: 'first' })).toEqual([]);
+  expect(await causes({ x: 'first', y: 'SECOND' })).toEqual([]);
+  card = storage.file('sd/card.sha256', manifestOf({ x: 'first' }));
+  expect(await causes({ x: 'FIRST' })).toEqual(['changedOrOtherAlgorithm']);
 });
 
 test('two backups and a manifest read the card once', async () => {

@@ -161,6 +161,14 @@ describe('a list that is not understood names the cause', () => {
     expect(hasProblems(job)).toBe(true);
   });
 
+  test('the only shared file differs, which another algorithm would explain too', async () => {
+    const alone = await compareList(manifestOf({ a: '1' }), { a: '2' });
+    expect([verdictOf(alone), hasProblems(alone)]).toEqual(['different', false]);
+    expect(alone.message).toMatch(/has changed, or the list uses another algorithm/);
+    const besideAMatch = await compareList(manifestOf({ a: '1', b: '1' }), { a: '2', b: '1' });
+    expect(besideAMatch.notices).toEqual([]);
+  });
+
   test('a hashdeep list with CR alone is not taken for a table', async () => {
     const { message } = await compareList(written('hashdeep').replaceAll('\n', '\r'));
     expect(message).toMatch(/CR alone/);

@@ -11,6 +11,7 @@ export const MANIFEST_NOTICE_BLOCKS: Record<ManifestNotice['kind'], boolean> = {
   maybeOtherAlgorithm: true,
   maybeExtraColumn: true,
   maybeNotTheBag: true,
+  changedOrOtherAlgorithm: false,
   duplicate: false,
   moreDuplicates: false,
   signatureUnchecked: false,

@@ -24,6 +24,7 @@ export const fileScreens = {
   list: 'List',
   listedAs: 'Listed as',
   otherName: 'The list does not have this file’s name, but has its checksum under another.',
-  differs: 'The file is damaged or incomplete, or the checksum is that of another file or version.',
+  differs:
+    'The file is damaged or incomplete, or the checksum is that of another file, version or algorithm.',
   notListed: 'The list has neither this file’s name nor its checksum. Try another list.'
 };

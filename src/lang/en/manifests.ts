@@ -100,6 +100,8 @@ export const manifests: Findings<ManifestNotice, ManifestFailure> = {
       `The ${side} manifest leaves some subfolders to lists of their own, which were not read. Compare each with the list in its “ascmhl” folder.`,
     maybeOtherAlgorithm: ({ side }) =>
       `Every shared path differs, so the ${side} list may use another algorithm with checksums of the same length, such as BLAKE3, SHA-3 or XXH128.`,
+    changedOrOtherAlgorithm: () =>
+      'Only one checksum was compared, and it differs. Either that file has changed, or the list uses another algorithm, such as BLAKE3.',
     maybeExtraColumn: ({ side }) =>
       `No path of the ${side} manifest was found. Its lines may have a column or mark that is not part of the name, such as a size or the “U” of shasum -U.`,
     maybeNotTheBag: ({ side }) =>

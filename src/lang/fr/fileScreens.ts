@@ -25,6 +25,6 @@ export const fileScreens: typeof english = {
   listedAs: 'Nom dans la liste',
   otherName: 'La liste n’a pas le nom de ce fichier, mais elle a son empreinte sous un autre nom.',
   differs:
-    'Le fichier est abîmé ou incomplet, ou l’empreinte est celle d’un autre fichier ou d’une autre version.',
+    'Le fichier est abîmé ou incomplet, ou l’empreinte est celle d’un autre fichier, d’une autre version ou d’un autre algorithme.',
   notListed: 'La liste n’a ni le nom de ce fichier ni son empreinte. Essayez une autre liste.'
 };

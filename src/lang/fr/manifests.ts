@@ -104,6 +104,8 @@ export const manifests: Findings<ManifestNotice, ManifestFailure> = {
       `Le manifeste de ${SIDE[side]} renvoie, pour certains sous-dossiers, à leurs propres listes, qui n’ont pas été lues. Comparez chacun à la liste de son dossier ${cite('ascmhl')}.`,
     maybeOtherAlgorithm: ({ side }) =>
       `Tous les chemins communs diffèrent. La liste de ${SIDE[side]} utilise peut-être un autre algorithme aux empreintes de même longueur, comme BLAKE3, SHA-3 ou XXH128.`,
+    changedOrOtherAlgorithm: () =>
+      'Une seule empreinte a été comparée, et elle diffère. Soit ce fichier a changé, soit la liste utilise un autre algorithme, comme BLAKE3.',
     maybeExtraColumn: ({ side }) =>
       `Aucun chemin du manifeste de ${SIDE[side]} n’a été trouvé. Ses lignes ont peut-être une colonne ou une marque étrangère au nom, comme une taille ou le ${cite('U')} de shasum -U.`,
     maybeNotTheBag: ({ side }) =>

@@ -15,7 +15,10 @@ export function likelyCause({ original, summary }: BackupJob, pages: Result[][])
     return [{ kind: 'onlySystemFilesMissing' }];
   const misread =
     original.kind === 'manifest' &&
-    missing > 1 &&
+    missing > 0 &&
     all(result => !isLookedFor(result) || differsEverywhere(result));
-  return misread ? [{ kind: 'noChecksumMatches', name: original.ref.displayName }] : [];
+  if (!misread) return [];
+  return missing > 1
+    ? [{ kind: 'noChecksumMatches', name: original.ref.displayName }]
+    : [{ kind: 'changedOrOtherAlgorithm' }];
 }

@@ -95,7 +95,8 @@ const ABOUT_BACKUPS: Notice['kind'][] = [
   'sharedDrive',
   'unreadInBackup',
   'onlySystemFilesMissing',
-  'noChecksumMatches'
+  'noChecksumMatches',
+  'changedOrOtherAlgorithm'
 ];
 
 /** A completed job's reading of its folder, for a check that need not read it again. */

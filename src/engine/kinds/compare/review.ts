@@ -23,8 +23,10 @@ function listNotices({ writtenBy }: CompareJob, { tally, sides }: Pass): Notice[
   const { match, differ } = tally.counts;
   if (match + differ === 0) return SIDES.flatMap(side => unmatchedListNotices(sides[side].source));
   const side = SIDES.find(name => sides[name].file);
-  const mayBeOther = side && !writtenBy && match === 0 && tally.differInContent > 1;
-  return mayBeOther ? [{ kind: 'maybeOtherAlgorithm', side }] : [];
+  if (!side || writtenBy || match > 0 || tally.differInContent === 0) return [];
+  return tally.differInContent > 1
+    ? [{ kind: 'maybeOtherAlgorithm', side }]
+    : [{ kind: 'changedOrOtherAlgorithm' }];
 }
 
 function systemFilesNotice({ discarded }: Tally): Notice {
