@@ -33,7 +33,7 @@ describe('the program', () => {
   });
 
   test('runs from its text when Node has other flags', () => {
-    expect(markedCopy().help('--max-old-space-size=300')).toMatch(/^USAGE: samesum/);
+    expect(markedCopy().help('--no-opt')).toMatch(/^USAGE: samesum/);
   });
 });
 
