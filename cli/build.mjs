@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 
@@ -33,8 +32,6 @@ const options = {
   logLevel: 'warning'
 };
 
-// V8 would run an older build's bytecode if the two programs had the same length.
-rmSync(outdir, { recursive: true, force: true });
 await build({
   ...options,
   entryPoints: { samesum: 'samesum.ts', program: 'program.ts', worker: 'node/worker.ts' },
@@ -43,7 +40,7 @@ await build({
 
 const { outputFiles } = await build({
   ...options,
-  entryPoints: ['storeBytecode.ts'],
+  entryPoints: ['precompile.ts'],
   write: false
 });
 execFileSync(process.execPath, ['-', join(outdir, 'program.js')], { input: outputFiles[0].text });

@@ -1,18 +1,37 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { Script } from 'node:vm';
+import { crc32 } from 'node:zlib';
 
-// Parsing the program would be a fifth of a short job, so the build stores its bytecode.
+// Parsing the program would be a fifth of a short job, so the build stores its bytecode beside it.
 
-/** V8 turns down bytecode of another version of its own, but cannot tell Node's releases apart. */
-export const bytecodeFileOf = (bundle: string) =>
-  `${bundle}.${process.version}-${process.platform}-${process.arch}.bin`;
+const SEAL_BYTES = 4;
 
-/** From the bundle's bytecode if this Node made it, and otherwise from its text. */
+/** V8 would run bytecode that is damaged, from another Node, or of another text of this length. */
+const sealOf = (text: Buffer, bytecode: Buffer) =>
+  crc32(bytecode, crc32(text, crc32(process.version + process.platform + process.arch)));
+
+function storedBytecode(bundle: string, text: Buffer): Buffer | undefined {
+  try {
+    const stored = readFileSync(`${bundle}.bin`);
+    const bytecode = stored.subarray(0, -SEAL_BYTES);
+    return stored.readUInt32LE(bytecode.length) === sealOf(text, bytecode) ? bytecode : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+export function storeBytecode(bundle: string, bytecode: Buffer): void {
+  const seal = Buffer.alloc(SEAL_BYTES);
+  seal.writeUInt32LE(sealOf(readFileSync(bundle), bytecode));
+  writeFileSync(`${bundle}.bin`, Buffer.concat([bytecode, seal]));
+}
+
+/** From the stored bytecode if that is sound, and otherwise from the bundle's text. */
 export function compile(bundle: string): Script {
-  const stored = bytecodeFileOf(bundle);
-  return new Script(`(module, require, __filename) => {${readFileSync(bundle, 'utf8')}\n}`, {
+  const text = readFileSync(bundle);
+  return new Script(`(module, require, __filename) => {${text.toString()}\n}`, {
     filename: bundle,
-    cachedData: existsSync(stored) ? readFileSync(stored) : undefined
+    cachedData: storedBytecode(bundle, text)
   });
 }
 

@@ -1,39 +1,38 @@
 import { spawnSync } from 'node:child_process';
-import { cpSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdirSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { bytecodeFileOf } from '../../cli/node/bytecode';
+import { compile } from '../../cli/node/bytecode';
 import { readPoolSize } from '../../cli/node/readPool';
 import { BUILT, realFile, realFolder } from '../support/disk';
 
 describe('the program', () => {
-  /** A copy of the command whose text says "USAGE" where its bytecode says "Usage". */
-  function markedCopy() {
+  /** The help of a copy of the command, after a change to one of its files. */
+  function helpAfter(change, name) {
     const folder = realFolder();
     cpSync(BUILT, folder, { recursive: true });
-    const program = join(folder, 'program.js');
-    writeFileSync(program, readFileSync(program, 'utf8').replaceAll('Usage:', 'USAGE:'));
-    const help = (...flags) =>
-      spawnSync(process.execPath, [...flags, join(folder, 'samesum.js'), '--help'], {
-        encoding: 'utf8'
-      }).stdout;
-    return { bytecode: bytecodeFileOf(program), help };
+    change(join(folder, name));
+    return spawnSync(process.execPath, [join(folder, 'samesum.js'), '--help'], { encoding: 'utf8' })
+      .stdout;
   }
 
-  test('runs from the bytecode that the build stored', () => {
-    expect(markedCopy().help()).toMatch(/^Usage: samesum/);
+  test('is compiled from the bytecode that the build stored', () => {
+    expect(compile(join(BUILT, 'program.js')).cachedDataRejected).toBe(false);
   });
 
   test.each([
-    ['has none for this Node', rmSync],
-    ['has it cut short', file => truncateSync(file, 5000)]
-  ])('runs from its text when the build %s', (_, spoil) => {
-    const { bytecode, help } = markedCopy();
-    spoil(bytecode);
-    expect(help()).toMatch(/^USAGE: samesum/);
+    ['missing', rmSync],
+    ['unreadable', file => (rmSync(file), mkdirSync(file))],
+    ['empty', file => truncateSync(file)],
+    ['cut short', file => truncateSync(file, 5000)],
+    ['damaged', file => writeFileSync(file, readFileSync(file).fill(0, 8192, 12288))]
+  ])('runs from its text when that bytecode is %s', (_, spoil) => {
+    expect(helpAfter(spoil, 'program.js.bin')).toMatch(/^Usage: samesum/);
   });
 
-  test('runs from its text when Node has other flags', () => {
-    expect(markedCopy().help('--no-opt')).toMatch(/^USAGE: samesum/);
+  test('runs from its text when that has changed and kept its length', () => {
+    const edit = file =>
+      writeFileSync(file, readFileSync(file, 'utf8').replaceAll('Usage:', 'USAGE:'));
+    expect(helpAfter(edit, 'program.js')).toMatch(/^USAGE: samesum/);
   });
 });
 
