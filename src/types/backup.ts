@@ -52,6 +52,8 @@ export interface BackupRequest extends Filters {
   acceptSameDrive: boolean;
   /** By backup, for a manifest: whether the user said that it is on the drive which that describes. */
   onListedDrive?: boolean[];
+  /** The manifest's modification time when the user said so. */
+  manifestModified?: number | null;
   /** Where to write the original's manifest too. */
   output: FileRef | null;
   lineEnding: LineEnding;

@@ -275,6 +275,36 @@ describe('a manifest does not say which drive it describes, so the user is asked
     expect(job.hostNotices).toEqual([{ kind: 'saidListedDrive' }, { kind }]);
   });
 
+  test.each([
+    ['yes', 'anyway'],
+    ['anyway', 'yes']
+  ])('two backups on one drive are both on the card if either is: %s, %s', async (...answers) => {
+    storage.knowsPlaces = false;
+    const backups = [card, storage.folder('sd/again', CARD)];
+    const job = await phone.ended(start([...answers, 'anyway'], backups));
+    expect(headline(job)).toBe('Copied, on the same drive');
+  });
+
+  test('a manifest that was written anew may describe another drive, so the user is asked again', async () => {
+    const first = await phone.ended(start(['yes']));
+    jest.setSystemTime(Date.now() + 60_000);
+    storage.file('phone/card.sha256', manifestOf({ [FIRST]: CARD[FIRST] }));
+    const again = await phone.ended(phone.act(app.recheckBackup(first, 0), 'anyway'));
+    expect(headline(again)).toBe('Copied, on the same drive');
+  });
+
+  test('also when that happens before a Resume', async () => {
+    storage.before = (operation, uri) =>
+      operation === 'read' && uri.startsWith('sd/') && storage.unplugged.add('sd');
+    const { id, state } = await phone.ended(start(['yes']));
+    expect(state).toBe('failed');
+    Object.assign(storage, { before: () => {}, unplugged: new Set() });
+    jest.setSystemTime(Date.now() + 60_000);
+    storage.file('phone/card.sha256', manifestOf({ [FIRST]: CARD[FIRST] }));
+    await phone.act(app.resumeJob(id), 'anyway');
+    expect(headline(await phone.ended(id))).toBe('Copied, on the same drive');
+  });
+
   test('each backup keeps its own answer, also when another is dropped', async () => {
     const alone = await phone.ended(start(['anyway']));
     const both = await withPick(storage.folder('ssd/card', CARD), app.addBackup(alone));

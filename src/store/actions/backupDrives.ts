@@ -1,4 +1,4 @@
-import { describePick } from '@/engine';
+import { describePick, type Storage } from '@/engine';
 import type { BackupJob, HostNotice } from '@/types';
 import { ask } from './prompts';
 import type { Step } from './thunk';
@@ -14,16 +14,28 @@ const DRIVE_ANSWERS: Answers = [
   'saidSameDrive'
 ];
 
+/** A manifest that was written anew since the user answered may describe another drive. */
+async function lookAtManifest({ original, manifestModified }: BackupJob, storage: Storage) {
+  const now =
+    original.kind === 'manifest' && (await storage.describe(original.ref.uri).catch(() => null));
+  if (!now) return { isNew: false, modified: manifestModified };
+  return {
+    isNew: now.modified === null || now.modified !== manifestModified,
+    modified: now.modified
+  };
+}
+
 /** The card itself would pass for a backup of its own manifest. Earlier answers hold for kept backups. */
 const askAboutManifest =
   (job: BackupJob): Step<BackupJob> =>
-  async dispatch => {
+  async (dispatch, _, { storage }) => {
     const { original, backups, basis } = job;
     if (original.kind !== 'manifest' || backups.length === 0) return job;
     const name = original.ref.displayName;
+    const { isNew, modified } = await lookAtManifest(job, storage);
     const onListedDrive = [];
     for (const [at, { displayName: backup }] of backups.entries()) {
-      const earlier = basis?.kept[at] ? job.onListedDrive?.[at] : undefined;
+      const earlier = !isNew && basis?.kept[at] ? job.onListedDrive?.[at] : undefined;
       const off =
         earlier === undefined && (await dispatch(ask({ kind: 'offListedDrive', name, backup })));
       if (off === 'no') return null;
@@ -32,6 +44,7 @@ const askAboutManifest =
     return {
       ...job,
       onListedDrive,
+      manifestModified: modified,
       hostNotices: [...job.hostNotices, { kind: 'saidListedDrive' }]
     };
   };
@@ -75,9 +88,9 @@ const urisOf = ({ original, backups }: BackupJob) =>
 /** What the user said of the drives was about the old picks. A new one of the same name may be anywhere. */
 export const askAboutNewPicks =
   (old: BackupJob, job: BackupJob): Step<BackupJob> =>
-  async dispatch => {
+  async (dispatch, _, { storage }) => {
     const oldUris = urisOf(old);
-    return urisOf(job).every((uri, at) => uri === oldUris[at])
-      ? job
-      : dispatch(askAboutDrives(job));
+    const hasNewPick = urisOf(job).some((uri, at) => uri !== oldUris[at]);
+    const { isNew } = await lookAtManifest(job, storage);
+    return hasNewPick || isNew ? dispatch(askAboutDrives(job)) : job;
   };

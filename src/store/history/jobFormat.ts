@@ -48,6 +48,7 @@ const REQUESTS = {
     original: side,
     backups: v.array(ref),
     onListedDrive: v.optional(v.array(v.boolean())),
+    manifestModified: v.nullish(v.number()),
     output: v.nullable(ref),
     basis: v.nullish(
       v.looseObject({ log, notices: v.array(kinded), kept: v.array(v.nullable(findings)) })

@@ -87,13 +87,14 @@ export const checkAgain = (job: BackupJob, withoutSystemFiles = false) =>
 const continuing =
   (job: BackupJob, changes: Partial<BackupJob>, reread?: number): AppThunk<BackupJob> =>
   dispatch => {
-    const { id, label, hostNotices, onListedDrive, summary, output } = job;
+    const { id, label, hostNotices, onListedDrive, manifestModified, summary, output } = job;
     const basis = basisFrom(job, {
       supersedes: id,
       outputs: (job.basis?.outputs ?? []).concat(output ?? []),
       kept: summary?.backups.map((findings, at) => (at === reread ? null : findings)) ?? []
     });
-    return dispatch(newCheck(job, { label, hostNotices, onListedDrive, basis, ...changes }));
+    const answers = { hostNotices, onListedDrive, manifestModified };
+    return dispatch(newCheck(job, { label, ...answers, basis, ...changes }));
   };
 
 export const canAddBackup = ({ state, backups }: BackupJob) =>

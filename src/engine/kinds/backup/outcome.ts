@@ -10,7 +10,8 @@ function isOnOriginalDrive(job: BackupJob, backup: Whereabouts): boolean {
   // A manifest says nothing of its files' drive, so the app asks, and the command trusts its arguments.
   if (job.original.kind === 'manifest') {
     const said = job.summary?.backups.filter((_, at) => job.onListedDrive?.[at]) ?? [];
-    return said.some(other => other === backup || onOneDevice(other, backup));
+    const saidShared = hasNotice(job.hostNotices, 'saidSameDrive');
+    return said.some(other => other === backup || (onOneDevice(other, backup) ?? saidShared));
   }
   const saidOff =
     hasNotice(job.hostNotices, 'saidSeparateDrives') ||
@@ -95,8 +96,7 @@ const ABOUT_BACKUPS: Notice['kind'][] = [
   'sharedDrive',
   'unreadInBackup',
   'onlySystemFilesMissing',
-  'noChecksumMatches',
-  'changedOrOtherAlgorithm'
+  'noChecksumMatches'
 ];
 
 /** A completed job's reading of its folder, for a check that need not read it again. */
