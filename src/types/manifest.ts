@@ -43,24 +43,27 @@ export type ChecksumProblem =
 /** A leading folder for each side, with its closing `/`, or '' for none. */
 export type Prefixes = Record<SideName, string>;
 
+/** Null in a job that has no two sides. */
+export type ManifestSide = SideName | null;
+
 /** What reading a manifest found. */
 export type ManifestNotice =
-  | { kind: 'badLine'; side: SideName; line: number; problem: LineProblem }
-  | { kind: 'moreBadLines'; side: SideName; count: number }
-  | { kind: 'duplicate' | 'conflict'; side: SideName; path: string; lines: [number, number] }
-  | { kind: 'moreDuplicates' | 'moreConflicts'; side: SideName; count: number }
-  | { kind: 'incompleteManifest' | 'signatureUnchecked'; side: SideName }
+  | { kind: 'badLine'; side: ManifestSide; line: number; problem: LineProblem }
+  | { kind: 'moreBadLines'; side: ManifestSide; count: number }
+  | { kind: 'duplicate' | 'conflict'; side: ManifestSide; path: string; lines: [number, number] }
+  | { kind: 'moreDuplicates' | 'moreConflicts'; side: ManifestSide; count: number }
+  | { kind: 'incompleteManifest' | 'signatureUnchecked'; side: ManifestSide }
   /** A file is listed only in an algorithm that is not checked. Names the first such line. */
-  | { kind: 'uncheckedAlgorithm'; side: SideName; line: number; algorithm: string }
+  | { kind: 'uncheckedAlgorithm'; side: ManifestSide; line: number; algorithm: string }
   /** A media hash list leaves subfolders to lists of their own. */
-  | { kind: 'nestedLists'; side: SideName }
+  | { kind: 'nestedLists'; side: ManifestSide }
   /** Every shared path differs. */
   | { kind: 'maybeOtherAlgorithm'; side: SideName }
   /** The same, of only one path, which is more likely to have changed. */
   | { kind: 'changedOrOtherAlgorithm' }
   /** No path is shared, and the list's form may be the reason. */
   | { kind: 'maybeExtraColumn' | 'maybeNotTheBag'; side: SideName }
-  | { kind: 'prefixStripped'; side: SideName; prefix: string };
+  | { kind: 'prefixStripped'; side: ManifestSide; prefix: string };
 
 /** Why a manifest was refused. */
 export type ManifestFailure =

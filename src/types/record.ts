@@ -16,6 +16,8 @@ export interface ManifestFacts {
   sha256: string | null;
   entries: number;
   algorithms: HashAlgorithm[];
+  /** The manifest says what they are. Jobs stored before version 1.3 lack this. */
+  namesAlgorithm?: boolean;
   modified: number | null;
 }
 

@@ -100,12 +100,33 @@ test('a cause that explains every missing file is named', async () => {
   expect(await causes(CARD)).toEqual(['onlySystemFilesMissing']);
   storage.file('sd/card/LOST.DIR/17', 'a recovered photo');
   expect(await causes(CARD)).toEqual([]);
-  card = storage.file('sd/card.sha256', manifestOf({ x: 'first', y: 'second' }));
-  expect(await causes({ x: 'FIRST', y: 'SECOND' })).toEqual(['noChecksumMatches']);
-  expect(await causes({ x: 'first' })).toEqual([]);
-  expect(await causes({ x: 'first', y: 'SECOND' })).toEqual([]);
-  card = storage.file('sd/card.sha256', manifestOf({ x: 'first' }));
-  expect(await causes({ x: 'FIRST' })).toEqual(['changedOrOtherAlgorithm']);
+});
+
+describe('a list of which nothing is found', () => {
+  const PLAIN = manifestOf({ x: 'first', y: 'second' });
+  const TAGGED = PLAIN.replace(/(\w+) {2}(.)/g, 'SHA256 ($2) = $1');
+
+  test.each([
+    ['card.sha256', PLAIN, { x: 'FIRST', y: 'SECOND' }, true],
+    ['card.sha256', PLAIN, { x: 'FIRST' }, true],
+    ['sums.txt', PLAIN, { renamed: 'FIRST' }, true],
+    ['card.sha256', PLAIN, { renamed: 'FIRST' }, false],
+    ['sums.txt', PLAIN, { x: 'first', y: 'SECOND' }, false],
+    ['sums.txt', TAGGED, { x: 'FIRST', y: 'SECOND' }, false]
+  ])('may use another algorithm, unless that is ruled out %#', async (name, list, files, may) => {
+    card = storage.file(`sd/${name}`, list);
+    const { notices } = await check(
+      { 'ssd/lib': files },
+      { original: { kind: 'manifest', ref: card } }
+    );
+    expect(notices.map(({ kind }) => kind)).toEqual(may ? ['noChecksumMatches'] : []);
+  });
+});
+
+test('a warning about the manifest names no side', async () => {
+  card = storage.file('sd/card.sha256', `${manifestOf({ x: 'first' })}oops\n`);
+  const { notices } = await check({ 'ssd/lib': { x: 'first' } });
+  expect(words.en.notice(notices.at(-1))).toMatch(/^Manifest: line 2 /);
 });
 
 test('two backups and a manifest read the card once', async () => {

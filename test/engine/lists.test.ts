@@ -169,6 +169,26 @@ describe('a list that is not understood names the cause', () => {
     expect(besideAMatch.notices).toEqual([]);
   });
 
+  test.each([
+    'sha512sum --tag',
+    'an algorithm marker',
+    'certutil',
+    'hashdeep',
+    '7z h',
+    'Export-Csv',
+    'a classic media hash list',
+    'an ASC media hash list'
+  ])('%s names its algorithm, so files that all differ are just that', async form => {
+    const job = await compareList(written(form, { a: '1', b: '2' }), { a: '3', b: '4' });
+    expect([verdictOf(job), job.counts.differ, job.notices]).toEqual(['different', 2, []]);
+  });
+
+  test('a file that is found under another name proves the algorithm', async () => {
+    const swapped = [manifestOf({ a: '1', b: '2' }), { a: '2', b: '1' }];
+    expect(verdictOf(await compareList(...swapped))).toBe('inconclusive');
+    expect(verdictOf(await compareList(...swapped, { findMoved: true }))).toBe('different');
+  });
+
   test('a hashdeep list with CR alone is not taken for a table', async () => {
     const { message } = await compareList(written('hashdeep').replaceAll('\n', '\r'));
     expect(message).toMatch(/CR alone/);
@@ -178,6 +198,11 @@ describe('a list that is not understood names the cause', () => {
     const { results } = await compareList(manifestOf({ 'a\\b': '1' }), { 'a/b': '1' });
     expect(results.map(({ note }) => note?.kind)).toEqual(['separator', 'separator']);
   });
+});
+
+test('a name that starts like a checksum does not hide that names come first', async () => {
+  const files = { '2027010812300001 clip.mov': 'clip', ...TREE };
+  expect(verdictOf(await compareList(written('the name first', files), files))).toBe('identical');
 });
 
 describe('two lists', () => {

@@ -1,4 +1,4 @@
-import type { HashAlgorithm, ListCause, Notice, SideName } from '@/types';
+import type { HashAlgorithm, ListCause, ManifestSide, Notice } from '@/types';
 import { algorithmOf } from '../core/algorithms';
 import { truncatePath } from '../util/paths';
 import type { Row } from './table';
@@ -31,7 +31,7 @@ export class ChecksumChooser {
   private readonly counts = { duplicate: 0, conflict: 0 };
   private readonly unchecked = new Set<string>();
 
-  constructor(private readonly side: SideName) {}
+  constructor(private readonly side: ManifestSide) {}
 
   /**
    * The strongest hash, from the last line that has one as strong. `others` are the path's rows in

@@ -61,7 +61,7 @@ export async function findInList(
   fileName: string,
   control: JobControl
 ): Promise<ListSearch> {
-  const side = 'left';
+  const side = null;
   const name = nameOf(fileName);
   const pause = () => control.proceed();
   // A line that is not UTF-8 can be about this file only if its name is not ASCII.

@@ -23,6 +23,8 @@ export class ChecksumList {
   isRegular = true;
   /** It is made of checksum lines, and speaks for a whole folder. */
   plain = false;
+  /** A tag, a column or its format gives the algorithm, and not only the checksums' length. */
+  namesAlgorithm = false;
   incomplete = false;
   unproven = false;
   signed = false;

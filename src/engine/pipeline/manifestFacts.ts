@@ -36,6 +36,7 @@ export async function manifestFactsOf(sides: Sides, host: Host, control: JobCont
         sha256: await ownHash(file, host, control).catch(() => null),
         entries: source.size ?? 0,
         algorithms: source.algorithms ?? ['SHA-256'],
+        namesAlgorithm: source.namesAlgorithm,
         modified: file.stamp.modified
       };
     })

@@ -48,6 +48,8 @@ export interface Source {
   badLines: number;
   /** For a manifest: the algorithms of its entries, the strongest first. */
   algorithms?: HashAlgorithm[];
+  /** For a manifest: it says what those are, so it cannot be of others with checksums as long. */
+  namesAlgorithm?: boolean;
   /** For a manifest that speaks for only part of a folder: whether a path lies outside that part. */
   ignores?(path: string): boolean;
   /** A file that must be at the top of the folder for `ignores` to hold. */

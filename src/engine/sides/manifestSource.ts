@@ -1,4 +1,4 @@
-import type { FileRef, Filters, HashAlgorithm, Notice, SideName } from '@/types';
+import type { FileRef, Filters, HashAlgorithm, ManifestSide, Notice, SideName } from '@/types';
 import { algorithmOf } from '../core/algorithms';
 import type { JobControl } from '../core/control';
 import { JobError } from '../core/errors';
@@ -16,6 +16,8 @@ import { applyFilters } from './filters';
 export interface ManifestRules {
   ref: FileRef;
   side: SideName;
+  /** The job has no other, so notices name none. */
+  onlySide?: boolean;
   prefix: string;
   filters: Filters;
   /** Its lines go into a new manifest, so anything but sound SHA-256 lines is refused. */
@@ -50,11 +52,13 @@ class PathRows {
 class ManifestSource implements Source {
   size: number;
   algorithms: HashAlgorithm[];
+  readonly namesAlgorithm: boolean;
   readonly badLines: number;
   readonly ignores: Source['ignores'];
   readonly marker: Source['marker'];
   /** The list that this one is compared with, where their algorithms must be matched by path. */
   partner: ChecksumList | undefined;
+  private readonly side: ManifestSide;
   /** From the first stream, which is the one that is logged. */
   private chooser: ChecksumChooser | undefined;
 
@@ -65,8 +69,10 @@ class ManifestSource implements Source {
     private readonly stripped: number
   ) {
     const { ignores } = list;
+    this.side = rules.onlySide ? null : rules.side;
     this.size = list.table.size;
     this.algorithms = list.leadingAlgorithms;
+    this.namesAlgorithm = list.namesAlgorithm;
     this.badLines = list.badLineCount;
     this.marker = list.marker;
     this.ignores = ignores && (path => ignores(stripped > 0 ? rules.prefix + path : path));
@@ -78,7 +84,7 @@ class ManifestSource implements Source {
     const partlyStripped = this.stripped > 0 && this.stripped < this.size;
     if (!rules.isBase && !partlyStripped && this.algorithms.length < 2) return;
     const paths = new PathRows(list);
-    const chooser = new ChecksumChooser(rules.side);
+    const chooser = new ChecksumChooser(this.side);
     const used = new Set<HashAlgorithm | undefined>();
     this.size = 0;
     await inBlocks(list.table.size, pause, (_, end) => {
@@ -94,8 +100,8 @@ class ManifestSource implements Source {
   }
 
   entries(): Entries {
-    const { filters, side } = this.rules;
-    const chooser = new ChecksumChooser(side);
+    const { filters } = this.rules;
+    const chooser = new ChecksumChooser(this.side);
     this.chooser ??= chooser;
     const paths = new PathRows(this.list);
     const others = this.partner && new PathRows(this.partner);
@@ -133,8 +139,8 @@ class ManifestSource implements Source {
   }
 
   notices(): Notice[] {
-    const { side, prefix, isBase } = this.rules;
-    const { list } = this;
+    const { prefix, isBase } = this.rules;
+    const { list, side } = this;
     const notices: Notice[] = list.badLines.map(bad => ({ kind: 'badLine', side, ...bad }));
     const count = list.badLineCount - list.badLines.length;
     if (count > 0) notices.push({ kind: 'moreBadLines', side, count });

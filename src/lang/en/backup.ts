@@ -61,7 +61,7 @@ export const backupFindings: Findings<BackupNotice, BackupFailure> = {
     onlySystemFilesMissing: () =>
       'All the missing files are system files, which computers and phones leave on drives by themselves.',
     noChecksumMatches: ({ name }) =>
-      `Every name is there and no checksum matches, so “${name}” may use another algorithm with checksums of the same length, such as BLAKE3, SHA-3 or XXH128.`,
+      `No file matches a checksum of “${name}”. If its files should be there, it may use another algorithm with checksums of the same length, such as BLAKE3, SHA-3 or XXH128.`,
     unreadInBackup: notice =>
       `${count(notice.count, 'file or folder', 'files or folders')} in “${notice.name}” could not be read, and may hold what is missing.`
   },

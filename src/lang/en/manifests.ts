@@ -3,6 +3,7 @@ import type {
   FileProblem,
   ManifestFailure,
   ManifestNotice,
+  ManifestSide,
   OtherAlgorithm
 } from '@/types';
 import { formats } from '../common/format';
@@ -16,7 +17,9 @@ import {
 
 const { count } = formats.en;
 
-const MANIFEST = { left: 'Left manifest', right: 'Right manifest' };
+const LABELS = { left: 'Left manifest', right: 'Right manifest' };
+const label = (side: ManifestSide) => (side ? LABELS[side] : 'Manifest');
+const theManifest = (side: ManifestSide) => (side ? `The ${side} manifest` : 'The manifest');
 
 const LINE: LineProblems = {
   malformed: 'is not a checksum line',
@@ -77,36 +80,36 @@ export const checksumProblems: ByKind<ChecksumProblem> = {
 export const manifests: Findings<ManifestNotice, ManifestFailure> = {
   notice: {
     badLine: ({ side, line, problem }) =>
-      `${MANIFEST[side]}: line ${line} ${isAlgorithm(problem) ? `looks like ${problem}, not SHA-256` : LINE[problem]}.`,
+      `${label(side)}: line ${line} ${isAlgorithm(problem) ? `looks like ${problem}, not SHA-256` : LINE[problem]}.`,
     moreBadLines: notice =>
-      `${MANIFEST[notice.side]}: ${count(notice.count, 'more line is', 'more lines are')} malformed.`,
+      `${label(notice.side)}: ${count(notice.count, 'more line is', 'more lines are')} malformed.`,
     duplicate: ({ side, path, lines }) =>
-      `${MANIFEST[side]}: lines ${lines[0]} and ${lines[1]} are duplicates for ${path}. The last is used.`,
+      `${label(side)}: lines ${lines[0]} and ${lines[1]} are duplicates for ${path}. The last is used.`,
     conflict: ({ side, path, lines }) =>
       lines[0] === lines[1]
-        ? `${MANIFEST[side]}: line ${lines[0]} has conflicting checksums for ${path}. The last is used.`
-        : `${MANIFEST[side]}: lines ${lines[0]} and ${lines[1]} are duplicates with conflicting checksums for ${path}. The last is used.`,
+        ? `${label(side)}: line ${lines[0]} has conflicting checksums for ${path}. The last is used.`
+        : `${label(side)}: lines ${lines[0]} and ${lines[1]} are duplicates with conflicting checksums for ${path}. The last is used.`,
     moreDuplicates: notice =>
-      `${MANIFEST[notice.side]}: ${count(notice.count, 'more line is a duplicate', 'more lines are duplicates')}.`,
+      `${label(notice.side)}: ${count(notice.count, 'more line is a duplicate', 'more lines are duplicates')}.`,
     moreConflicts: notice =>
-      `${MANIFEST[notice.side]}: ${count(notice.count, 'more line conflicts', 'more lines conflict')}.`,
+      `${label(notice.side)}: ${count(notice.count, 'more line conflicts', 'more lines conflict')}.`,
     incompleteManifest: ({ side }) =>
-      `The ${side} manifest is incomplete: the job that wrote it was cancelled or skipped files.`,
+      `${theManifest(side)} is incomplete: the job that wrote it was cancelled or skipped files.`,
     signatureUnchecked: ({ side }) =>
-      `The ${side} manifest is signed. Its signature was not checked.`,
+      `${theManifest(side)} is signed. Its signature was not checked.`,
     uncheckedAlgorithm: ({ side, line, algorithm }) =>
-      `${MANIFEST[side]}: line ${line} is the first to list a file only in ${algorithm}, which Samesum does not check.`,
+      `${label(side)}: line ${line} is the first to list a file only in ${algorithm}, which Samesum does not check.`,
     nestedLists: ({ side }) =>
-      `The ${side} manifest leaves some subfolders to lists of their own, which were not read. Compare each with the list in its “ascmhl” folder.`,
+      `${theManifest(side)} leaves some subfolders to lists of their own, which were not read. Compare each with the list in its “ascmhl” folder.`,
     maybeOtherAlgorithm: ({ side }) =>
       `Every shared path differs, so the ${side} list may use another algorithm with checksums of the same length, such as BLAKE3, SHA-3 or XXH128.`,
     changedOrOtherAlgorithm: () =>
-      'Only one checksum was compared, and it differs. Either that file has changed, or the list uses another algorithm, such as BLAKE3.',
+      'Only one checksum was compared, and it differs. Either that file has changed, or the list uses another algorithm with checksums of the same length.',
     maybeExtraColumn: ({ side }) =>
       `No path of the ${side} manifest was found. Its lines may have a column or mark that is not part of the name, such as a size or the “U” of shasum -U.`,
     maybeNotTheBag: ({ side }) =>
       `No path of the ${side} manifest was found. It belongs to a BagIt bag: compare it with the folder that holds “data”.`,
-    prefixStripped: ({ side, prefix }) => `The ${side} manifest was compared without “${prefix}”.`
+    prefixStripped: ({ side, prefix }) => `${theManifest(side)} was compared without “${prefix}”.`
   },
   failure: {
     notAManifest: 'Not a checksum manifest.',

@@ -63,7 +63,7 @@ export const backupFindings: Findings<BackupNotice, BackupFailure> = {
     onlySystemFilesMissing: () =>
       'Tous les fichiers manquants sont des fichiers système, que les ordinateurs et les téléphones déposent d’eux-mêmes sur les disques.',
     noChecksumMatches: ({ name }) =>
-      `Tous les noms sont là, mais aucune empreinte ne correspond. ${cite(name)} utilise peut-être un autre algorithme aux empreintes de même longueur, comme BLAKE3, SHA-3 ou XXH128.`,
+      `Aucun fichier ne correspond à une empreinte de ${cite(name)}. Si ses fichiers sont censés être là, cette liste utilise peut-être un autre algorithme aux empreintes de même longueur, comme BLAKE3, SHA-3 ou XXH128.`,
     unreadInBackup: notice =>
       `Dans ${cite(notice.name)}, ${count(notice.count, 'fichier ou dossier est illisible et pourrait', 'fichiers ou dossiers sont illisibles et pourraient')} contenir ce qui manque.`
   },

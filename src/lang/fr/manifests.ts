@@ -3,6 +3,7 @@ import type {
   FileProblem,
   ManifestFailure,
   ManifestNotice,
+  ManifestSide,
   OtherAlgorithm
 } from '@/types';
 import { formats } from '../common/format';
@@ -17,7 +18,8 @@ import { cite, SIDE } from './phrases';
 
 const { count } = formats.fr;
 
-const MANIFEST = { left: 'Manifeste de gauche\u00a0:', right: 'Manifeste de droite\u00a0:' };
+const ofSide = (side: ManifestSide) => (side ? ` de ${SIDE[side]}` : '');
+const label = (side: ManifestSide) => `Manifeste${ofSide(side)}\u00a0:`;
 
 const LINE: LineProblems = {
   malformed: 'n’est pas une ligne d’empreinte',
@@ -81,37 +83,37 @@ export const checksumProblems: ByKind<ChecksumProblem> = {
 export const manifests: Findings<ManifestNotice, ManifestFailure> = {
   notice: {
     badLine: ({ side, line, problem }) =>
-      `${MANIFEST[side]} la ligne ${line} ${isAlgorithm(problem) ? `ressemble à du ${problem}, pas à du SHA-256` : LINE[problem]}.`,
+      `${label(side)} la ligne ${line} ${isAlgorithm(problem) ? `ressemble à du ${problem}, pas à du SHA-256` : LINE[problem]}.`,
     moreBadLines: notice =>
-      `${MANIFEST[notice.side]} ${count(notice.count, 'autre ligne est mal formée', 'autres lignes sont mal formées')}.`,
+      `${label(notice.side)} ${count(notice.count, 'autre ligne est mal formée', 'autres lignes sont mal formées')}.`,
     duplicate: ({ side, path, lines }) =>
-      `${MANIFEST[side]} les lignes ${lines[0]} et ${lines[1]} font doublon pour ${path}. La dernière est retenue.`,
+      `${label(side)} les lignes ${lines[0]} et ${lines[1]} font doublon pour ${path}. La dernière est retenue.`,
     conflict: ({ side, path, lines }) =>
       lines[0] === lines[1]
-        ? `${MANIFEST[side]} la ligne ${lines[0]} donne des empreintes contradictoires pour ${path}. La dernière est retenue.`
-        : `${MANIFEST[side]} les lignes ${lines[0]} et ${lines[1]} se contredisent pour ${path}. La dernière est retenue.`,
+        ? `${label(side)} la ligne ${lines[0]} donne des empreintes contradictoires pour ${path}. La dernière est retenue.`
+        : `${label(side)} les lignes ${lines[0]} et ${lines[1]} se contredisent pour ${path}. La dernière est retenue.`,
     moreDuplicates: notice =>
-      `${MANIFEST[notice.side]} ${count(notice.count, 'autre ligne fait doublon', 'autres lignes font doublon')}.`,
+      `${label(notice.side)} ${count(notice.count, 'autre ligne fait doublon', 'autres lignes font doublon')}.`,
     moreConflicts: notice =>
-      `${MANIFEST[notice.side]} ${count(notice.count, 'autre ligne est contradictoire', 'autres lignes sont contradictoires')}.`,
+      `${label(notice.side)} ${count(notice.count, 'autre ligne est contradictoire', 'autres lignes sont contradictoires')}.`,
     incompleteManifest: ({ side }) =>
-      `Le manifeste de ${SIDE[side]} est incomplet, car la tâche qui l’a écrit a été annulée ou a ignoré des fichiers.`,
+      `Le manifeste${ofSide(side)} est incomplet, car la tâche qui l’a écrit a été annulée ou a ignoré des fichiers.`,
     signatureUnchecked: ({ side }) =>
-      `Le manifeste de ${SIDE[side]} est signé. Sa signature n’a pas été vérifiée.`,
+      `Le manifeste${ofSide(side)} est signé. Sa signature n’a pas été vérifiée.`,
     uncheckedAlgorithm: ({ side, line, algorithm }) =>
-      `${MANIFEST[side]} la ligne ${line} est la première à ne donner un fichier qu’en ${algorithm}, que Samesum ne vérifie pas.`,
+      `${label(side)} la ligne ${line} est la première à ne donner un fichier qu’en ${algorithm}, que Samesum ne vérifie pas.`,
     nestedLists: ({ side }) =>
-      `Le manifeste de ${SIDE[side]} renvoie, pour certains sous-dossiers, à leurs propres listes, qui n’ont pas été lues. Comparez chacun à la liste de son dossier ${cite('ascmhl')}.`,
+      `Le manifeste${ofSide(side)} renvoie, pour certains sous-dossiers, à leurs propres listes, qui n’ont pas été lues. Comparez chacun à la liste de son dossier ${cite('ascmhl')}.`,
     maybeOtherAlgorithm: ({ side }) =>
       `Tous les chemins communs diffèrent. La liste de ${SIDE[side]} utilise peut-être un autre algorithme aux empreintes de même longueur, comme BLAKE3, SHA-3 ou XXH128.`,
     changedOrOtherAlgorithm: () =>
-      'Une seule empreinte a été comparée, et elle diffère. Soit ce fichier a changé, soit la liste utilise un autre algorithme, comme BLAKE3.',
+      'Une seule empreinte a été comparée, et elle diffère. Soit ce fichier a changé, soit la liste utilise un autre algorithme aux empreintes de même longueur.',
     maybeExtraColumn: ({ side }) =>
       `Aucun chemin du manifeste de ${SIDE[side]} n’a été trouvé. Ses lignes ont peut-être une colonne ou une marque étrangère au nom, comme une taille ou le ${cite('U')} de shasum -U.`,
     maybeNotTheBag: ({ side }) =>
       `Aucun chemin du manifeste de ${SIDE[side]} n’a été trouvé. Il appartient à un paquet BagIt. Comparez-le au dossier qui contient ${cite('data')}.`,
     prefixStripped: ({ side, prefix }) =>
-      `Le manifeste de ${SIDE[side]} a été comparé sans ${cite(prefix)}.`
+      `Le manifeste${ofSide(side)} a été comparé sans ${cite(prefix)}.`
   },
   failure: {
     notAManifest: 'Ce n’est pas un manifeste d’empreintes.',

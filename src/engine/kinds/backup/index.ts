@@ -105,7 +105,9 @@ async function setUp(
         ...(basis && { manifests: basis.manifests })
       };
       const done = { ...job, ...findings };
-      return { ...findings, notices: [...backupNotices(done), ...likelyCause(done, log.pages)] };
+      const list = basis ? basis.manifests.left : original.side.source;
+      const cause = likelyCause(done, log.pages, list?.namesAlgorithm);
+      return { ...findings, notices: [...backupNotices(done), ...cause] };
     }
   };
 }

@@ -1,24 +1,26 @@
 import type { BackupJob, Notice, Result } from '@/types';
+import { algorithmOfFile } from '../../manifest/checksum';
 import { discardedIn, isSystemPath } from '../../sides/filters';
-import { isCopy, isLookedFor } from './copyLog';
+import { nameOf } from '../../util/paths';
 
 const isClutter = (path: string) => isSystemPath(path) && !discardedIn(path);
 
-const differsEverywhere = ({ copies = [] }: Result) =>
-  copies.includes('otherContent') && !copies.some(isCopy);
-
 /** Names the cause where one would explain every missing file. */
-export function likelyCause({ original, summary }: BackupJob, pages: Result[][]): Notice[] {
-  const missing = summary?.missing.files ?? 0;
-  const all = (holds: (result: Result) => boolean) => pages.every(page => page.every(holds));
-  if (missing > 0 && all(({ noCopy, path }) => !noCopy || isClutter(path)))
+export function likelyCause(
+  { original, summary }: BackupJob,
+  pages: Result[][],
+  namesAlgorithm = false
+): Notice[] {
+  if (!summary?.missing.files) return [];
+  const some = (holds: (result: Result) => boolean) => pages.some(page => page.some(holds));
+  if (!some(({ noCopy, path }) => !!noCopy && !isClutter(path)))
     return [{ kind: 'onlySystemFilesMissing' }];
-  const misread =
-    original.kind === 'manifest' &&
-    missing > 0 &&
-    all(result => !isLookedFor(result) || differsEverywhere(result));
-  if (!misread) return [];
-  return missing > 1
-    ? [{ kind: 'noChecksumMatches', name: original.ref.displayName }]
-    : [{ kind: 'changedOrOtherAlgorithm' }];
+
+  if (original.kind !== 'manifest' || namesAlgorithm) return [];
+  if (summary.backups.some(({ found }) => found > 0)) return [];
+  const name = original.ref.displayName;
+  // With none of its names there, `card.sha256` is of a card that has yet to be copied.
+  const inDoubt =
+    !algorithmOfFile(nameOf(name)) || some(({ copies = [] }) => copies.includes('otherContent'));
+  return inDoubt ? [{ kind: 'noChecksumMatches', name }] : [];
 }

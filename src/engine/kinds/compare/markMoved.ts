@@ -68,20 +68,28 @@ async function contentsInPlay(log: FinishedLog, counts: Counts): Promise<Set<str
   return hashes;
 }
 
+export interface Moves {
+  notice: Notice;
+  /** Whether any file's content is on the other side under another path. */
+  foundAny: boolean;
+}
+
 /** Pairs moved files, and marks each file, on either side, whose content the other side lacks. */
-export async function markMoved(log: FinishedLog, pass: Pass, plan: MovedPlan): Promise<Notice> {
+export async function markMoved(log: FinishedLog, pass: Pass, plan: MovedPlan): Promise<Moves> {
   const { tally, sides, badLines } = pass;
   const { counts } = tally;
   // An incomplete manifest lacks files, of which nothing can be said.
   const flaws = SIDES.filter(side => sides[side].source.notices().some(blocksVerdict)).length;
-  const totals = {
+  const notice = {
+    kind: 'moved' as const,
     pairs: 0,
     duplicates: 0,
     noCopy: 0,
     noCopyRight: 0,
     unchecked: counts.error + Math.max(badLines, flaws)
   };
-  if (differencesIn(counts) === 0) return { kind: 'moved', ...totals };
+  let foundAny = false;
+  if (differencesIn(counts) === 0) return { notice, foundAny };
 
   const inPlay = await contentsInPlay(log, counts);
   const holders = {
@@ -134,18 +142,19 @@ export async function markMoved(log: FinishedLog, pass: Pass, plan: MovedPlan): 
         if (!isOn(result, side) || isEmptyFile(result[`${side}Size`], result[`${side}Hash`]))
           continue;
         const found = await lookUp(result, side);
+        foundAny ||= typeof found === 'object';
         if (found === 'unchecked') {
-          totals.unchecked++;
+          notice.unchecked++;
         } else if (found === 'noCopy') {
-          totals[side === 'left' ? 'noCopy' : 'noCopyRight']++;
+          notice[side === 'left' ? 'noCopy' : 'noCopyRight']++;
           marked[at] = { ...marked[at], noCopy: marked[at].noCopy ? 'both' : side };
         } else if (result.status !== 'differ') {
-          if (side === 'left') totals[found.kind === 'moved' ? 'pairs' : 'duplicates']++;
+          if (side === 'left') notice[found.kind === 'moved' ? 'pairs' : 'duplicates']++;
           marked[at] = { ...result, note: found };
         }
       }
     }
     return marked;
   });
-  return { kind: 'moved', ...totals };
+  return { notice, foundAny };
 }

@@ -19,11 +19,16 @@ function leadingFolderNotices(found: Prefixes, job: CompareJob): Notice[] {
 }
 
 /** A list that was not understood must not pass for plain differences. */
-function listNotices({ writtenBy }: CompareJob, { tally, sides }: Pass): Notice[] {
+function listNotices(
+  { writtenBy }: CompareJob,
+  { tally, sides }: Pass,
+  foundMoved = false
+): Notice[] {
   const { match, differ } = tally.counts;
   if (match + differ === 0) return SIDES.flatMap(side => unmatchedListNotices(sides[side].source));
-  const side = SIDES.find(name => sides[name].file);
-  if (!side || writtenBy || match > 0 || tally.differInContent === 0) return [];
+  const side = SIDES.find(name => sides[name].file && !sides[name].source.namesAlgorithm);
+  const isProven = writtenBy || tally.equalHashes > 0 || foundMoved;
+  if (!side || isProven || tally.differInContent === 0) return [];
   return tally.differInContent > 1
     ? [{ kind: 'maybeOtherAlgorithm', side }]
     : [{ kind: 'changedOrOtherAlgorithm' }];
@@ -45,8 +50,11 @@ export async function reviewComparison(
   const { tally, badLines } = pass;
   const { counts } = tally;
   const prefixes = await reviewOneSided(tally, log);
-  const notices = prefixes ? leadingFolderNotices(prefixes, job) : listNotices(job, pass);
-  if (moved) notices.unshift(await markMoved(log, pass, moved));
+  const moves = moved && (await markMoved(log, pass, moved));
+  const notices = prefixes
+    ? leadingFolderNotices(prefixes, job)
+    : listNotices(job, pass, moves?.foundAny);
+  if (moves) notices.unshift(moves.notice);
   if (tally.onlySystemFilesDiffer && counts.match < tally.total && badLines === 0)
     notices.push(systemFilesNotice(tally));
   if (maybeSame && tally.stampsAlike && tally.total > 0) notices.push({ kind: 'maybeSameSource' });

@@ -27,6 +27,7 @@ export const bagIt: Format = (opening, list) => {
       table.closeBlock();
       if (!(await table.everyPath(path => PAYLOAD_PATH.test(path), pause))) return;
       list.plain = false;
+      list.namesAlgorithm = true;
       list.ignores = path => !path.startsWith('data/');
       list.marker = 'bagit.txt';
       list.ifUnmatched = 'maybeNotTheBag';

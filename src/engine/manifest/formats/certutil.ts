@@ -8,6 +8,7 @@ const DONE = /^CertUtil(?!.*0x).*-hashfile/;
 /** `certutil -hashfile`, in English or French: a heading, the hash, and a line that says it is done. */
 export const certutil: Format = ({ content }, list) => {
   if (!HEADING.test(content.find(line => !line.startsWith('CertUtil')) ?? '')) return null;
+  list.namesAlgorithm = true;
   let heading: RegExpExecArray | null = null;
   let hashLine = -1;
   let doneLine: string | undefined;

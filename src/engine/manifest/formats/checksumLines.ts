@@ -52,6 +52,7 @@ class LineReader {
     const checksum = !algorithm && algorithmOf(hash) ? hash : checksumOf(hash, algorithm);
     if (checksum === null) return list.addBadLine(algorithm ? 'badChecksum' : 'malformed', line);
     if (line[0] !== hash[0] && line.trimStart()[0] === '\\') list.keepsBackslashes = true;
+    if (parsed.algorithm && algorithmOf(checksum)) list.namesAlgorithm = true;
     list.add(path, [checksum]);
   };
 

@@ -1,4 +1,4 @@
-import { algorithmHinted, algorithmNamed, checksumOf, type Checksum } from '../checksum';
+import { algorithmHinted, algorithmNamed, checksumOf, isChecked, type Checksum } from '../checksum';
 import type { ChecksumList } from '../list';
 import { isSpacedRemark, sizeOf } from './reader';
 
@@ -139,6 +139,7 @@ export function addRow(list: ChecksumList, columns: Columns, cells: string[]): v
     const checksum = checksumOf(cell, algorithm) ?? checksumOf(unwrapped(cell), algorithm);
     if (checksum === null || (label && !algorithm))
       return list.addBadLine('badChecksum', cells.join());
+    list.namesAlgorithm ||= algorithm !== undefined && isChecked(algorithm);
     checksums.push(checksum);
   }
   if (columns.status >= 0 && FAILURE.test(cells[columns.status] ?? ''))

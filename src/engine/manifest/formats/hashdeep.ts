@@ -18,6 +18,7 @@ function plainLineOf([first, ...algorithms]: string[]): RegExp | null {
 /** hashdeep's lists. Nothing is quoted: the name comes last, and may hold commas. */
 export const hashdeep: Format = ({ content }, list) => {
   if (!content[0]?.startsWith(SIGNATURE)) return null;
+  list.namesAlgorithm = true;
   let columns: string[] = [];
   let plainLine: RegExp | null = null;
 

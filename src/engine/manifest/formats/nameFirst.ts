@@ -30,7 +30,11 @@ function split(line: string, most: number): { name: string; checksums: Checksum[
 
 /** A name and then its checksums, as in SFV files and rhash's lists of several algorithms. */
 export const nameFirst: Format = ({ content, fileName }, list) => {
-  if (content.some(isChecksumLine) || !mostMatch(content, ENDS_IN_HEX)) return null;
+  if (!mostMatch(content, ENDS_IN_HEX)) return null;
+  // A name such as a time stamp can start like a checksum line, but it still ends like the others.
+  const hashFirst = content.filter(isChecksumLine);
+  if (hashFirst.length >= content.length / 2 || !hashFirst.every(line => ENDS_IN_HEX.test(line)))
+    return null;
   if (content.some(line => line.includes('\r'))) return null;
   // `SHA256: <hash>` names no file.
   if (content.every(line => algorithmNamed(split(line, 1).name))) return null;

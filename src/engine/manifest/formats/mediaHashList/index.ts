@@ -38,6 +38,7 @@ class MediaHashListReader implements ListReader {
 
   constructor(private readonly list: ChecksumList) {
     list.line = 1;
+    list.namesAlgorithm = true;
     this.parser
       .on('openTag', (name, attributes) => this.open(name, attributes))
       .on('closeTag', name => this.close(name))
