@@ -18,7 +18,7 @@ const ELSEWHERE = 'Yes, on another drive';
 async function pickAll(app, t, original, ...backups) {
   await app.openTab(t.tabs.compare);
   await app.tap(new RegExp(`^${t.compare.backup.label}`));
-  if (original.endsWith('.sha256')) await app.choose(/^Original\s?: Manifest/);
+  if (/\.(sha256|txt)$/.test(original)) await app.choose(/^Original\s?: Manifest/);
   await app.pick(t.backupCheck.pickOriginal, original);
   for (const backup of backups) await app.pick(t.backupCheck.add, backup);
 }
@@ -127,6 +127,7 @@ test('a paused check outlives a reload', async ({ app, disk, page, t }) => {
     await app.pickAgain(pick);
     await app.tap('Yes, the same folder');
   }
+  await app.tap(SEPARATE);
   await expect(app.text('Has all 24 files')).toBeVisible();
   await expect(app.status).toHaveText(/Backed up$/);
 });
@@ -280,6 +281,15 @@ for (const [device, options] of Object.entries(DEVICES)) {
       await app.tap(separate);
       await expect(app.status).toContainText(t.backup.backedUp(2, null));
       await app.expectFits('backup whole');
+    });
+
+    test('a list of which nothing is found names a likely cause', async ({ app, disk, t }) => {
+      const name = 'Wedding checksums.txt';
+      await pickAll(app, t, disk.file(name, manifestOf(CARD)), disk.folder('Shoots', { a: 'b' }));
+      await app.tap(t.backupCheck.start);
+      await app.tap(t.prompt({ kind: 'offListedDrive', name: '', backup: '' }).yes);
+      await app.text(t.notice({ kind: 'noChecksumMatches', name })).scrollIntoViewIfNeeded();
+      await app.expectFits('backup doubt');
     });
 
     test('a card is no backup of its own manifest', async ({ app, disk, t }) => {

@@ -13,6 +13,13 @@ for (const [device, options] of Object.entries(DEVICES)) {
   test.describe(device, () => {
     test.use(options);
 
+    test('the notice for a list whose only file differs fits', async ({ app, disk, t }) => {
+      const list = disk.file('Clip.txt', manifestOf({ [CLIP]: 'one' }));
+      await app.compare(list, disk.folder(CARD_A, { [CLIP]: 'two' }));
+      await app.text(t.notice({ kind: 'changedOrOtherAlgorithm' })).scrollIntoViewIfNeeded();
+      await app.expectFits('compare doubt');
+    });
+
     test('the tabs and their pages fit', async ({ app, disk, t }) => {
       await app.pickForHash(disk.folder(CARD_A, SHOOT));
       await expect(app.text(`${CARD_A}.sha256`)).toBeVisible();

@@ -21,7 +21,6 @@ const PLACES: Partial<Record<Notice['kind'], Place>> = {
   onlySystemFilesMissing: 'conclusion',
   discardedFilesDiffer: 'conclusion',
   maybeSameSource: 'conclusion',
-  changedOrOtherAlgorithm: 'conclusion',
   hiddenLeftOut: 'footnote',
   systemLeftOut: 'footnote',
   outsideList: 'footnote',
