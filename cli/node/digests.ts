@@ -11,11 +11,14 @@ export interface Digester {
   /** The hash of bytes that are all at hand, at half the cost of `begin` for a small file. */
   of(bytes: Uint8Array): string;
   begin(): RunningDigest;
+  /** How far a large file is read ahead. It is even, since a huge page holds two chunks. */
+  chunksAhead: number;
 }
 
 const fromOpenSsl = (name: string): Digester => ({
   of: bytes => hash(name, bytes),
-  begin: () => createHash(name)
+  begin: () => createHash(name),
+  chunksAhead: 8
 });
 
 /** One WebAssembly instance serves all the files that a thread has open, each with its own state. */
@@ -29,7 +32,9 @@ async function compileXxh64(): Promise<Digester> {
         update: bytes => (state = shared.load(state).update(bytes).save()),
         digest: () => shared.load(state).digest()
       };
-    }
+    },
+    // It outruns any drive, and gains more from chunks that are still in the processor's cache.
+    chunksAhead: 2
   };
 }
 

@@ -55,10 +55,10 @@ export class FileHash {
 
   private open(): OpenFile {
     const { uri, size, head } = this.wanted;
-    if (head !== 'only')
-      return this.kernel ? new UncachedFile(uri, size ?? 0, this.kernel) : new OpenFile(uri);
+    if (this.kernel && head !== 'only')
+      return new UncachedFile(uri, size ?? 0, this.digester.chunksAhead, this.kernel);
     const file = new OpenFile(uri);
-    loadKernel()?.advise(file.descriptor, 'random');
+    if (head === 'only') loadKernel()?.advise(file.descriptor, 'random');
     return file;
   }
 

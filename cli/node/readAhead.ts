@@ -2,9 +2,6 @@ import { read } from 'node:fs';
 import { CHUNK_BYTES } from '@/engine';
 import type { Kernel } from './kernel';
 
-/** One fills while the other is hashed. More are slower, since they outgrow the processor's cache. */
-const SLOTS = 2;
-
 interface Chunk {
   position: number;
   arrival: Promise<void>;
@@ -29,15 +26,16 @@ export class ReadAhead {
   ) {}
 
   /** Null without huge pages: a drive can be four times slower at filling scattered memory. */
-  static open(descriptor: number, size: number, kernel: Kernel): ReadAhead | null {
-    const buffer = spareBuffers.pop() ?? kernel.hugeBuffer(SLOTS * CHUNK_BYTES);
+  static open(descriptor: number, size: number, chunks: number, kernel: Kernel): ReadAhead | null {
+    const buffer = spareBuffers.pop() ?? kernel.hugeBuffer(chunks * CHUNK_BYTES);
     if (!buffer) hasHugePages = false;
     return buffer ? new ReadAhead(descriptor, size, buffer) : null;
   }
 
   /** Gives a promise while the chunk at a position is on its way. Overwrites the one taken last. */
   fetch(position: number): Promise<void> | undefined {
-    while (this.chunks.length < SLOTS && this.requested < this.size) this.requestChunk();
+    const slots = this.buffer.length / CHUNK_BYTES;
+    while (this.chunks.length < slots && this.requested < this.size) this.requestChunk();
     const [next] = this.chunks;
     return next?.position === position && !next.outcome ? next.arrival : undefined;
   }

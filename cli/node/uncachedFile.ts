@@ -24,6 +24,7 @@ export class UncachedFile extends OpenFile {
   constructor(
     private readonly path: string,
     private readonly size: number,
+    private readonly chunksAhead: number,
     private readonly kernel: Kernel
   ) {
     super(path);
@@ -102,7 +103,7 @@ export class UncachedFile extends OpenFile {
     if (this.direct || size <= CHUNK_BYTES || !mayReadAhead()) return false;
     if (!Object.values(DIRECT_BY_FILE).includes(statfsSync(this.path).type)) return false;
     if (kernel.setDirect(descriptor, true) && meter.isBypassingCache(this.directChunk))
-      this.ahead = ReadAhead.open(descriptor, size, kernel);
+      this.ahead = ReadAhead.open(descriptor, size, this.chunksAhead, kernel);
     if (this.ahead) meter.countAllThreads(true);
     else kernel.setDirect(descriptor, false);
     return (this.direct = this.ahead !== null);

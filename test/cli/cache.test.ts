@@ -156,6 +156,15 @@ describeOn('ext4', 'a large file, whose chunks are read ahead', () => {
     for (const name in files) expect(await confirmed(root, [name])).toEqual([name]);
   });
 
+  test('has the right XXH64, for which fewer chunks are read ahead', () => {
+    const clip = join(loopDrive('ext4', { clip: CLIP }).root, 'clip');
+    const [checksum] = execFileSync('xxhsum', ['-q', clip], { encoding: 'utf8' }).split(' ');
+    expect(samesum(['check-file', clip, checksum])).toMatchObject({
+      status: 0,
+      stdout: expect.stringMatching(/Matches[^]*read from the drive/)
+    });
+  });
+
   const withHugePages = loadKernel()?.hugeBuffer(2 * CHUNK_BYTES) ? test : test.skip;
   withHugePages('leaves nothing in the cache', async () => {
     const { root } = loopDrive('ext4', { clip: CLIP });
