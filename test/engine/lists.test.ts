@@ -4,7 +4,7 @@ import { SEEDED } from '../support/arbitraries';
 import { manifestOf, manyFiles } from '../support/bytes';
 import { counts, statusesOf } from '../support/jobs';
 import { digestOf } from '../support/listDigests';
-import { each, LIST_FORMS, reversed, TREE } from '../support/listForms';
+import { each, LIST_FORMS, reversed, sfvOpening, TREE } from '../support/listForms';
 import { compareList, openList } from '../support/listJobs';
 
 const written = (form, files = TREE) => LIST_FORMS[form][1](files);
@@ -147,6 +147,11 @@ describe('a list that is not understood names the cause', () => {
     expect(message).toMatch(cause);
   });
 
+  test('an SFV file is known as CRC32 however many comments open it', async () => {
+    const list = sfvOpening({ a: '1' }).repeat(60_000) + 'a 0BADF00D\n';
+    expect((await compareList(list)).message).toMatch(/CRC32/);
+  });
+
   test.each([
     [file => `${reversed(file.sha256)}  ${file.path}\n`, /may use another algorithm/],
     [file => `${file.sha256} | ${file.path}\n`, /column or mark/],
@@ -154,7 +159,8 @@ describe('a list that is not understood names the cause', () => {
     [file => `${file.sha256} U${file.path}\n`, /column or mark/],
     [file => `${file.sha256}      ${file.size}  ${file.path}\n`, /column or mark/],
     [file => `${file.sha256}\t${file.path}\t${file.size}\n`, /column or mark/],
-    [file => `${file.path} ${file.size} ${file.sha256}\n`, /column or mark/]
+    [file => `${file.path} ${file.size} ${file.sha256}\n`, /column or mark/],
+    [file => `${file.md5} ${file.sha256}\n`, /column or mark/]
   ])('once compared %#', async (format, cause) => {
     const job = await compareList(each(TREE, format));
     expect(job.message).toMatch(cause);
@@ -203,6 +209,34 @@ describe('a list that is not understood names the cause', () => {
 test('a name that starts like a checksum does not hide that names come first', async () => {
   const files = { '2027010812300001 clip.mov': 'clip', ...TREE };
   expect(verdictOf(await compareList(written('the name first', files), files))).toBe('identical');
+});
+
+describe.each(['the name first', 'SFV'])('%s', form => {
+  test.each([
+    ['a few names end in a mark', { ...TREE, 'QUJD==': '1', 'to do:': '2', 'x =': '3' }],
+    ['every name is Base64', { 'QUJD=': '1', 'cache/QUI==': '2', 'QQ==': '3' }],
+    ['every name starts like a comment', { '#recycle/a': '1', '#recycle/b': '2' }],
+    ['a folder has a Mac’s icon', { 'Icon\r': '', ...TREE }]
+  ])('keeps names whole when %s', async (_, files) => {
+    expect(verdictOf(await compareList(written(form, files), files))).toBe('identical');
+  });
+
+  test('a lone CR between two entries is an error, however late it comes', async () => {
+    const list = written(form, manyFiles(200)).replace(/\n(?=.*\n$)/, '\r');
+    expect((await openList(list)).notices).toMatchObject([{ problem: 'carriageReturns' }]);
+  });
+});
+
+test('a comment of an SFV file may end in a date', async () => {
+  const files = manyFiles(3000);
+  const job = await compareList(`; Card of 20260501\n${written('SFV', files)}`, files);
+  expect(verdictOf(job)).toBe('identical');
+});
+
+test('SFV entries that start like comments count, also when they fill whole blocks', async () => {
+  const lost = Object.fromEntries(Object.keys(manyFiles(3000)).map(path => [`#${path}`, path]));
+  const job = await compareList(written('SFV', { ...lost, ...TREE }));
+  expect(job.counts).toEqual(counts({ match: 4, leftOnly: 3000 }));
 });
 
 describe('two lists', () => {

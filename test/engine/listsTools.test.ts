@@ -11,17 +11,21 @@ import { compareList } from '../support/listJobs';
 
 // No line ends or backslashes, which hashdeep and xxhsum write in no form that can be read back.
 const name = fc.string({ unit: fc.constantFrom(...'ab0 ,;#%&"()=é📷'), maxLength: 5 });
-const file = fc.tuple(fc.array(name, { maxLength: 2 }), name, fc.integer({ min: 1, max: 3000 }));
-const TREES = fc
-  .sample(fc.array(file, { minLength: 4 }), { ...SEEDED, numRuns: 5 })
-  .map(files =>
-    Object.fromEntries(
-      files.map(([folders, stem, size], at) => [
-        `${folders.map(folder => `${folder}d/`).join('')}${stem}.${at}x`,
-        noise(size, at)
+// Nor a space at the very end, which rhash cannot read back either.
+const ending = fc.constantFrom(...'x0=:,;#")');
+const size = fc.integer({ min: 1, max: 3000 });
+const file = fc.tuple(fc.array(name, { maxLength: 2 }), name, ending, size);
+// The last has more files than the lines by which a format is told.
+const TREES = [4, 5, 7, 10, 150].map((length, tree) =>
+  Object.fromEntries(
+    fc
+      .sample(file, { seed: SEEDED.seed + tree, numRuns: length })
+      .map(([folders, stem, end, bytes], at) => [
+        `${folders.map(folder => `${folder}d/`).join('')}${stem}.${at}${end}`,
+        noise(bytes, at)
       ])
-    )
-  );
+  )
+);
 
 let root;
 beforeAll(() => {

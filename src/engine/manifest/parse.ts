@@ -28,7 +28,7 @@ async function parse(file: TextFile, start: string, list: ChecksumList, control:
       characters += block?.length ?? 0;
       if (table.size + list.badLineCount > MAX_ENTRIES)
         throw new JobError({ kind: 'tooManyEntries', name });
-      const isLong = characters + list.line * LINE_COST > MAX_OPENING_COST;
+      const isLong = characters + list.line * LINE_COST > MAX_OPENING_COST && !reader.awaitsEntries;
       if (table.size === 0 && (isLong || list.binaryLineCount > MAX_OPENING_BINARY_LINES)) return;
       if (reader.stopped) return;
       await control.proceed();

@@ -22,7 +22,8 @@ const SIGNATURE_LINE = /^([\w+/=]+|[A-Z]\w+:.*)$/;
 const EXTRA_COLUMNS = [
   /^\w+ ([U^]|\d+ )/, // shasum's modes, or a size
   /^\w+\s+("|[|:=-] |\d+ \*)/,
-  /^\w+\s+\S.*?( {2}|\t)/
+  /^\w+\s+\S.*?( {2}|\t)/,
+  /^\w+ [0-9a-f]{32,128}$/i // The name may be what comes first.
 ];
 const mayHaveExtraColumn = (line: string) => EXTRA_COLUMNS.some(form => form.test(line));
 

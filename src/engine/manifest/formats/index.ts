@@ -9,6 +9,7 @@ import { mediaHashList } from './mediaHashList';
 import { nameFirst } from './nameFirst';
 import { paddedTable } from './paddedTable';
 import { isRemark, linesOf, OPENING_LINES, type Format, type ListReader } from './reader';
+import { sfv } from './sfv';
 import { sizeColumn } from './sizeColumn';
 
 /** The more telling a format's start, the earlier it is tried. */
@@ -21,6 +22,7 @@ const FORMATS: Format[] = [
   paddedTable,
   csv,
   sizeColumn,
+  sfv,
   nameFirst
 ];
 

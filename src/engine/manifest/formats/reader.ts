@@ -22,6 +22,8 @@ export interface ListReader {
   lineEnd: string;
   /** Set once the rest of the file is of no use. */
   stopped?: boolean;
+  /** Set while it reads an opening that grows with the list, which is then no reason to give up. */
+  awaitsEntries?: boolean;
   read(block: TextBlock): void;
   end?(pause: Pause): void | Promise<void>;
 }
