@@ -1,3 +1,4 @@
+import { InteractionManager } from 'react-native-web';
 import { setNextTask } from '@/engine';
 import type { Platform } from '@/store/ports';
 import { history } from './web/database';
@@ -8,6 +9,8 @@ import { service } from './web/service';
 import { storage } from './web/storage';
 
 setNextTask(nextTask);
+// With no deadline, a list waits for idle time to draw its rows, and a busy browser may give none.
+InteractionManager.setDeadline(25);
 
 const notNeeded = async () => true;
 
