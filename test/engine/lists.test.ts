@@ -195,8 +195,8 @@ describe('a list that is not understood names the cause', () => {
     expect(verdictOf(await compareList(...swapped, { findMoved: true }))).toBe('different');
   });
 
-  test('a hashdeep list with CR alone is not taken for a table', async () => {
-    const { message } = await compareList(written('hashdeep').replaceAll('\n', '\r'));
+  test.each(['hashdeep', 'the name first', 'SFV'])('%s with CR alone', async form => {
+    const { message } = await compareList(written(form).replaceAll('\n', '\r'));
     expect(message).toMatch(/CR alone/);
   });
 

@@ -39,6 +39,7 @@ const HASH_FIRST = /^\s*(\\?)(?:(XXH3)_)?([0-9a-fA-F]{16,128})( [ *]| \?([\w-]+)
 const TAGGED = /^\s*(\\?)([\w/-]{2,20}) {0,6}\(([^]*)\) ?= ?([0-9a-zA-Z]{8,256})\s*$/;
 const SHORT_HASH_FIRST = /^(?!\d{8})[0-9a-fA-F]{8} [ *]/;
 const SECOND_LINE = /\r\\?([0-9a-fA-F]{16}|SHA|MD5|XXH)/;
+const HASH_THEN_CR = /[0-9a-fA-F]{16}\r./;
 
 /** Reads a line in GNU, BSD or OpenSSL form. The path is as written, with any leading `./`. */
 export function parseLine(line: string): ChecksumLine | LineProblem {
@@ -50,6 +51,7 @@ export function parseLine(line: string): ChecksumLine | LineProblem {
 
   const tagged = TAGGED.exec(line);
   if (tagged) return lineOf(tagged[1], tagged[2], tagged[4], tagged[3], false);
+  if (HASH_THEN_CR.test(line)) return 'carriageReturns';
   return SHORT_HASH_FIRST.test(line) ? 'shortChecksum' : 'malformed';
 }
 

@@ -9,6 +9,9 @@ import {
   type ListReader
 } from './reader';
 
+// Nearly every block of the opening has this form, and needs no other look.
+const ONLY_DETAILS = /^(?:; +\d+ +\d\d:\d\d.*\r?\n)+$/;
+
 /** A list with a comment for each of its files, so that its form shows only after them all. */
 export const sfv: Format = (opening, list) => {
   if (!opening.lines.some(line => SFV_DETAILS.test(line))) return null;
@@ -16,6 +19,7 @@ export const sfv: Format = (opening, list) => {
   let entries: ListReader | null = null;
 
   function readerFor(block: string): ListReader | null {
+    if (ONLY_DETAILS.test(block)) return null;
     const lines = linesOf(block).filter(mayBeEntry).slice(0, OPENING_LINES);
     if (lines.length === 0) return null;
     const start = { ...opening, lines, content: lines.filter(line => !isRemark(line)) };
