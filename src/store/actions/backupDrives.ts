@@ -1,4 +1,4 @@
-import { describePick, type Storage } from '@/engine';
+import { describePick, picksOf, type Storage } from '@/engine';
 import type { BackupJob, HostNotice } from '@/types';
 import { ask } from './prompts';
 import type { Step } from './thunk';
@@ -82,15 +82,14 @@ export const askAboutDrives =
     return { ...asked, hostNotices: [...asked.hostNotices, ...answers.map(kind => ({ kind }))] };
   };
 
-const urisOf = ({ original, backups }: BackupJob) =>
-  [original.ref, ...backups].map(({ uri }) => uri);
-
 /** What the user said of the drives was about the old picks. A new one of the same name may be anywhere. */
 export const askAboutNewPicks =
   (old: BackupJob, job: BackupJob): Step<BackupJob> =>
   async (dispatch, _, { storage }) => {
-    const oldUris = urisOf(old);
-    const hasNewPick = urisOf(job).some((uri, at) => uri !== oldUris[at]);
-    const { isNew } = await lookAtManifest(job, storage);
-    return hasNewPick || isNew ? dispatch(askAboutDrives(job)) : job;
+    const oldPicks = picksOf(old);
+    const hasNewPick = picksOf(job).some(
+      ({ kind, ref }, at) => kind !== 'output' && ref.uri !== oldPicks[at].ref.uri
+    );
+    const mustAsk = hasNewPick || (await lookAtManifest(job, storage)).isNew;
+    return mustAsk ? dispatch(askAboutDrives(job)) : job;
   };

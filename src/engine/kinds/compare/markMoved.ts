@@ -68,14 +68,14 @@ async function contentsInPlay(log: FinishedLog, counts: Counts): Promise<Set<str
   return hashes;
 }
 
-export interface Moves {
+interface Marked {
   notice: Notice;
   /** Whether any file's content is on the other side under another path. */
   foundAny: boolean;
 }
 
 /** Pairs moved files, and marks each file, on either side, whose content the other side lacks. */
-export async function markMoved(log: FinishedLog, pass: Pass, plan: MovedPlan): Promise<Moves> {
+export async function markMoved(log: FinishedLog, pass: Pass, plan: MovedPlan): Promise<Marked> {
   const { tally, sides, badLines } = pass;
   const { counts } = tally;
   // An incomplete manifest lacks files, of which nothing can be said.
