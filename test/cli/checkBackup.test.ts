@@ -34,8 +34,10 @@ test('says that it cannot tell a manifest’s own drive from a backup', () => {
 });
 
 test('refuses an original that would not fit in Node’s heap', () => {
-  const list = realFile(manifestOf(manyFiles(120_000)));
-  const line = `NODE_OPTIONS=--max-old-space-size=100 samesum check-backup ${list} ${card}`;
+  const list = realFile(manifestOf(manyFiles(30_000)));
+  // The second size differs between releases of Node.
+  const heap = '--max-old-space-size=100 --max-semi-space-size=16';
+  const line = `NODE_OPTIONS='${heap}' samesum check-backup ${list} ${card}`;
   expect(inShell(line)).toMatchObject({ status: 2, stderr: expect.stringMatching(/memory for/) });
 });
 
