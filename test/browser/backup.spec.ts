@@ -1,27 +1,10 @@
-import { manifestOf, manyFiles, noise } from '../support/bytes';
+import { manifestOf, manyFiles } from '../support/bytes';
+import { CARD, CLASH, CLIP, LOST, pickAll, RENAMED } from './backupPicks';
 import { expect, test } from './fixtures';
 import { clips, stallDrive } from './slowDrive';
-import { DEVICES } from './smallPhone';
 
-const [PHOTO, LOST, CLIP] = [noise(2000), noise(3000), noise(50_000)];
-const CARD = {
-  'DCIM/100CANON/IMG_0412.CR3': PHOTO,
-  'DCIM/100CANON/IMG_0437.CR3': LOST,
-  'DCIM/101CANON/MVI_2206.MP4': CLIP,
-  'MISC/empty.ctg': ''
-};
-const RENAMED = { 'Day 3/a.cr3': PHOTO, 'Day 3/b.cr3': LOST, 'Day 3/c.mp4': CLIP, other: 'x' };
-const CLASH = { 'Imports/IMG_0412.CR3': PHOTO, 'Imports/MVI_2206.MP4': 'an older clip' };
 const SEPARATE = 'Yes, separate drives';
 const ELSEWHERE = 'Yes, on another drive';
-
-async function pickAll(app, t, original, ...backups) {
-  await app.openTab(t.tabs.compare);
-  await app.tap(new RegExp(`^${t.compare.backup.label}`));
-  if (/\.(sha256|txt)$/.test(original)) await app.choose(/^Original\s?: Manifest/);
-  await app.pick(t.backupCheck.pickOriginal, original);
-  for (const backup of backups) await app.pick(t.backupCheck.add, backup);
-}
 
 async function check(app, t, ...picks) {
   await pickAll(app, t, ...picks);
@@ -251,60 +234,3 @@ test('a long list is drawn as it scrolls, can be searched, and keeps its actions
   await page.getByRole('textbox').fill('img_002999');
   await expect(app.button(/^IMG_/)).toHaveText([/IMG_002999.JPG/]);
 });
-
-for (const [device, options] of Object.entries(DEVICES)) {
-  test.describe(device, () => {
-    test.use(options);
-
-    test('the screens of a backup check fit', async ({ app, disk, t }) => {
-      const text = t.backupCheck;
-      const card = disk.folder('2024-06-15 Wedding Card A Canon R5 originals', CARD);
-      const name = 'Photo library 2019 to 2024 (studio)';
-      const library = disk.folder(name, CLASH);
-      await pickAll(app, t, card, disk.folder('Shoots', RENAMED), library);
-      await app.expectFits('backup picks');
-      await app.tap(text.start);
-      const separate = t.prompt({ kind: 'separateDrives', names: [] }).yes;
-      await app.tap(separate);
-      await expect(app.status).toContainText(t.backup.missing(2));
-      await app.expectFits('backup missing');
-      await app.button(text.recheckOne(name)).scrollIntoViewIfNeeded();
-      await app.expectFits('backup lines');
-      await app.choose(text.filters.all);
-      await app.button(/^IMG_0437/).scrollIntoViewIfNeeded();
-      await app.expectFits('backup rows');
-      await app.tap(/^IMG_0437/);
-      await expect(app.status).toContainText(text.status.missing);
-      await app.expectFits('backup file');
-      await app.tap(t.common.close);
-
-      disk.folder(name, RENAMED);
-      await app.tap(text.recheckOne(name));
-      await app.pick(t.picks.pick, library);
-      await app.tap(separate);
-      await expect(app.status).toContainText(t.backup.backedUp(2, null));
-      await app.expectFits('backup whole');
-    });
-
-    test('a list of which nothing is found names a likely cause', async ({ app, disk, t }) => {
-      const name = 'Wedding checksums.txt';
-      await pickAll(app, t, disk.file(name, manifestOf(CARD)), disk.folder('Shoots', { a: 'b' }));
-      await app.tap(t.backupCheck.start);
-      await app.tap(t.prompt({ kind: 'offListedDrive', name: '', backup: '' }).yes);
-      await app.text(t.notice({ kind: 'noChecksumMatches', name })).scrollIntoViewIfNeeded();
-      await app.expectFits('backup doubt');
-    });
-
-    test('a card is no backup of its own manifest', async ({ app, disk, t }) => {
-      const name = '2024-06-15_Wedding_Card_A_Canon_R5_originals';
-      await pickAll(app, t, disk.file(`${name}.sha256`, manifestOf(CARD)), disk.folder(name, CARD));
-      await app.tap(t.backupCheck.start);
-      const { anyway } = t.prompt({ kind: 'offListedDrive', name: '', backup: '' });
-      await expect(app.button(anyway)).toBeVisible();
-      await app.expectFits('backup question');
-      await app.tap(anyway);
-      await expect(app.status).toContainText(t.backup.sameDrive);
-      await app.expectFits('backup same drive');
-    });
-  });
-}
